@@ -1,0 +1,8 @@
+import { Appearance } from 'react-native'
+import type { SystemAppearance } from '../device'
+
+export const nativeAppearance: SystemAppearance = {
+  setColorScheme(colorScheme) {
+    Appearance.setColorScheme(colorScheme === 'system' ? 'auto' : colorScheme)
+  },
+}

@@ -1,0 +1,111 @@
+import * as Notifications from 'expo-notifications'
+import { Linking, Platform } from 'react-native'
+import type { Timestamp } from '../../time/localDate'
+import type { Clock, Unsubscribe } from '../device'
+import type { NotificationPermission, Notifier, ScheduledNotification } from '../notifier'
+
+const CHANNEL_ID = 'reminders'
+// iOS rounds a trigger down to whole seconds and rejects one that is not in the future.
+const MIN_DELAY_MS = 1000
+
+export function createNativeNotifier(clock: Clock): Notifier {
+  let shouldRestoreAlarms = Platform.OS === 'android'
+
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  })
+
+  async function schedule(id: string, at: Timestamp, title: string, body: string): Promise<void> {
+    if (at - clock.now() <= MIN_DELAY_MS) {
+      await Notifications.cancelScheduledNotificationAsync(id)
+      return
+    }
+    await createChannel()
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      // iOS reports a date trigger back as an interval, so `at` is stored with the content.
+      content: { title, body, data: { at } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL_ID,
+      },
+    })
+  }
+
+  async function listScheduled(): Promise<ScheduledNotification[]> {
+    // A force stop cancels Android's alarms, but expo-notifications still lists them as pending.
+    if (shouldRestoreAlarms) {
+      const notifications = await readPendingNotifications()
+      await Promise.all(
+        notifications.map(({ id, at, title, body }) => schedule(id, at, title, body)),
+      )
+      shouldRestoreAlarms = false
+    }
+    return readPendingNotifications()
+  }
+
+  return {
+    schedule,
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    listScheduled,
+    permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    requestPermission,
+    openSystemSettings: () => Linking.openSettings(),
+    subscribeToTaps,
+  }
+}
+
+/** Idempotent. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Study reminders',
+    description: 'Revisions that are due and tasks that are coming up',
+    importance: Notifications.AndroidImportance.HIGH,
+  })
+}
+
+async function readPendingNotifications(): Promise<ScheduledNotification[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync()
+  return requests.map(({ identifier, content }) => ({
+    id: identifier,
+    at: Number(content.data?.at),
+    title: content.title ?? '',
+    body: content.body ?? '',
+  }))
+}
+
+async function requestPermission(): Promise<NotificationPermission> {
+  // Android 13 shows the prompt only once a channel exists.
+  await createChannel()
+  return toPermission(await Notifications.requestPermissionsAsync())
+}
+
+function toPermission(
+  response: Notifications.NotificationPermissionsStatus,
+): NotificationPermission {
+  if (response.granted) return 'granted'
+  // `status` is `denied` on a new Android install, before any prompt.
+  return response.canAskAgain ? 'undetermined' : 'denied'
+}
+
+function subscribeToTaps(listener: (id: string) => void): Unsubscribe {
+  // The native module stores every tap, the launching one included, before it emits an event.
+  // Reading and clearing that value reports each tap once.
+  function reportStoredTap(): void {
+    const response = Notifications.getLastNotificationResponse()
+    if (!response) return
+    Notifications.clearLastNotificationResponse()
+    listener(response.notification.request.identifier)
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(reportStoredTap)
+  reportStoredTap()
+  return () => subscription.remove()
+}
