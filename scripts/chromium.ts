@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path'
 
 /** Returns the browser's executable: `CHROMIUM_PATH` when set, otherwise `chromium` on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env
+  const { CHROMIUM_PATH, PATH = '' }: Partial<Record<string, string>> = process.env
   if (CHROMIUM_PATH) {
     if (!existsSync(CHROMIUM_PATH)) {
       throw new Error(`CHROMIUM_PATH must name an existing file, got ${CHROMIUM_PATH}`)

@@ -1,8 +1,10 @@
 // Writes the licences of the software that ships in the app. Run from the project root.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { sortBy, uniq, uniqBy } from 'es-toolkit'
+
 import { listBundledPackageDirectories } from './licenses/bundledPackages'
-import { parseLicenseText, type LicenseText } from './licenses/licenseText'
+import { parseLicenseText } from './licenses/licenseText'
+import type { LicenseText } from './licenses/licenseText'
 
 interface PackageManifest {
   name: string

@@ -1,6 +1,7 @@
 // Renders each SVG in assets/icons to the PNG of the same name. Run from the project root.
 import { readFile } from 'node:fs/promises'
 import { chromium } from '@playwright/test'
+
 import { findChromium } from './chromium'
 
 const ICON_DIRECTORY = 'assets/icons'

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest'
+
 import { parseLicenseText } from './licenseText'
 
 it('extracts every copyright line', () => {

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
+
 import { openWebSocket } from './openWebSocket'
 
 const FakeWebSocket = vi.fn(

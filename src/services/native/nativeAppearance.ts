@@ -1,4 +1,5 @@
 import { Appearance } from 'react-native'
+
 import type { SystemAppearance } from '../device'
 
 export const nativeAppearance: SystemAppearance = {

@@ -1,4 +1,6 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import type { SQLiteDatabase } from 'expo-sqlite'
+
 import type { DatabaseFiles } from '../databaseFiles'
 import { createSqlConnection } from './sqlConnection'
 

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+
 import { nativeFileExporter } from './nativeFileExporter'
 
 // jest-expo backs expo-file-system with an in-memory file system.

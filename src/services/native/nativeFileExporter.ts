@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+
 import type { FileExporter } from '../fileExporter'
 
 // In points. Only iOS reads `margins`; Android takes them from the HTML's `@page` rule.

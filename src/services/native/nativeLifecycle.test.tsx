@@ -1,4 +1,5 @@
 import { AppState } from 'react-native'
+
 import { nativeLifecycle } from './nativeLifecycle'
 
 const stateListeners = new Set()

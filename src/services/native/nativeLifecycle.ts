@@ -1,4 +1,5 @@
 import { AppState } from 'react-native'
+
 import type { AppLifecycle } from '../device'
 
 export const nativeLifecycle: AppLifecycle = {

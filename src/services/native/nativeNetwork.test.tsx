@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network'
+
 import { nativeNetwork } from './nativeNetwork'
 
 jest.mock('expo-network', () => ({

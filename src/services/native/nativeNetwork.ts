@@ -1,4 +1,6 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network'
+import type { NetworkState } from 'expo-network'
+
 import type { Network } from '../network'
 import { openWebSocket } from '../openWebSocket'
 

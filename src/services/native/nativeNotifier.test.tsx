@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
+
 import { createNativeNotifier } from './nativeNotifier'
 
 jest.mock('expo-notifications', () => ({

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
+
 import type { Timestamp } from '../../time/localDate'
 import type { Clock, Unsubscribe } from '../device'
 import type { NotificationPermission, Notifier, ScheduledNotification } from '../notifier'

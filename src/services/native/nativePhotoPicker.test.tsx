@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system'
 import { ImageManipulator } from 'expo-image-manipulator'
 import * as ImagePicker from 'expo-image-picker'
+
 import { nativePhotoPicker } from './nativePhotoPicker'
 
 // jest-expo backs expo-file-system with an in-memory file system.

@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
+
 import type { PhotoPicker } from '../photoPicker'
 
 interface JpegOptions {

@@ -1,4 +1,5 @@
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto'
+
 import type { Random } from '../device'
 
 export const nativeRandom: Random = {

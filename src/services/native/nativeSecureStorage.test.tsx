@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store'
+
 import { nativeSecureStorage } from './nativeSecureStorage'
 
 jest.mock('expo-secure-store', () => ({

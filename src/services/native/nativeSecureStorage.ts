@@ -1,4 +1,5 @@
 import * as SecureStore from 'expo-secure-store'
+
 import type { SecureStorage } from '../secureStorage'
 
 // A token refresh can finish after the screen locks, and a backup must not copy secrets to

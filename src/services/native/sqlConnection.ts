@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite'
+
 import type { SqlConnection, SqlValue } from '../databaseFiles'
 
 export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
