@@ -3,15 +3,17 @@ import { delimiter, join } from 'node:path'
 
 /** Returns the browser's executable: `CHROMIUM_PATH` when set, otherwise `chromium` on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' }: Partial<Record<string, string>> = process.env
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) {
-      throw new Error(`CHROMIUM_PATH must name an existing file, got ${CHROMIUM_PATH}`)
+  const configuredPath: string | undefined = process.env.CHROMIUM_PATH
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) {
+      throw new Error(`CHROMIUM_PATH must name an existing file, got ${configuredPath}`)
     }
-    return CHROMIUM_PATH
+    return configuredPath
   }
 
-  const executablePath = PATH.split(delimiter)
+  const searchPath: string = process.env.PATH ?? ''
+  const executablePath = searchPath
+    .split(delimiter)
     .map((directory) => join(directory, 'chromium'))
     .find((candidatePath) => existsSync(candidatePath))
   if (!executablePath) {

@@ -1,4 +1,18 @@
-import * as Notifications from 'expo-notifications'
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications'
+import type { NotificationPermissionsStatus } from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 
 import type { Timestamp } from '../../time/localDate'
@@ -12,7 +26,7 @@ const MIN_DELAY_MS = 1000
 export function createNativeNotifier(clock: Clock): Notifier {
   let shouldRestoreAlarms = Platform.OS === 'android'
 
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
@@ -23,16 +37,16 @@ export function createNativeNotifier(clock: Clock): Notifier {
 
   async function schedule(id: string, at: Timestamp, title: string, body: string): Promise<void> {
     if (at - clock.now() <= MIN_DELAY_MS) {
-      await Notifications.cancelScheduledNotificationAsync(id)
+      await cancelScheduledNotificationAsync(id)
       return
     }
     await createChannel()
-    await Notifications.scheduleNotificationAsync({
+    await scheduleNotificationAsync({
       identifier: id,
       // iOS reports a date trigger back as an interval, so `at` is stored with the content.
       content: { title, body, data: { at } },
       trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        type: SchedulableTriggerInputTypes.DATE,
         date: at,
         channelId: CHANNEL_ID,
       },
@@ -53,9 +67,9 @@ export function createNativeNotifier(clock: Clock): Notifier {
 
   return {
     schedule,
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancel: (id) => cancelScheduledNotificationAsync(id),
     listScheduled,
-    permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    permission: async () => toPermission(await getPermissionsAsync()),
     requestPermission,
     openSystemSettings: () => Linking.openSettings(),
     subscribeToTaps,
@@ -65,15 +79,15 @@ export function createNativeNotifier(clock: Clock): Notifier {
 /** Idempotent. */
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Study reminders',
     description: 'Revisions that are due and tasks that are coming up',
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
   })
 }
 
 async function readPendingNotifications(): Promise<ScheduledNotification[]> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync()
+  const requests = await getAllScheduledNotificationsAsync()
   return requests.map(({ identifier, content }) => ({
     id: identifier,
     at: Number(content.data?.at),
@@ -85,12 +99,10 @@ async function readPendingNotifications(): Promise<ScheduledNotification[]> {
 async function requestPermission(): Promise<NotificationPermission> {
   // Android 13 shows the prompt only once a channel exists.
   await createChannel()
-  return toPermission(await Notifications.requestPermissionsAsync())
+  return toPermission(await requestPermissionsAsync())
 }
 
-function toPermission(
-  response: Notifications.NotificationPermissionsStatus,
-): NotificationPermission {
+function toPermission(response: NotificationPermissionsStatus): NotificationPermission {
   if (response.granted) return 'granted'
   // `status` is `denied` on a new Android install, before any prompt.
   return response.canAskAgain ? 'undetermined' : 'denied'
@@ -100,13 +112,13 @@ function subscribeToTaps(listener: (id: string) => void): Unsubscribe {
   // The native module stores every tap, the launching one included, before it emits an event.
   // Reading and clearing that value reports each tap once.
   function reportStoredTap(): void {
-    const response = Notifications.getLastNotificationResponse()
+    const response = getLastNotificationResponse()
     if (!response) return
-    Notifications.clearLastNotificationResponse()
+    clearLastNotificationResponse()
     listener(response.notification.request.identifier)
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(reportStoredTap)
+  const subscription = addNotificationResponseReceivedListener(reportStoredTap)
   reportStoredTap()
   return () => subscription.remove()
 }
