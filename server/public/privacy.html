@@ -50,9 +50,9 @@
           </li>
         </ul>
         <p>
-          Server logs record the time, address path and result of each request, with your Smaran
-          account ID. They hold nothing that you wrote. Your IP address is held briefly in memory to
-          limit abuse.
+          Server logs record the time, kind and result of each request, with your Smaran account ID.
+          They hold nothing that you wrote. Your IP address is held briefly in memory to limit
+          abuse.
         </p>
       </section>
       <section>
@@ -83,8 +83,8 @@
         </p>
         <p>
           Some details are stored without that encryption so that the server can look them up: your
-          Google ID, email address and purchase; each item’s kind, ID and time of last change; and
-          the dates of study sessions and revision logs.
+          Google ID, email address and purchase; each item’s kind, time of last change and ID, which
+          can name a topic and a date; and the dates of study sessions and revision logs.
         </p>
       </section>
       <section>

@@ -50,9 +50,10 @@ async fn main() -> anyhow::Result<()> {
             let services = Services::from_config(*services_config, &config.public_url)?;
             let state = AppState::initialize(config, services).await?;
             let router = router::build_router(&state)?;
+            let shutdown_signal = server::listen_for_shutdown()?;
             let listener = server::bind_listener(&state.config).await?;
             tracing::info!(address = %listener.local_addr()?, "listening");
-            server::serve(listener, router, state, server::listen_for_shutdown()?).await
+            server::serve(listener, router, state, shutdown_signal).await
         }
         Command::FinishRestore {
             config,

@@ -8,7 +8,6 @@ use axum::{
     response::Response,
 };
 use tower_http::{
-    CompressionLevel,
     compression::{CompressionLayer, DefaultPredicate, Predicate, predicate::SizeAbove},
     trace::{DefaultOnResponse, TraceLayer},
 };
@@ -27,6 +26,7 @@ use crate::{
     sync::socket::{LiveAuthentication, LiveMessage},
 };
 
+const MIN_COMPRESSED_BYTES: u64 = 1024;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(OpenApi)]
@@ -56,8 +56,7 @@ fn build_account_routes() -> OpenApiRouter<AppState> {
 pub fn build_router(state: &AppState) -> anyhow::Result<Router> {
     let pages = routes::pages::build_file_service(&state.config.public_directory)?;
     let compression = CompressionLayer::new()
-        .quality(CompressionLevel::Precise(2))
-        .compress_when(DefaultPredicate::new().and(SizeAbove::new(1024)));
+        .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES)));
     let request_log = TraceLayer::new_for_http()
         .make_span_with(create_request_span)
         .on_response(DefaultOnResponse::new().level(Level::INFO))
@@ -74,7 +73,7 @@ pub fn build_router(state: &AppState) -> anyhow::Result<Router> {
         .merge(build_account_routes())
         .merge(routes::health::build_routes())
         .fallback_service(pages)
-        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
+        .method_not_allowed_fallback(reject_method)
         .layer(middleware::from_fn(enforce_timeout))
         .layer(set_default_header(header::CACHE_CONTROL, "no-store"))
         .layer(set_default_header(
@@ -116,4 +115,8 @@ async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
     tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
         .await
         .map_err(|error| ApiError::Unavailable("the server", error.into()))
+}
+
+async fn reject_method() -> ApiError {
+    ApiError::MethodNotAllowed
 }

@@ -24,7 +24,7 @@ pub async fn recheck_purchases(state: &AppState) -> ApiResult<u64> {
     Ok(checked_count)
 }
 
-/// A purchase is due daily, and on each hourly run near its expiry so that a renewal shows promptly.
+/// A purchase is due daily, and hourly near its expiry so that a renewal shows promptly.
 async fn find_due_purchases(database: &DatabaseConnection) -> Result<Vec<purchase::Model>, DbErr> {
     let now = Utc::now();
     let one_day = TimeDelta::days(1);

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 use crate::validation::{check_printable, check_range, require_condition};
 
-/// The limit of a JavaScript `Date`. A narrower range would stop a phone with a wrong clock syncing.
+/// The limit of a JavaScript `Date`. A phone with a wrong clock must still sync.
 const MAX_EPOCH_MILLISECONDS: i64 = 8_640_000_000_000_000;
 
 /// An instant, in milliseconds since the Unix epoch.

@@ -1,4 +1,4 @@
-use anyhow::bail;
+use anyhow::{bail, ensure};
 use async_trait::async_trait;
 use clap::Args;
 use openidconnect::{
@@ -57,6 +57,11 @@ enum TokenResponse {
 
 impl GoogleIdentityProvider {
     pub fn new(config: GoogleConfig, public_url: &Url) -> anyhow::Result<Self> {
+        let client_secret = config.google_client_secret.expose_secret();
+        ensure!(
+            !config.google_client_id.is_empty() && !client_secret.is_empty(),
+            "GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET must not be empty"
+        );
         let http_client = build_http_client()?;
         Ok(Self {
             issuer: IssuerUrl::new(ISSUER.to_owned())?,

@@ -55,7 +55,7 @@ impl KeyCache {
             entry.unknown_key_fetched_at = Some(requested_at);
         }
 
-        // Requests that queued behind a failed fetch share its result instead of timing out in turn.
+        // Requests queued behind a failed fetch share its result instead of timing out in turn.
         ensure!(
             entry
                 .failed_at
