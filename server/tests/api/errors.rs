@@ -1,0 +1,73 @@
+use reqwest::Method;
+use serde_json::json;
+
+use crate::support::{TestApp, send_request};
+
+#[tokio::test]
+async fn malformed_json_answers_400() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("asha").await;
+
+    for body in ["", "{", "{}", r#"{"records": 1}"#] {
+        let response = user.post_raw_json("/sync/push", body).await;
+
+        assert_eq!(response.get_error(), (400, "invalid_request"), "{body}");
+    }
+}
+
+#[tokio::test]
+async fn missing_content_type_answers_415() {
+    let app = TestApp::start().await;
+
+    let request = app.client.build_request(Method::POST, "/auth/google");
+    let response = send_request(request.body("{}")).await;
+
+    assert_eq!(response.get_error(), (415, "unsupported_media_type"));
+}
+
+#[tokio::test]
+async fn get_of_an_unknown_route_answers_404() {
+    let app = TestApp::start().await;
+
+    for path in [
+        "/",
+        "/unknown",
+        "/fonts",
+        "/%00",
+        "/..%2fCargo.toml",
+        &format!("/{}", "a".repeat(300)),
+    ] {
+        let response = app.client.get(path).await;
+
+        assert_eq!(response.get_error(), (404, "not_found"), "{path}");
+    }
+}
+
+#[tokio::test]
+async fn post_to_an_unknown_route_answers_404() {
+    let app = TestApp::start().await;
+
+    let response = app.client.post("/unknown", &json!({})).await;
+
+    assert_eq!(response.get_error(), (404, "not_found"));
+}
+
+#[tokio::test]
+async fn wrong_method_answers_405() {
+    let app = TestApp::start().await;
+
+    for path in ["/sync/push", "/auth/refresh"] {
+        let response = app.client.get(path).await;
+
+        assert_eq!(response.get_error(), (405, "method_not_allowed"), "{path}");
+    }
+}
+
+#[tokio::test]
+async fn socket_route_without_an_upgrade_answers_400() {
+    let app = TestApp::start().await;
+
+    let response = app.client.get("/sync/live").await;
+
+    assert_eq!(response.get_error(), (400, "invalid_request"));
+}
