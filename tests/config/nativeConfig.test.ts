@@ -77,6 +77,8 @@ describe('Android', () => {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.VIBRATE',
+      // The camera needs this on Android 9 and earlier. Later versions never ask for it.
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ])
   })
 
