@@ -1,0 +1,25 @@
+import type { Timestamp } from '../time/localDate'
+import type { Unsubscribe } from './device'
+
+/** `undetermined` means that a prompt can still be shown; `denied` needs the system settings. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied'
+
+export interface ScheduledNotification {
+  id: string
+  at: Timestamp
+  title: string
+  body: string
+}
+
+export interface Notifier {
+  /** Replaces a pending notification that has the same `id`. */
+  schedule(id: string, at: Timestamp, title: string, body: string): Promise<void>
+  cancel(id: string): Promise<void>
+  listScheduled(): Promise<ScheduledNotification[]>
+  /** Never prompts. */
+  permission(): Promise<NotificationPermission>
+  requestPermission(): Promise<NotificationPermission>
+  openSystemSettings(): Promise<void>
+  /** Reports each tap once, including the tap that launched the app. */
+  subscribeToTaps(listener: (id: string) => void): Unsubscribe
+}

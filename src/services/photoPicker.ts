@@ -1,0 +1,11 @@
+export type PhotoSource = 'camera' | 'gallery'
+
+export type PhotoPickResult =
+  | { status: 'picked'; jpegBase64: string }
+  | { status: 'cancelled' }
+  | { status: 'permission_denied' }
+
+export interface PhotoPicker {
+  /** The JPEG is downscaled and has no metadata. No copy stays outside the app's database. */
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>
+}
