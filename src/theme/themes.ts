@@ -1,0 +1,119 @@
+/** A colour that carries a meaning. Each has a matching tint to sit behind it. */
+export type Tone =
+  'accent' | 'danger' | 'warning' | 'physics' | 'chemistry' | 'botany' | 'zoology' | 'biology'
+
+export type ColorName = keyof typeof LIGHT_COLORS
+
+export interface Theme {
+  colorScheme: 'light' | 'dark'
+  statusBarStyle: 'light' | 'dark'
+  colors: Record<ColorName, string>
+  /** Hexadecimal alpha that turns a tone into its tint. */
+  tintAlpha: string
+  floatingShadow: string
+}
+
+// The hero gradient, the photo viewer and Google's button look the same in both themes.
+const FIXED_COLORS = {
+  heroStart: '#0A7359',
+  heroEnd: '#06443C',
+  heroGlow: '#52DEB014',
+  heroFill: '#00000029',
+  heroTrack: '#FFFFFF40',
+  onHero: '#FFFFFF',
+  viewerBackground: '#000000',
+  googleFill: '#FFFFFF',
+  googleStroke: '#747775',
+  googleText: '#1F1F1F',
+  googleBlue: '#4285F4',
+  googleGreen: '#34A853',
+  googleYellow: '#FBBC05',
+  googleRed: '#EA4335',
+}
+
+const LIGHT_COLORS = {
+  ...FIXED_COLORS,
+  backgroundStart: '#CDEFE1',
+  backgroundEnd: '#F1F7F4',
+  primaryGlow: '#18B89238',
+  secondaryGlow: '#5AA0FF2E',
+  card: '#FFFFFFA8',
+  cardBorder: '#FFFFFFF2',
+  surface: '#FFFFFF',
+  floatingSurface: '#FFFFFFE6',
+  frost: '#F1F7F499',
+  inverseSurface: '#10302A',
+  scrim: '#06201A80',
+  divider: '#10302A14',
+  track: '#10302A1A',
+  inputBorder: '#7C918B',
+  chartBar: '#066A5166',
+  calendarFill: '#066A5138',
+  text: '#10302A',
+  textSecondary: '#425E56',
+  onAccent: '#FFFFFF',
+  onInverseSurface: '#FFFFFF',
+  accent: '#066A51',
+  danger: '#B3261E',
+  warning: '#8A5200',
+  physics: '#2B62CC',
+  chemistry: '#7445D1',
+  botany: '#3A720E',
+  zoology: '#B8336F',
+  biology: '#066A51',
+}
+
+export const LIGHT_THEME: Theme = {
+  colorScheme: 'light',
+  statusBarStyle: 'dark',
+  colors: LIGHT_COLORS,
+  tintAlpha: '1A',
+  floatingShadow: '0 6px 18px #06443C2E',
+}
+
+export const DARK_THEME: Theme = {
+  colorScheme: 'dark',
+  statusBarStyle: 'light',
+  colors: {
+    ...FIXED_COLORS,
+    backgroundStart: '#11271F',
+    backgroundEnd: '#09110F',
+    primaryGlow: '#18B89238',
+    secondaryGlow: '#5A82FF1F',
+    card: '#FFFFFF0F',
+    cardBorder: '#FFFFFF1A',
+    surface: '#18241F',
+    floatingSurface: '#18241FEB',
+    frost: '#09110F99',
+    inverseSurface: '#EAF3EF',
+    scrim: '#00000099',
+    divider: '#FFFFFF14',
+    track: '#FFFFFF1F',
+    inputBorder: '#657A72',
+    chartBar: '#52DEB066',
+    calendarFill: '#52DEB040',
+    text: '#EAF3EF',
+    textSecondary: '#B0C3BB',
+    onAccent: '#05241B',
+    onInverseSurface: '#10302A',
+    accent: '#52DEB0',
+    danger: '#FFA69E',
+    warning: '#FFB95E',
+    physics: '#9AC0FF',
+    chemistry: '#CBB3FF',
+    botany: '#A5D86A',
+    zoology: '#FFA3C8',
+    biology: '#52DEB0',
+  },
+  tintAlpha: '21',
+  floatingShadow: '0 6px 18px #00000066',
+}
+
+export function getTint(theme: Theme, tone: Tone): string {
+  return theme.colors[tone] + theme.tintAlpha
+}
+
+/** For content on an opaque surface, where a card's pale border would be invisible. */
+export function getSurfaceTheme(theme: Theme): Theme {
+  return { ...theme, colors: { ...theme.colors, cardBorder: theme.colors.track } }
+}

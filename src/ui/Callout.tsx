@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { RADII, SPACING } from '../theme/scales'
+import { getTint } from '../theme/themes'
+import { useTheme } from '../theme/useTheme'
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import type { IconName } from './Icon'
+import { Row } from './Row'
+import { useAnnouncement } from './useAnnouncement'
+
+export interface CalloutProps {
+  message: string
+  icon?: IconName
+  tone?: 'accent' | 'warning' | 'danger'
+  action?: ReactNode
+}
+
+export function Callout({ message, icon, tone = 'accent', action }: CalloutProps): ReactNode {
+  const backgroundColor = getTint(useTheme(), tone)
+  useAnnouncement(tone === 'accent' ? undefined : message)
+  return (
+    <Row style={[styles.callout, { backgroundColor }]}>
+      {icon && <Icon name={icon} color={tone} />}
+      <AppText style={styles.message}>{message}</AppText>
+      {action}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: SPACING.md, borderRadius: RADII.medium },
+  message: { flex: 1 },
+})

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react'
+
+import { Chip } from './Chip'
+import { Row } from './Row'
+import type { SelectionProps } from './selection'
+
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
+  variant?: 'glass' | 'tonal'
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  variant,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} gap="xs" justify="center" canWrap>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          label={option.label}
+          variant={option.value === value ? 'selected' : variant}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  )
+}

@@ -1,0 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons'
+import type { ReactNode } from 'react'
+
+import type { ColorName } from '../theme/themes'
+import { useTheme } from '../theme/useTheme'
+
+export type IconName = keyof typeof Ionicons.glyphMap
+
+interface IconProps {
+  name: IconName
+  size?: number
+  color?: ColorName
+}
+
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+  const { colors } = useTheme()
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />
+}

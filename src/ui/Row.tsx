@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { ViewProps } from 'react-native'
+
+import { SPACING } from '../theme/scales'
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof SPACING
+  justify?: 'center' | 'space-between'
+  canWrap?: boolean
+}
+
+export function Row({ gap = 'sm', justify, canWrap, style, ...props }: RowProps): ReactNode {
+  return (
+    <View
+      style={[
+        styles.row,
+        { columnGap: SPACING[gap], justifyContent: justify },
+        canWrap && styles.wrap,
+        style,
+      ]}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+})

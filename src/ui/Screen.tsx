@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+
+import { BottomSpacer } from './BottomSpacer'
+import { ScreenFrame } from './ScreenFrame'
+import type { ScreenHeaderProps } from './ScreenFrame'
+import { ScrollArea } from './ScrollArea'
+import { useRefreshControl } from './useRefreshControl'
+
+interface ScreenProps extends ScreenHeaderProps {
+  footer?: ReactNode
+  /** Sheets and other content outside the scrolling area. */
+  overlay?: ReactNode
+  children: ReactNode
+  onRefresh?(): Promise<void>
+}
+
+export function Screen({
+  footer,
+  overlay,
+  children,
+  onRefresh,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh)
+  return (
+    <ScreenFrame {...headerProps}>
+      <ScrollArea footer={footer} refreshControl={refreshControl}>
+        {children}
+        <BottomSpacer />
+      </ScrollArea>
+      {overlay}
+    </ScreenFrame>
+  )
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { ScrollViewProps } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { SPACING } from '../theme/scales'
+
+// Leaves room for a field's error message above the keyboard.
+const FIELD_CLEARANCE = 56
+
+interface ScrollAreaProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
+  footer?: ReactNode
+  footerColor?: string
+  /** Off when an ancestor already moves clear of the keyboard. */
+  avoidsKeyboard?: boolean
+}
+
+/** Scrolling content and a fixed footer. The focused field and the footer stay above the keyboard. */
+export function ScrollArea({
+  footer,
+  footerColor,
+  avoidsKeyboard = true,
+  ...scrollProps
+}: ScrollAreaProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+  return (
+    <>
+      <KeyboardAwareScrollView
+        enabled={avoidsKeyboard}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...scrollProps}
+      />
+      {footer && (
+        <KeyboardStickyView
+          enabled={avoidsKeyboard}
+          offset={{ opened: insets.bottom }}
+          style={{ paddingBottom: insets.bottom, backgroundColor: footerColor }}
+        >
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingVertical: SPACING.md },
+})

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { AppText } from './AppText'
+import { Row } from './Row'
+
+export function SectionHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  return (
+    <Row justify="space-between" style={styles.header}>
+      <AppText role="heading" variant="label" color="textSecondary">
+        {title}
+      </AppText>
+      {action}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 24, marginBottom: -2, paddingHorizontal: 2 },
+})

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import type { SharedValue } from 'react-native-reanimated'
+
+import type { Tone } from '../theme/themes'
+import { useTheme } from '../theme/useTheme'
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import type { IconName } from './Icon'
+
+const PANEL_WIDTH = 112
+
+export interface SwipeAction {
+  label: string
+  icon: IconName
+  tone: Tone
+  onTrigger(): void
+}
+
+interface SwipeActionPanelProps {
+  action: SwipeAction
+  side: 'left' | 'right'
+  progress: SharedValue<number>
+}
+
+/** Slides in beside the row. Rows are translucent, so it cannot wait underneath. */
+export function SwipeActionPanel({ action, side, progress }: SwipeActionPanelProps): ReactNode {
+  const backgroundColor = useTheme().colors[action.tone]
+  const hiddenOffset = side === 'left' ? -PANEL_WIDTH : PANEL_WIDTH
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: hiddenOffset * (1 - progress.get()) }],
+  }))
+  return (
+    <Animated.View aria-hidden style={[styles.panel, { backgroundColor }, slideStyle]}>
+      <Icon name={action.icon} color="onAccent" />
+      <AppText variant="label" color="onAccent">
+        {action.label}
+      </AppText>
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { width: PANEL_WIDTH, alignItems: 'center', justifyContent: 'center' },
+})

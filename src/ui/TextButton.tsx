@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { SPACING } from '../theme/scales'
+import type { ColorName } from '../theme/themes'
+import { AppText } from './AppText'
+import { Touchable } from './Touchable'
+
+interface TextButtonProps {
+  label: string
+  accessibilityLabel?: string
+  color?: ColorName
+  onPress(): void
+}
+
+export function TextButton({
+  label,
+  accessibilityLabel = label,
+  color = 'accent',
+  onPress,
+}: TextButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+      <AppText variant="labelStrong" color={color} isCentered>
+        {label}
+      </AppText>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends past the text without making its row taller.
+  button: { marginVertical: -SPACING.md },
+})

@@ -1,0 +1,88 @@
+import { clamp } from 'es-toolkit'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import { formatCompactDuration, parseDuration } from '../../text/duration'
+import { SPACING, TEXT_STYLES } from '../../theme/scales'
+import { ChipGroup } from '../ChipGroup'
+import { IconTile } from '../IconTile'
+import { Row } from '../Row'
+import { Touchable } from '../Touchable'
+import { FieldError } from './FieldError'
+import type { FieldProps } from './fieldProps'
+import { Input } from './Input'
+
+/** All in minutes. */
+export interface DurationOptions {
+  limits: { min: number; max: number }
+  step: number
+  presets: number[]
+}
+
+/** A duration that can be typed, stepped or picked from presets. The form holds it as text. */
+export function DurationStepper<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  limits,
+  step,
+  presets,
+}: FieldProps<Values> & DurationOptions): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name })
+  const minutes = parseDuration(value) || 0
+
+  function setMinutes(nextMinutes: number): void {
+    onChange(formatCompactDuration(clamp(nextMinutes, limits.min, limits.max)))
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <Row gap="md">
+        <Touchable aria-label={`${step} minutes less`} onPress={() => setMinutes(minutes - step)}>
+          <IconTile icon="remove" size="large" />
+        </Touchable>
+        <Input
+          aria-label={label}
+          value={value}
+          hasError={fieldState.invalid}
+          autoCapitalize="none"
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.3}
+          onChangeText={onChange}
+          style={styles.input}
+        />
+        <Touchable aria-label={`${step} minutes more`} onPress={() => setMinutes(minutes + step)}>
+          <IconTile icon="add" size="large" />
+        </Touchable>
+      </Row>
+      <FieldError message={fieldState.error?.message} />
+      <ChipGroup
+        label="Presets"
+        variant="tonal"
+        options={presets.map((preset) => ({ value: preset, label: formatCompactDuration(preset) }))}
+        value={minutes}
+        onChange={setMinutes}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  stepper: { gap: SPACING.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56,
+    textAlign: 'center',
+    fontFamily: TEXT_STYLES.figure.fontFamily,
+    fontSize: TEXT_STYLES.figure.fontSize,
+  },
+})

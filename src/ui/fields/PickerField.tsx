@@ -1,0 +1,67 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+
+import { Field } from './Field'
+import type { FieldProps } from './fieldProps'
+import { LocalPicker } from './LocalPicker'
+import type { LocalPickerProps } from './LocalPicker'
+import { SelectBox } from './SelectBox'
+
+interface PickerFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Pick<LocalPickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
+  /** Lets the field be `null`. Opening it while empty selects `initialValue`. */
+  optional?: { placeholder: string; initialValue: string }
+  formatValue(value: string): string
+}
+
+/** A date or a time of day. */
+export function PickerField<Values extends FieldValues>({
+  form,
+  name,
+  optional,
+  formatValue,
+  ...pickerProps
+}: PickerFieldProps<Values>): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name })
+  const [isOpen, setIsOpen] = useState(false)
+
+  function togglePicker(): void {
+    Keyboard.dismiss()
+    if (value === null) onChange(optional?.initialValue)
+    setIsOpen(!isOpen)
+  }
+
+  function clearValue(): void {
+    setIsOpen(false)
+    onChange(null)
+  }
+
+  return (
+    <Field label={pickerProps.label} error={fieldState.error?.message}>
+      <SelectBox
+        label={pickerProps.label}
+        icon={pickerProps.mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        valueText={value === null ? null : formatValue(value)}
+        placeholder={optional?.placeholder}
+        isOpen={isOpen}
+        hasError={fieldState.invalid}
+        onPress={togglePicker}
+        onClear={optional && clearValue}
+      />
+      {isOpen && value !== null && (
+        <LocalPicker
+          {...pickerProps}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  )
+}
