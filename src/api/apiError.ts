@@ -1,0 +1,46 @@
+import type { ErrorBody } from './types'
+
+/** The request got no response: the device is offline, or the request timed out. */
+export class NetworkError extends Error {
+  constructor(url: string, cause: unknown) {
+    super(`no response from ${url}`, { cause })
+    this.name = 'NetworkError'
+  }
+}
+
+export class ApiError extends Error {
+  readonly status: number
+  /** 0 without a `Retry-After` header. */
+  readonly retryAfterMs: number
+
+  constructor(response: Response, body?: ErrorBody) {
+    super(`request failed with status ${response.status}: ${body?.message ?? 'no message'}`)
+    this.name = 'ApiError'
+    this.status = response.status
+    this.retryAfterMs = (Number(response.headers.get('Retry-After')) || 0) * 1000
+  }
+}
+
+interface ApiResult<Data> {
+  data?: Data
+  error?: ErrorBody
+  response: Response
+}
+
+export function assertSuccess({ response, error }: ApiResult<unknown>): void {
+  if (!response.ok) throw new ApiError(response, error)
+}
+
+export function readData<Data>({ data, error, response }: ApiResult<Data>): Data {
+  if (data === undefined) throw new ApiError(response, error)
+  return data
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): boolean {
+  return error instanceof ApiError && statuses.includes(error.status)
+}
+
+/** Request failures are expected on a phone, and shown in the interface. Anything else is a defect. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof NetworkError || error instanceof ApiError)) console.error(error)
+}

@@ -1,0 +1,50 @@
+import { assertSuccess } from './apiError'
+import type { SendRequest } from './client'
+
+// A 1 MiB photo needs longer than a JSON request on a slow connection.
+const PHOTO_TIMEOUT_MS = 90_000
+
+export interface PhotoApi {
+  uploadPhoto(id: string, jpegBase64: string): Promise<void>
+  downloadPhoto(id: string): Promise<string>
+}
+
+export function createPhotoApi(apiUrl: string, send: SendRequest): PhotoApi {
+  return {
+    async uploadPhoto(id, jpegBase64) {
+      const response = await send({
+        url: `${apiUrl}/photos/${id}`,
+        method: 'PUT',
+        headers: { 'content-type': `multipart/form-data; boundary=${id}` },
+        body: encodeMultipartBody(jpegBase64, id),
+        timeoutMs: PHOTO_TIMEOUT_MS,
+      })
+      assertSuccess({ response })
+    },
+
+    async downloadPhoto(id) {
+      const response = await send({
+        url: `${apiUrl}/photos/${id}`,
+        method: 'GET',
+        timeoutMs: PHOTO_TIMEOUT_MS,
+      })
+      assertSuccess({ response })
+      const bytes = new Uint8Array(await response.arrayBuffer())
+      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
+    },
+  }
+}
+
+// On the phone, FormData takes only a file, which would put the photo on disk unencrypted.
+function encodeMultipartBody(jpegBase64: string, boundary: string): Uint8Array<ArrayBuffer> {
+  const lines = [
+    `--${boundary}`,
+    'Content-Disposition: form-data; name="photo"; filename="photo.jpg"',
+    'Content-Type: image/jpeg',
+    '',
+    atob(jpegBase64),
+    `--${boundary}--`,
+    '',
+  ]
+  return Uint8Array.from(lines.join('\r\n'), (character) => character.charCodeAt(0))
+}
