@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+
+import { SUBJECT_IDS, SUBJECT_NAMES } from '../syllabus/syllabus'
+import { formatDuration } from '../text/duration'
+import { formatCount, getRatio } from '../text/formatNumber'
+import { AppText } from '../ui/AppText'
+import { Figure } from '../ui/Figure'
+import { GlassCard } from '../ui/GlassCard'
+import { MeterRow } from '../ui/MeterRow'
+import { countRecentlyReviewed, countRoundDays, FINAL_ROUND_DAYS } from './finalRound'
+import type { PlanInput } from './planInput'
+
+export function CoverageCard({ input }: { input: PlanInput }): ReactNode {
+  const { completedTopics, today, limitMinutes } = input
+  const roundLength = formatCount(countRoundDays(completedTopics, limitMinutes), 'day')
+  return (
+    <GlassCard>
+      <Figure
+        label={`Studied or revised in the last ${FINAL_ROUND_DAYS} days`}
+        value={String(countRecentlyReviewed(completedTopics, today))}
+        unit={`of ${formatCount(completedTopics.length, 'completed topic')}`}
+      />
+      {SUBJECT_IDS.map((subjectId) => {
+        const subjectTopics = completedTopics.filter(({ topic }) => topic.subjectId === subjectId)
+        const ratio = getRatio(countRecentlyReviewed(subjectTopics, today), subjectTopics.length)
+        return (
+          subjectTopics.length > 0 && (
+            <MeterRow
+              key={subjectId}
+              label={SUBJECT_NAMES[subjectId]}
+              ratio={ratio}
+              tone={subjectId}
+            />
+          )
+        )
+      })}
+      <AppText variant="detail" color="textSecondary">
+        One full round takes {roundLength} at your {formatDuration(limitMinutes)} limit.
+      </AppText>
+    </GlassCard>
+  )
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react'
+
+import { formatDuration } from '../text/duration'
+import { Figure } from '../ui/Figure'
+import { GlassCard } from '../ui/GlassCard'
+import { Row } from '../ui/Row'
+import { TextButton } from '../ui/TextButton'
+import { buildForecast } from './dailyPlan'
+import type { DailyPlan } from './dailyPlan'
+import { ForecastChart } from './ForecastChart'
+import type { PlanInput } from './planInput'
+
+interface ForecastCardProps {
+  input: PlanInput
+  plan: DailyPlan
+  onOpenExamPlan(): void
+}
+
+export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps): ReactNode {
+  const { remainingCount, remainingMinutes } = plan
+  return (
+    <GlassCard>
+      <Row justify="space-between">
+        <Figure
+          value={`${remainingCount} left`}
+          unit={remainingCount > 0 ? `about ${formatDuration(remainingMinutes)}` : 'today'}
+        />
+        <TextButton label="Exam plan" onPress={onOpenExamPlan} />
+      </Row>
+      <ForecastChart
+        forecast={buildForecast(input, plan)}
+        limitMinutes={input.limitMinutes}
+        today={input.today}
+        height={84}
+      />
+    </GlassCard>
+  )
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+
+import { formatDuration } from '../text/duration'
+import type { LocalDate } from '../time/localDate'
+import { BarChart } from '../ui/charts/BarChart'
+import { createDurationPoint } from '../ui/charts/chartPoint'
+import type { DailyLoad } from './dailyPlan'
+
+interface ForecastChartProps {
+  forecast: DailyLoad[]
+  limitMinutes: number
+  today: LocalDate
+  height: number
+}
+
+export function ForecastChart({
+  forecast,
+  limitMinutes,
+  today,
+  height,
+}: ForecastChartProps): ReactNode {
+  return (
+    <BarChart
+      label="Revision time for the next 7 days"
+      points={forecast.map((day) => createDurationPoint(day, today))}
+      target={{ value: limitMinutes, label: `Your limit: ${formatDuration(limitMinutes)}` }}
+      highlightedIndex={0}
+      height={height}
+    />
+  )
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { formatCount } from '../text/formatNumber'
+import { RADII, SPACING } from '../theme/scales'
+import { useTheme } from '../theme/useTheme'
+import { countDaysBetween } from '../time/localDate'
+import { AppText } from '../ui/AppText'
+import { HeroCard } from '../ui/HeroCard'
+import { Row } from '../ui/Row'
+import { FINAL_ROUND_DAYS } from './finalRound'
+import type { Pace } from './pace'
+import { describePace, describePaceBasis } from './paceLabels'
+import type { PlanInput } from './planInput'
+
+export function PaceCard({
+  pace,
+  input: { today, examDate },
+}: {
+  pace: Pace
+  input: PlanInput
+}): ReactNode {
+  const { colors } = useTheme()
+  const dayCount = countDaysBetween(today, examDate)
+  const finalRoundDayCount = Math.min(dayCount, FINAL_ROUND_DAYS)
+  const phases = [
+    { name: 'Learning', dayCount: dayCount - finalRoundDayCount },
+    { name: 'Final round', dayCount: finalRoundDayCount },
+  ].filter((phase) => phase.dayCount > 0)
+
+  return (
+    <HeroCard>
+      <AppText variant="label" color="onHero">
+        {describePaceBasis(pace)}
+      </AppText>
+      <AppText role="heading" variant="figure" color="onHero">
+        {describePace(pace, today)}
+      </AppText>
+      <Row gap="xs">
+        {phases.map((phase, index) => (
+          <View
+            key={phase.name}
+            style={[
+              styles.phase,
+              {
+                flex: phase.dayCount,
+                backgroundColor: index === 0 ? colors.onHero : colors.heroTrack,
+              },
+            ]}
+          />
+        ))}
+      </Row>
+      <Row justify="space-between" canWrap>
+        {phases.map((phase) => (
+          <AppText key={phase.name} variant="detail" color="onHero">
+            {phase.name} · {formatCount(phase.dayCount, 'day')}
+          </AppText>
+        ))}
+      </Row>
+    </HeroCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  phase: { minWidth: 10, height: 10, marginTop: SPACING.xs, borderRadius: RADII.full },
+})

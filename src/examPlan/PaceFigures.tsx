@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { formatNumber, pluralize } from '../text/formatNumber'
+import { AppText } from '../ui/AppText'
+import { Callout } from '../ui/Callout'
+import { Columns } from '../ui/Columns'
+import { Figure } from '../ui/Figure'
+import { GlassCard } from '../ui/GlassCard'
+import type { LearningPace } from './pace'
+
+export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
+  const requiredRate = Math.ceil(pace.requiredTopicsPerDay * 10) / 10
+  return (
+    <>
+      <Columns>
+        <GlassCard style={styles.card}>
+          <Figure
+            label={pace.status === 'partial' ? 'Your goal fits' : 'You need'}
+            {...describeRate(requiredRate)}
+          />
+        </GlassCard>
+        <GlassCard style={styles.card}>
+          {pace.actualTopicsPerDay === null ? (
+            <AppText variant="detail" color="textSecondary">
+              Your own pace shows here a week after your first tick.
+            </AppText>
+          ) : (
+            <Figure label="You are doing" {...describeRate(pace.actualTopicsPerDay)} />
+          )}
+        </GlassCard>
+      </Columns>
+      {pace.status === 'partial' && (
+        <Callout
+          icon="bulb-outline"
+          message="Every topic you finish earns marks. If you covered some chapters before, mark them as already studied."
+        />
+      )}
+    </>
+  )
+}
+
+function describeRate(topicsPerDay: number): { value: string; unit: string } {
+  return { value: formatNumber(topicsPerDay), unit: `${pluralize(topicsPerDay, 'topic')} a day` }
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+})

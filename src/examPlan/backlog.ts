@@ -1,0 +1,51 @@
+import { sortBy } from 'es-toolkit'
+
+import {
+  getRevisionMinutes,
+  listDueRevisions,
+  sumMinutesRevisedOn,
+} from '../revisions/dueRevisions'
+import type { ScheduledRevision } from '../revisions/dueRevisions'
+import { addDays } from '../time/localDate'
+import type { LocalDate } from '../time/localDate'
+import { getFutureMinutesByDate, listForecastDays } from './dailyPlan'
+import type { DailyLoad } from './dailyPlan'
+import type { PlanInput } from './planInput'
+
+interface BacklogAssignment extends ScheduledRevision {
+  assignedDate: LocalDate
+}
+
+export interface BacklogPlan {
+  assignments: BacklogAssignment[]
+  todayCount: number
+  lastDate: LocalDate
+  forecast: DailyLoad[]
+}
+
+/** Gives each due revision, lowest stage first, the earliest date with room under the limit. */
+export function planBacklog(input: PlanInput): BacklogPlan {
+  const { today, completedTopics, limitMinutes } = input
+  const minutesByDate = getFutureMinutesByDate(input)
+  minutesByDate.set(today, sumMinutesRevisedOn(completedTopics, today))
+  const queue = sortBy(listDueRevisions(completedTopics, today), [({ progress }) => progress.stage])
+
+  const assignments: BacklogAssignment[] = []
+  let lastDate = today
+  for (const revision of queue) {
+    const minutes = getRevisionMinutes(revision.topic)
+    let date = today
+    // This ends, because the lowest limit equals the longest revision.
+    while ((minutesByDate.get(date) ?? 0) + minutes > limitMinutes) date = addDays(date, 1)
+    minutesByDate.set(date, (minutesByDate.get(date) ?? 0) + minutes)
+    assignments.push({ ...revision, assignedDate: date })
+    if (date > lastDate) lastDate = date
+  }
+
+  return {
+    assignments,
+    todayCount: assignments.filter(({ assignedDate }) => assignedDate === today).length,
+    lastDate,
+    forecast: listForecastDays(minutesByDate, today),
+  }
+}

@@ -1,0 +1,17 @@
+import { array, object, string } from 'yup'
+import type { ObjectSchema } from 'yup'
+
+import type { UpcomingTestDetails } from '../api/types'
+import { testNameSchema } from '../mockTests/mockTestForm'
+import { createFieldSchema } from '../text/fieldSchemas'
+import type { LocalDate } from '../time/localDate'
+
+export function createUpcomingTestSchema(today: LocalDate): ObjectSchema<UpcomingTestDetails> {
+  return object({
+    name: testNameSchema,
+    scheduledOn: createFieldSchema((date) =>
+      date >= today ? null : 'Pick today or a later date.',
+    ),
+    chapterIds: array(string().defined()).defined().min(1, 'Pick at least one chapter.'),
+  })
+}

@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit'
+
+import type { UpcomingTestDetails } from '../api/types'
+import { getLastReviewDate, listCompletedTopics } from '../progress/topicProgress'
+import type { ProgressByTopicId } from '../progress/topicProgress'
+import { findChapters, listTopics } from '../syllabus/syllabus'
+import type { Topic } from '../syllabus/syllabus'
+import { addDays, countDaysBetween } from '../time/localDate'
+import type { LocalDate } from '../time/localDate'
+
+export interface UpcomingTest extends UpcomingTestDetails {
+  id: string
+}
+
+export interface Readiness {
+  readyTopicCount: number
+  topicCount: number
+}
+
+export const TEST_PREPARATION_DAYS = 10
+const LARGE_TEST_CHAPTER_COUNT = 20
+const LARGE_TEST_READINESS_DAYS = 60
+
+export function getReadinessDayCount(test: UpcomingTest): number {
+  const isLarge = test.chapterIds.length > LARGE_TEST_CHAPTER_COUNT
+  return isLarge ? LARGE_TEST_READINESS_DAYS : TEST_PREPARATION_DAYS
+}
+
+/** A topic reviewed on or after this date is ready for `test`. */
+export function getReadinessStartDate(test: UpcomingTest): LocalDate {
+  return addDays(test.scheduledOn, -getReadinessDayCount(test))
+}
+
+export function isInPreparationPeriod(test: UpcomingTest, today: LocalDate): boolean {
+  const dayCount = countDaysBetween(today, test.scheduledOn)
+  return dayCount >= 0 && dayCount <= TEST_PREPARATION_DAYS
+}
+
+export function getReadiness(
+  test: UpcomingTest,
+  progressByTopicId: ProgressByTopicId,
+  today: LocalDate,
+  topics: Topic[] = listTopics(findChapters(test.chapterIds)),
+): Readiness {
+  const startDate = getReadinessStartDate(test)
+  const readyTopics = listCompletedTopics(progressByTopicId, topics).filter(
+    ({ progress }) => (getLastReviewDate(progress, today) ?? '') >= startDate,
+  )
+  return { readyTopicCount: readyTopics.length, topicCount: topics.length }
+}
+
+/** Tests without a recorded result, earliest first. A past one is waiting for its score. */
+export function listPendingTests(
+  upcomingTests: UpcomingTest[],
+  results: { upcomingTestId: string | null }[],
+): UpcomingTest[] {
+  const scoredTestIds = new Set(results.map((result) => result.upcomingTestId))
+  return sortBy(
+    upcomingTests.filter((test) => !scoredTestIds.has(test.id)),
+    ['scheduledOn', 'id'],
+  )
+}

@@ -1,0 +1,87 @@
+import { yupResolver } from '@hookform/resolvers/yup'
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { useForm } from 'react-hook-form'
+import { object } from 'yup'
+
+import { createFieldSchema } from '../text/fieldSchemas'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { Callout } from '../ui/Callout'
+import { TextField } from '../ui/fields/TextField'
+import { Sheet } from '../ui/sheets/Sheet'
+import { useSheet } from '../ui/sheets/useSheet'
+
+const schema = object({
+  confirmation: createFieldSchema((text) =>
+    text.toUpperCase() === 'DELETE' ? null : 'Type the word DELETE to continue.',
+  ),
+})
+
+interface DeleteAccountSheetProps {
+  isOnline: boolean
+  isPremium: boolean
+  onDelete(): Promise<void>
+  onClose(): void
+}
+
+export function DeleteAccountSheet({
+  isOnline,
+  isPremium,
+  onDelete,
+  onClose,
+}: DeleteAccountSheetProps): ReactNode {
+  const sheet = useSheet(onClose)
+  const form = useForm({ defaultValues: { confirmation: '' }, resolver: yupResolver(schema) })
+  const [hasFailed, setHasFailed] = useState(false)
+  const submitForm = form.handleSubmit(() => onDelete().catch(() => setHasFailed(true)))
+
+  const footer = (
+    <>
+      {!isOnline && (
+        <Callout
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="You are offline. Deleting needs the internet, so that your backup goes too. Nothing has been deleted."
+        />
+      )}
+      {isOnline && hasFailed && (
+        <Callout
+          tone="danger"
+          icon="alert-circle"
+          message="The deletion could not be confirmed, so everything is still on this phone. Check your connection and try again."
+        />
+      )}
+      <Button
+        variant="danger"
+        label="Delete everything"
+        isDisabled={!isOnline}
+        isBusy={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  )
+  return (
+    <Sheet title="Delete my data" controller={sheet} footer={footer}>
+      <AppText color="textSecondary">
+        This deletes your account, your backup and everything on this phone: progress, notes,
+        photos, tasks and tests. Your other devices are cleared when they next connect. It cannot be
+        undone.
+      </AppText>
+      {isPremium && (
+        <Callout
+          tone="warning"
+          icon="card-outline"
+          message="Your Premium subscription keeps billing until you cancel it in Google Play or the App Store."
+        />
+      )}
+      <TextField
+        form={form}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Sheet>
+  )
+}

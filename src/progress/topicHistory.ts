@@ -1,0 +1,50 @@
+import type { TopicEvent } from '../api/types'
+import type { Tone } from '../theme/themes'
+import { formatRelativeDate } from '../time/formatDate'
+import type { LocalDate } from '../time/localDate'
+import type { IconName } from '../ui/Icon'
+import { describeDueDate, describeStage } from './topicLabels'
+import { getDueDate } from './topicProgress'
+import type { TopicProgress } from './topicProgress'
+
+interface HistoryEntry {
+  key: string
+  title: string
+  detail: string
+  icon: IconName
+  tone: Tone
+}
+
+const ACTION_APPEARANCE: Record<TopicEvent['action'], { title: string; icon: IconName }> = {
+  complete: { title: 'Completed', icon: 'checkmark' },
+  import: { title: 'Marked as studied earlier', icon: 'checkmark-done' },
+  revise: { title: 'Revised', icon: 'repeat' },
+  reschedule: { title: 'Revision moved', icon: 'alarm-outline' },
+  reset: { title: 'Started again', icon: 'refresh' },
+  clear: { title: 'Unticked', icon: 'remove' },
+}
+
+/** The next revision, then what has happened, latest first. */
+export function listHistoryEntries(
+  progress: TopicProgress,
+  today: LocalDate,
+  intervalCount: number,
+): HistoryEntry[] {
+  const entries = progress.events.map(({ id, data }): HistoryEntry => ({
+    ...ACTION_APPEARANCE[data.action],
+    key: id,
+    detail: formatRelativeDate(data.recordedOn, today),
+    tone: 'accent',
+  }))
+  const dueOn = getDueDate(progress, today)
+  if (dueOn) {
+    entries.push({
+      key: 'next',
+      title: describeStage(progress.stage, intervalCount),
+      detail: `${dueOn < today ? 'Was due' : 'Due'} ${describeDueDate(dueOn, today)}`,
+      icon: 'time-outline',
+      tone: dueOn <= today ? 'warning' : 'accent',
+    })
+  }
+  return entries.reverse()
+}

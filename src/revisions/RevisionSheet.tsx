@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react'
+
+import { describeDueDate, describeLastReview } from '../progress/topicLabels'
+import type { TopicProgress } from '../progress/topicProgress'
+import { KeywordList } from '../syllabus/KeywordList'
+import { getChapter } from '../syllabus/syllabus'
+import type { Topic } from '../syllabus/syllabus'
+import { joinDetails } from '../text/joinDetails'
+import { addDays } from '../time/localDate'
+import type { LocalDate } from '../time/localDate'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { Columns } from '../ui/Columns'
+import { DotLabel } from '../ui/DotLabel'
+import { GlassCard } from '../ui/GlassCard'
+import { SectionHeader } from '../ui/SectionHeader'
+import { Sheet } from '../ui/sheets/Sheet'
+import { useSheet } from '../ui/sheets/useSheet'
+import { TextButton } from '../ui/TextButton'
+
+interface RevisionSheetProps {
+  topic: Topic
+  progress: TopicProgress | undefined
+  noteText: string | undefined
+  today: LocalDate
+  intervals: number[]
+  onComplete(): void
+  onReset(): void
+  onOpenTopic(): void
+  onClose(): void
+}
+
+export function RevisionSheet({
+  topic,
+  progress,
+  noteText,
+  today,
+  intervals,
+  onComplete,
+  onReset,
+  onOpenTopic,
+  onClose,
+}: RevisionSheetProps): ReactNode {
+  const sheet = useSheet(onClose)
+  const restartDate = describeDueDate(addDays(today, Math.min(...intervals)), today)
+
+  function runAndClose(action: () => void): void {
+    sheet.close()
+    action()
+  }
+
+  const footer = (
+    <>
+      <Columns>
+        <Button
+          variant="tonal"
+          icon="refresh"
+          label="I forgot this"
+          onPress={() => runAndClose(onReset)}
+        />
+        <Button icon="checkmark" label="Done" onPress={() => runAndClose(onComplete)} />
+      </Columns>
+      <AppText variant="detail" color="textSecondary" isCentered>
+        Forgot it? It comes back {restartDate} and starts again.
+      </AppText>
+    </>
+  )
+  return (
+    <Sheet title={topic.title} controller={sheet} footer={footer}>
+      <DotLabel
+        tone={topic.subjectId}
+        label={joinDetails([
+          getChapter(topic.chapterId).title,
+          progress && describeLastReview(progress, today),
+        ])}
+      />
+      <KeywordList topic={topic} />
+      <GlassCard>
+        <SectionHeader
+          title="Your notes"
+          action={<TextButton label="Open topic" onPress={() => runAndClose(onOpenTopic)} />}
+        />
+        {noteText ? (
+          <AppText variant="paragraph">{noteText}</AppText>
+        ) : (
+          <AppText color="textSecondary">No notes yet. Try recalling each point above.</AppText>
+        )}
+      </GlassCard>
+    </Sheet>
+  )
+}

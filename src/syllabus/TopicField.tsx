@@ -1,0 +1,65 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import type { FieldValues } from 'react-hook-form'
+
+import { Callout } from '../ui/Callout'
+import { DividedList } from '../ui/DividedList'
+import { Field } from '../ui/fields/Field'
+import type { FieldProps } from '../ui/fields/fieldProps'
+import { SelectBox } from '../ui/fields/SelectBox'
+import { searchTopics } from './searchTopics'
+import { findTopic } from './syllabus'
+import type { Topic } from './syllabus'
+import { TopicMatchRow } from './TopicMatchRow'
+import { TopicSearchInput } from './TopicSearchInput'
+
+const MAX_MATCH_COUNT = 8
+
+export function TopicField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+}: FieldProps<Values>): ReactNode {
+  const {
+    field: { value, onChange },
+  } = useController({ control: form.control, name })
+  const [query, setQuery] = useState<string | null>(null)
+  const matches = searchTopics(query ?? '').slice(0, MAX_MATCH_COUNT)
+
+  function selectTopic(topic: Topic): void {
+    onChange(topic.id)
+    setQuery(null)
+  }
+
+  return (
+    <Field label={label}>
+      <SelectBox
+        label={label}
+        icon="search-outline"
+        valueText={findTopic(value)?.title ?? null}
+        placeholder="Choose a topic"
+        isOpen={query !== null}
+        onPress={() => setQuery(query === null ? '' : null)}
+        onClear={() => onChange(null)}
+      />
+      {query !== null && (
+        <>
+          <TopicSearchInput query={query} onChange={setQuery} />
+          {query.trim() !== '' && matches.length === 0 && (
+            <Callout message="No topic matches. Try a shorter word." />
+          )}
+          <DividedList>
+            {matches.map((match) => (
+              <TopicMatchRow
+                key={match.topic.id}
+                match={match}
+                onPress={() => selectTopic(match.topic)}
+              />
+            ))}
+          </DividedList>
+        </>
+      )}
+    </Field>
+  )
+}
