@@ -1,0 +1,91 @@
+import { memo } from 'react'
+import type { ReactNode } from 'react'
+
+import { findTopic } from '../syllabus/syllabus'
+import { formatDuration } from '../text/duration'
+import { joinDetails } from '../text/joinDetails'
+import { formatRelativeDate, formatTime } from '../time/formatDate'
+import { toLocalTime } from '../time/localDate'
+import type { LocalDate } from '../time/localDate'
+import { Checkbox } from '../ui/Checkbox'
+import { DotLabel } from '../ui/DotLabel'
+import { ListRow } from '../ui/ListRow'
+import { Pill } from '../ui/Pill'
+import type { SwipeAction } from '../ui/SwipeActionPanel'
+import { SwipeRow } from '../ui/SwipeRow'
+import type { Task } from './task'
+
+interface TaskRowProps {
+  task: Task
+  today: LocalDate
+  onSetDone(taskId: string, isDone: boolean): void
+  onDelete(taskId: string): void
+  onEdit(task: Task): void
+}
+
+export const TaskRow = memo(function TaskRow({
+  task,
+  today,
+  onSetDone,
+  onDelete,
+  onEdit,
+}: TaskRowProps): ReactNode {
+  const isDone = task.status === 'done'
+  const detail = describeTask(task, today)
+  const toggleAction: SwipeAction = {
+    label: isDone ? 'Reopen' : 'Complete',
+    icon: isDone ? 'arrow-undo-outline' : 'checkmark',
+    tone: 'accent',
+    onTrigger: () => onSetDone(task.id, !isDone),
+  }
+  const deleteAction: SwipeAction = {
+    label: 'Delete',
+    icon: 'trash-outline',
+    tone: 'danger',
+    onTrigger: () => onDelete(task.id),
+  }
+
+  return (
+    <SwipeRow leftAction={toggleAction} rightAction={deleteAction}>
+      <ListRow
+        title={task.title}
+        titleColor={isDone ? 'textSecondary' : 'text'}
+        isStruckThrough={isDone}
+        detail={
+          detail !== '' && (
+            <DotLabel variant="detail" tone={findTopic(task.topicId)?.subjectId} label={detail} />
+          )
+        }
+        leadingControl={
+          <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
+        }
+        trailing={!isDone && task.priority === 'high' && <Pill tone="danger" label="High" />}
+        accessibilityActions={[
+          { name: 'toggle', label: toggleAction.label },
+          { name: 'delete', label: deleteAction.label },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'toggle') toggleAction.onTrigger()
+          if (nativeEvent.actionName === 'delete') deleteAction.onTrigger()
+        }}
+        onPress={() => onEdit(task)}
+      />
+    </SwipeRow>
+  )
+})
+
+function describeTask(
+  { title, topicId, dueOn, dueTime, estMinutes, priority, doneAt }: Task,
+  today: LocalDate,
+): string {
+  if (doneAt !== null) return `Done at ${formatTime(toLocalTime(doneAt))}`
+
+  const topicTitle = findTopic(topicId)?.title
+  return joinDetails([
+    dueOn !== null && dueOn < today && formatRelativeDate(dueOn, today),
+    dueTime !== null && formatTime(dueTime),
+    estMinutes !== null && formatDuration(estMinutes),
+    priority === 'low' && 'Low priority',
+    topicTitle && !title.includes(topicTitle) && topicTitle,
+  ])
+}

@@ -1,0 +1,88 @@
+import { yupResolver } from '@hookform/resolvers/yup'
+import type { ReactNode } from 'react'
+import { useController, useForm } from 'react-hook-form'
+
+import { TopicField } from '../syllabus/TopicField'
+import { formatRelativeDate, formatTime } from '../time/formatDate'
+import type { LocalDate } from '../time/localDate'
+import { Field } from '../ui/fields/Field'
+import { PickerField } from '../ui/fields/PickerField'
+import { TextField } from '../ui/fields/TextField'
+import { SegmentedControl } from '../ui/SegmentedControl'
+import { FormSheet } from '../ui/sheets/FormSheet'
+import type { Task, TaskInput } from './task'
+import { taskSchema, toTaskInput, toTaskValues } from './taskForm'
+import type { TaskValues } from './taskForm'
+
+const PRIORITY_OPTIONS = [
+  { value: 'high', label: 'High' },
+  { value: 'medium', label: 'Medium' },
+  { value: 'low', label: 'Low' },
+]
+
+interface TaskSheetProps {
+  task: Task | undefined
+  today: LocalDate
+  onSave(input: TaskInput): Promise<boolean>
+  onDelete(): void
+  onClose(): void
+}
+
+export function TaskSheet({ task, today, onSave, onDelete, onClose }: TaskSheetProps): ReactNode {
+  const form = useForm<TaskValues>({
+    defaultValues: toTaskValues(task, today),
+    resolver: yupResolver(taskSchema),
+  })
+  const { field: priority } = useController({ control: form.control, name: 'priority' })
+  return (
+    <FormSheet
+      title={task ? 'Edit task' : 'Add task'}
+      submitLabel="Save task"
+      form={form}
+      isFullHeight
+      onSubmit={(values) => onSave(toTaskInput(values))}
+      onDelete={task && onDelete}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="title"
+        label="Title"
+        placeholder="Solve 40 Ray Optics questions"
+        autoFocus={!task}
+        nextName="estimate"
+      />
+      <TopicField form={form} name="topicId" label="Topic (optional)" />
+      <PickerField
+        form={form}
+        name="dueOn"
+        label="Due date"
+        mode="date"
+        optional={{ placeholder: 'No date', initialValue: today }}
+        formatValue={(date) => formatRelativeDate(date, today)}
+      />
+      <PickerField
+        form={form}
+        name="dueTime"
+        label="Due time"
+        mode="time"
+        optional={{ placeholder: 'Add one to get a reminder', initialValue: '18:00' }}
+        formatValue={formatTime}
+      />
+      <Field label="Priority">
+        <SegmentedControl
+          label="Priority"
+          options={PRIORITY_OPTIONS}
+          value={priority.value}
+          onChange={priority.onChange}
+        />
+      </Field>
+      <TextField
+        form={form}
+        name="estimate"
+        label="Estimated minutes (optional)"
+        keyboardType="number-pad"
+      />
+    </FormSheet>
+  )
+}

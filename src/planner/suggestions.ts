@@ -1,0 +1,97 @@
+import { maxBy, sortBy } from 'es-toolkit'
+
+import type { ClassLevel, SuggestionKind, SuggestionResponse } from '../api/types'
+import { listCompletedTopics, listRemainingTopics } from '../progress/topicProgress'
+import type { ProgressByTopicId } from '../progress/topicProgress'
+import { getRevisionMinutes, listDueRevisions } from '../revisions/dueRevisions'
+import { getChapter, listChaptersForClass, listTopics } from '../syllabus/syllabus'
+import type { SubjectId, Topic } from '../syllabus/syllabus'
+import type { LocalDate } from '../time/localDate'
+import type { Task, TaskInput } from './task'
+
+const MAX_SUGGESTIONS_PER_DAY = 3
+const KIND_ORDER: SuggestionKind[] = ['overdue_revision', 'weakest_subject', 'next_topic']
+
+export interface Suggestion {
+  kind: SuggestionKind
+  topic: Topic
+}
+
+interface SuggestionInput {
+  today: LocalDate
+  classLevel: ClassLevel
+  progressByTopicId: ProgressByTopicId
+  weakestSubjectId: SubjectId
+  tasks: Task[]
+  /** The suggestions added or dismissed today. */
+  responses: SuggestionResponse[]
+}
+
+/** Takes one suggestion of each kind before a second of any kind. */
+export function listSuggestions(input: SuggestionInput): Suggestion[] {
+  const topicsByKind = listCandidateTopics(input)
+  const candidates = KIND_ORDER.flatMap((kind) => {
+    const responseCount = input.responses.filter((response) => response.kind === kind).length
+    return topicsByKind[kind]
+      .slice(0, MAX_SUGGESTIONS_PER_DAY)
+      .map((topic, index) => ({ kind, topic, rank: responseCount + index }))
+  })
+  const freeCount = Math.max(0, MAX_SUGGESTIONS_PER_DAY - input.responses.length)
+  const selectedCandidates = sortBy(candidates, ['rank']).slice(0, freeCount)
+  return candidates
+    .filter((candidate) => selectedCandidates.includes(candidate))
+    .map(({ kind, topic }) => ({ kind, topic }))
+}
+
+export function getSuggestionMinutes({ kind, topic }: Suggestion): number {
+  return kind === 'overdue_revision' ? getRevisionMinutes(topic) : topic.estMinutes
+}
+
+export function createSuggestedTask(suggestion: Suggestion, today: LocalDate): TaskInput {
+  const isRevision = suggestion.kind === 'overdue_revision'
+  return {
+    title: `${isRevision ? 'Revise' : 'Study'}: ${suggestion.topic.title}`,
+    topicId: suggestion.topic.id,
+    dueOn: today,
+    dueTime: null,
+    priority: isRevision ? 'high' : 'medium',
+    estMinutes: getSuggestionMinutes(suggestion),
+  }
+}
+
+function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Topic[]> {
+  const { today, classLevel, progressByTopicId, weakestSubjectId, tasks, responses } = input
+  const openTasks = tasks.filter((task) => task.status === 'open')
+  const excludedIds = new Set([...openTasks, ...responses].map(({ topicId }) => topicId))
+  const isAvailable = (topic: Topic): boolean => !excludedIds.has(topic.id)
+
+  const overdueTopics = listDueRevisions(listCompletedTopics(progressByTopicId), today)
+    .filter(({ dueOn }) => dueOn < today)
+    .map(({ topic }) => topic)
+  const nextTopics = listNextTopics(progressByTopicId).filter(isAvailable).slice(0, 1)
+  const weakestSubjectTopics = listTopics(listChaptersForClass(classLevel)).filter(
+    (topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic),
+  )
+  return {
+    overdue_revision: overdueTopics.filter(isAvailable),
+    weakest_subject: listRemainingTopics(progressByTopicId, weakestSubjectTopics).filter(
+      isAvailable,
+    ),
+    next_topic: nextTopics,
+  }
+}
+
+/** What remains of the chapter with the latest completion, starting after that topic. */
+function listNextTopics(progressByTopicId: ProgressByTopicId): Topic[] {
+  const studiedTopics = listCompletedTopics(progressByTopicId).filter(
+    ({ progress }) => progress.completedAt !== null,
+  )
+  const latestTopic = maxBy(studiedTopics, ({ progress }) => progress.completedAt ?? 0)?.topic
+  if (!latestTopic) return []
+
+  const remainingTopics = listRemainingTopics(
+    progressByTopicId,
+    getChapter(latestTopic.chapterId).topics,
+  )
+  return sortBy(remainingTopics, [(topic) => topic.order < latestTopic.order])
+}

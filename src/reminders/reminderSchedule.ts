@@ -1,0 +1,68 @@
+import { range, sortBy } from 'es-toolkit'
+
+import { buildDailyPlan } from '../examPlan/dailyPlan'
+import type { PlanInput } from '../examPlan/planInput'
+import { getDueTimestamp } from '../planner/task'
+import type { Task } from '../planner/task'
+import type { ScheduledNotification } from '../services/notifier'
+import { formatDuration } from '../text/duration'
+import { formatCount } from '../text/formatNumber'
+import { formatTime } from '../time/formatDate'
+import { addDays, MS_PER_MINUTE, toLocalDate, toLocalTime, toTimestamp } from '../time/localDate'
+import type { LocalTime, Timestamp } from '../time/localDate'
+import { getStudyDate } from '../time/studyDay'
+
+// iOS keeps at most 64 pending notifications.
+const MAX_REMINDER_COUNT = 60
+const DAILY_REMINDER_DAYS = 15
+const TASK_LEAD_MINUTES = 30
+const TASK_ID_PREFIX = 'task:'
+
+export interface ReminderInput {
+  planInput: PlanInput
+  tasks: Task[]
+  reminderTime: LocalTime
+  dayStartTime: LocalTime
+}
+
+/** Every reminder that should be pending, assuming that the app is not opened again. */
+export function listReminders(input: ReminderInput, now: Timestamp): ScheduledNotification[] {
+  const reminders = [...listDailyReminders(input, now), ...listTaskReminders(input.tasks)]
+  return reminders.filter(({ at }) => at > now).slice(0, MAX_REMINDER_COUNT)
+}
+
+export function isTaskReminder(reminderId: string): boolean {
+  return reminderId.startsWith(TASK_ID_PREFIX)
+}
+
+function listDailyReminders(input: ReminderInput, now: Timestamp): ScheduledNotification[] {
+  return range(DAILY_REMINDER_DAYS).flatMap((dayOffset) => {
+    const date = addDays(toLocalDate(now), dayOffset)
+    const at = toTimestamp(date, input.reminderTime)
+    const plan = buildDailyPlan({ ...input.planInput, today: getStudyDate(at, input.dayStartTime) })
+    if (plan.remainingCount === 0) return []
+    return {
+      id: `revisions:${date}`,
+      at,
+      title: `${formatCount(plan.remainingCount, 'revision')} due`,
+      body: plan.hasBacklog
+        ? 'You need not do them all today. Catch up spreads them out.'
+        : `About ${formatDuration(plan.remainingMinutes)} keeps what you learnt fresh.`,
+    }
+  })
+}
+
+function listTaskReminders(tasks: Task[]): ScheduledNotification[] {
+  const reminders = tasks.flatMap((task) => {
+    const dueAt = getDueTimestamp(task)
+    if (task.status === 'done' || dueAt === null) return []
+    return {
+      id: TASK_ID_PREFIX + task.id,
+      at: dueAt - TASK_LEAD_MINUTES * MS_PER_MINUTE,
+      title: task.title,
+      // Android can deliver late, so the text names the clock time, not the time left.
+      body: `Due at ${formatTime(toLocalTime(dueAt))}`,
+    }
+  })
+  return sortBy(reminders, ['at'])
+}
