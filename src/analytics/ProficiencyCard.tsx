@@ -1,0 +1,61 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { SUBJECT_NAMES } from '../syllabus/syllabus'
+import { formatPercent } from '../text/formatNumber'
+import { joinDetails } from '../text/joinDetails'
+import { AppText } from '../ui/AppText'
+import { Callout } from '../ui/Callout'
+import { GlassCard } from '../ui/GlassCard'
+import { MeterRow } from '../ui/MeterRow'
+import { SectionHeader } from '../ui/SectionHeader'
+import { TextButton } from '../ui/TextButton'
+import { PROFICIENCY_WEIGHTS } from './proficiency'
+import type { Proficiency } from './proficiency'
+
+const EXPLANATION =
+  `Topics completed count for ${formatPercent(PROFICIENCY_WEIGHTS.completion)}, ` +
+  `revisions on time in 30 days for ${formatPercent(PROFICIENCY_WEIGHTS.adherence)}, ` +
+  `and accuracy in your last 3 tests for ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)}. ` +
+  'A part with no data counts as 0.'
+
+export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false)
+  return (
+    <GlassCard>
+      <SectionHeader
+        title="Proficiency"
+        action={
+          <TextButton
+            label={isExpanded ? 'Hide breakdown' : 'Show breakdown'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        }
+      />
+      {proficiencies.map((proficiency) => (
+        <View key={proficiency.subjectId}>
+          <MeterRow
+            label={SUBJECT_NAMES[proficiency.subjectId]}
+            ratio={proficiency.score}
+            tone={proficiency.subjectId}
+          />
+          {isExpanded && (
+            <AppText variant="detail" color="textSecondary">
+              {describeParts(proficiency)}
+            </AppText>
+          )}
+        </View>
+      ))}
+      {isExpanded && <Callout message={EXPLANATION} />}
+    </GlassCard>
+  )
+}
+
+function describeParts({ completion, adherence, accuracy }: Proficiency): string {
+  return joinDetails([
+    `${formatPercent(completion)} completed`,
+    adherence === null ? 'no revisions yet' : `${formatPercent(adherence)} on time`,
+    accuracy === null ? 'no test answers yet' : `${formatPercent(accuracy)} accuracy`,
+  ])
+}

@@ -1,0 +1,46 @@
+import { sumBy } from 'es-toolkit'
+
+import type { StudySessionDetails } from '../api/types'
+import { findTopic, SUBJECT_IDS } from '../syllabus/syllabus'
+import type { SubjectId } from '../syllabus/syllabus'
+import { listDates } from '../time/localDate'
+import type { DateRange, LocalDate } from '../time/localDate'
+
+export interface StudyTimeSummary {
+  days: { date: LocalDate; minutes: number }[]
+  totalMinutes: number
+  averageMinutes: number
+  subjects: { subjectId: SubjectId; minutes: number }[]
+  /** Time without a topic, or whose study session is no longer in the backup. */
+  unassignedMinutes: number
+}
+
+/** `sessions` are those recorded within `range`. */
+export function summarizeStudyTime(
+  studyMinutesByDate: ReadonlyMap<LocalDate, number>,
+  sessions: StudySessionDetails[],
+  range: DateRange,
+): StudyTimeSummary {
+  const days = listDates(range).map((date) => ({
+    date,
+    minutes: studyMinutesByDate.get(date) ?? 0,
+  }))
+  const totalMinutes = sumMinutes(days)
+  const subjects = SUBJECT_IDS.map((subjectId) => ({
+    subjectId,
+    minutes: sumMinutes(
+      sessions.filter(({ topicId }) => findTopic(topicId)?.subjectId === subjectId),
+    ),
+  }))
+  return {
+    days,
+    totalMinutes,
+    averageMinutes: Math.round(totalMinutes / days.length),
+    subjects,
+    unassignedMinutes: Math.max(0, totalMinutes - sumMinutes(subjects)),
+  }
+}
+
+function sumMinutes(items: { minutes: number }[]): number {
+  return sumBy(items, (item) => item.minutes)
+}

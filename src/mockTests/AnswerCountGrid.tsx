@@ -1,0 +1,93 @@
+import { capitalize } from 'es-toolkit'
+import type { ReactNode } from 'react'
+import { useFormState, useWatch } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import { SUBJECT_NAMES } from '../syllabus/syllabus'
+import { SPACING } from '../theme/scales'
+import { AppText } from '../ui/AppText'
+import { DotLabel } from '../ui/DotLabel'
+import { FieldError } from '../ui/fields/FieldError'
+import { FormInput } from '../ui/fields/FormInput'
+import { Row } from '../ui/Row'
+import { TextButton } from '../ui/TextButton'
+import { useIsNarrow } from '../ui/useIsNarrow'
+import { ANSWER_KINDS, listVisibleSubjectIds } from './answerCounts'
+import type { MockTestValues } from './mockTestForm'
+
+export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
+  const formState = useFormState({ control: form.control })
+  const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
+  const labelStyle = useIsNarrow() ? styles.stackedLabel : styles.label
+  const subjectIds = listVisibleSubjectIds(answerCounts)
+  const fieldNames = subjectIds.flatMap((id) =>
+    ANSWER_KINDS.map((kind) => `answerCounts.${id}.${kind}` as const),
+  )
+  const error = fieldNames.map((name) => form.getFieldState(name, formState).error).find(Boolean)
+
+  return (
+    <View style={styles.grid}>
+      <Row aria-hidden canWrap>
+        <AppText variant="label" color="textSecondary" style={labelStyle}>
+          Optional
+        </AppText>
+        {ANSWER_KINDS.map((kind) => (
+          <AppText
+            key={kind}
+            variant="label"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={1.15}
+            style={styles.cell}
+          >
+            {capitalize(kind)}
+          </AppText>
+        ))}
+      </Row>
+      {subjectIds.map((subjectId) => (
+        <Row key={subjectId} canWrap>
+          <View style={labelStyle}>
+            <DotLabel tone={subjectId} label={SUBJECT_NAMES[subjectId]} />
+          </View>
+          {ANSWER_KINDS.map((kind) => {
+            const name = `answerCounts.${subjectId}.${kind}` as const
+            const nextName = fieldNames[fieldNames.indexOf(name) + 1] ?? 'score'
+            return (
+              <FormInput
+                key={kind}
+                form={form}
+                name={name}
+                nextName={nextName}
+                label={`${SUBJECT_NAMES[subjectId]} ${kind}`}
+                keyboardType="number-pad"
+                selectTextOnFocus
+                style={styles.cell}
+              />
+            )
+          })}
+        </Row>
+      ))}
+      <FieldError message={error?.message} />
+      <TextButton
+        label={
+          answerCounts.isBiologyCombined
+            ? 'Split Biology into Botany and Zoology'
+            : 'My test has one Biology section'
+        }
+        onPress={() =>
+          form.setValue('answerCounts.isBiologyCombined', !answerCounts.isBiologyCombined, {
+            shouldDirty: true,
+          })
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACING.sm },
+  label: { width: 88 },
+  stackedLabel: { width: '100%', marginBottom: SPACING.xs },
+  cell: { flex: 1, minWidth: 0, paddingHorizontal: 0, textAlign: 'center' },
+})

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+
+import { formatCount } from '../text/formatNumber'
+import { Figure } from '../ui/Figure'
+import { Pill } from '../ui/Pill'
+import { Row } from '../ui/Row'
+import { getScoreChange } from './mockTest'
+import type { MockTest, ScoreChange } from './mockTest'
+
+interface ScoreHeadlineProps {
+  label: string
+  test: MockTest
+  previousTest: MockTest | undefined
+}
+
+export function ScoreHeadline({ label, test, previousTest }: ScoreHeadlineProps): ReactNode {
+  return (
+    <Row justify="space-between" canWrap>
+      <Figure label={label} value={String(test.score)} unit={`of ${test.maxScore}`} />
+      {previousTest && renderChange(getScoreChange(previousTest, test))}
+    </Row>
+  )
+}
+
+function renderChange({ amount, unit }: ScoreChange): ReactNode {
+  const size =
+    unit === 'marks' ? formatCount(Math.abs(amount), 'mark') : `${Math.abs(amount)}% of the total`
+  if (amount > 0) return <Pill icon="arrow-up" label={`Up ${size}`} />
+  if (amount < 0) return <Pill icon="arrow-down" tone="warning" label={`Down ${size}`} />
+  return <Pill label="Same as last time" />
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+
+import type { SubjectResult } from '../api/types'
+import { SUBJECT_NAMES } from '../syllabus/syllabus'
+import { formatCount, formatPercent } from '../text/formatNumber'
+import { AppText } from '../ui/AppText'
+import { Columns } from '../ui/Columns'
+import { Figure } from '../ui/Figure'
+import { GlassCard } from '../ui/GlassCard'
+import { ProgressBar } from '../ui/ProgressBar'
+import { Row } from '../ui/Row'
+import { SectionHeader } from '../ui/SectionHeader'
+import { getAccuracy, getLostMarks, sumMarks } from './mockTest'
+
+export function SubjectBreakdown({ results }: { results: SubjectResult[] }): ReactNode {
+  const { incorrect, unattempted } = getLostMarks(results)
+  return (
+    <>
+      <SectionHeader title="Marks lost" />
+      <Columns>
+        <GlassCard>
+          <Figure label="Wrong answers" value={String(incorrect)} unit="at 5 each" />
+        </GlassCard>
+        <GlassCard>
+          <Figure label="Unattempted" value={String(unattempted)} unit="at 4 each" />
+        </GlassCard>
+      </Columns>
+      <SectionHeader title="By subject" />
+      {results.map(renderResult)}
+    </>
+  )
+}
+
+function renderResult(result: SubjectResult): ReactNode {
+  const { subjectId, correct, incorrect, unattempted } = result
+  const accuracy = getAccuracy([result])
+  return (
+    <GlassCard key={subjectId}>
+      <Row justify="space-between" canWrap>
+        <AppText variant="rowTitle">{SUBJECT_NAMES[subjectId]}</AppText>
+        <AppText variant="heading">{formatCount(sumMarks([result]), 'mark')}</AppText>
+      </Row>
+      <ProgressBar ratio={accuracy ?? 0} tone={subjectId} />
+      <Row justify="space-between" canWrap>
+        <AppText variant="detail" color="textSecondary">
+          {correct} correct · {incorrect} wrong · {unattempted} unattempted
+        </AppText>
+        {accuracy !== null && (
+          <AppText variant="label" color={subjectId}>
+            {formatPercent(accuracy)} accuracy
+          </AppText>
+        )}
+      </Row>
+    </GlassCard>
+  )
+}

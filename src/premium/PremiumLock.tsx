@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { RADII, SPACING } from '../theme/scales'
+import { useTheme } from '../theme/useTheme'
+import { AppText } from '../ui/AppText'
+import { Blur } from '../ui/Blur'
+import { BlurScope } from '../ui/BlurScope'
+import { Button } from '../ui/Button'
+import { IconTile } from '../ui/IconTile'
+
+interface PremiumLockProps {
+  /** Shown blurred behind the message. It must hold nothing that is locked. */
+  children: ReactNode
+  onUpgrade(): void
+}
+
+export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNode {
+  const { colors } = useTheme()
+  return (
+    <View style={[styles.lock, { borderColor: colors.cardBorder }]}>
+      <BlurScope
+        aria-hidden
+        style={[StyleSheet.absoluteFill, styles.preview]}
+        overlay={<Blur intensity={40} fill="frost" />}
+      >
+        {children}
+      </BlurScope>
+      <View style={[styles.message, { backgroundColor: colors.floatingSurface }]}>
+        <IconTile icon="lock-closed" />
+        <AppText role="heading" variant="heading" isCentered>
+          See every week and month
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          The free plan shows your last 7 days.
+        </AppText>
+        <Button size="small" label="Unlock with Premium" onPress={onUpgrade} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  lock: {
+    minHeight: 340,
+    justifyContent: 'center',
+    padding: SPACING.xl,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  preview: { gap: SPACING.md, pointerEvents: 'none' },
+  message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
+})

@@ -1,0 +1,108 @@
+import { useEffect, useState } from 'react'
+import type { ReactNode } from 'react'
+
+import type { Billing, Offer } from '../services/billing'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { Callout } from '../ui/Callout'
+import type { CalloutProps } from '../ui/Callout'
+import type { PurchaseOutcome } from './purchaseOutcome'
+
+const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
+  verified: { icon: 'checkmark-circle', message: 'Premium is on. Thank you!' },
+  unverified: {
+    icon: 'time-outline',
+    message:
+      'Your payment went through. Premium starts as soon as we can confirm it, so there is no need to pay again.',
+  },
+  cancelled: {
+    icon: 'information-circle-outline',
+    message: 'Purchase cancelled. You were not charged.',
+  },
+  not_found: {
+    icon: 'information-circle-outline',
+    message: 'There is no purchase to restore on this store account.',
+  },
+  unavailable: {
+    icon: 'information-circle-outline',
+    message: 'Purchases are not available right now. Everything in the free plan keeps working.',
+  },
+  offline: {
+    tone: 'warning',
+    icon: 'cloud-offline-outline',
+    message: 'You are offline. Connect to buy or restore Premium.',
+  },
+  refused: {
+    tone: 'danger',
+    icon: 'alert-circle',
+    message: 'The store declined the payment. Check your payment method and try again.',
+  },
+  invalid: {
+    tone: 'danger',
+    icon: 'alert-circle',
+    message:
+      'The store could not confirm this purchase. If you were charged, try Restore purchase.',
+  },
+  other_account: {
+    tone: 'danger',
+    icon: 'alert-circle',
+    message: 'This purchase belongs to another Smaran account. Sign in with that one to use it.',
+  },
+}
+
+interface PurchasePanelProps {
+  billing: Billing
+  isOnline: boolean
+  hasUnverifiedPurchase: boolean
+  onBuy(): Promise<PurchaseOutcome>
+  onRestore(): Promise<PurchaseOutcome>
+}
+
+export function PurchasePanel({
+  billing,
+  isOnline,
+  hasUnverifiedPurchase,
+  onBuy,
+  onRestore,
+}: PurchasePanelProps): ReactNode {
+  const [offer, setOffer] = useState<Offer | 'loading' | null>('loading')
+  const [activeRequest, setActiveRequest] = useState<'buy' | 'restore' | null>(null)
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null)
+
+  useEffect(() => {
+    if (isOnline) billing.getOffer().then(setOffer, () => setOffer(null))
+  }, [billing, isOnline])
+
+  async function runRequest(request: 'buy' | 'restore'): Promise<void> {
+    setActiveRequest(request)
+    setOutcome(await (request === 'buy' ? onBuy() : onRestore()))
+    setActiveRequest(null)
+  }
+
+  const isIdle = activeRequest === null
+  if (hasUnverifiedPurchase && isIdle) return <Callout {...NOTICES.unverified} />
+  if (!isOnline) return <Callout {...NOTICES.offline} />
+  if (offer === 'loading') return <Button label="Getting the price" isBusy />
+  if (offer === null) return <Callout {...NOTICES.unavailable} />
+  return (
+    <>
+      {outcome && outcome !== 'unverified' && isIdle && <Callout {...NOTICES[outcome]} />}
+      <Button
+        label={`Upgrade for ${offer.price} a ${offer.period}`}
+        isBusy={activeRequest === 'buy'}
+        isDisabled={!isIdle}
+        onPress={() => runRequest('buy')}
+      />
+      <Button
+        variant="tonal"
+        label="Restore purchase"
+        isBusy={activeRequest === 'restore'}
+        isDisabled={!isIdle}
+        onPress={() => runRequest('restore')}
+      />
+      <AppText variant="detail" color="textSecondary" isCentered>
+        Renews every {offer.period} until you cancel.
+      </AppText>
+    </>
+  )
+}
