@@ -1,0 +1,79 @@
+import { readData } from '../api/apiError'
+import { createPublicClient, sendRequest } from '../api/client'
+import type { HttpRequest, SendRequest } from '../api/client'
+import type { ErrorBody } from '../api/types'
+import type { Services } from '../services/services'
+import { saveCredentials } from './credentials'
+import type { Credentials } from './credentials'
+
+export interface AuthListeners {
+  onRefreshRefused(): void
+  onAccountDeleted(): void
+  onPremiumRequired(): void
+}
+
+export interface Authenticator {
+  /** Adds the access token. After a 401, refreshes it and sends the request once more. */
+  send: SendRequest
+  getCredentials(): Credentials
+  /** After this, a late response can neither store tokens nor call a listener. */
+  close(): void
+}
+
+export function createAuthenticator(
+  services: Pick<Services, 'apiUrl' | 'network' | 'secureStorage'>,
+  initialCredentials: Credentials,
+  listeners: AuthListeners,
+): Authenticator {
+  const publicClient = createPublicClient(services)
+  let credentials = initialCredentials
+  let pendingRefresh: Promise<void> | null = null
+  let isClosed = false
+
+  async function send(request: HttpRequest): Promise<Response> {
+    const { accessToken } = credentials
+    const response = await sendWithToken(request)
+    if (response.status !== 401 || isClosed) return response
+
+    // Concurrent requests share one refresh, which may already have replaced the token.
+    if (credentials.accessToken === accessToken) {
+      pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null))
+      await pendingRefresh
+    }
+    return sendWithToken(request)
+  }
+
+  async function sendWithToken(request: HttpRequest): Promise<Response> {
+    const headers = { ...request.headers, authorization: `Bearer ${credentials.accessToken}` }
+    const response = await sendRequest(services.network, { ...request, headers })
+    if (response.status === 403 && !isClosed) listeners.onPremiumRequired()
+    if (response.status === 410) reportDeletion(await response.clone().json())
+    return response
+  }
+
+  async function refreshTokens(): Promise<void> {
+    const { accountId, refreshToken } = credentials
+    const result = await publicClient.POST('/auth/refresh', { body: { accountId, refreshToken } })
+    if (isClosed) return
+    if (result.response.status === 401) listeners.onRefreshRefused()
+    if (result.response.status === 410) reportDeletion(result.error)
+
+    // Using the new refresh token retires the old one, so it must be stored before it is used.
+    const refreshedCredentials = { ...credentials, ...readData(result) }
+    await saveCredentials(services.secureStorage, refreshedCredentials)
+    credentials = refreshedCredentials
+  }
+
+  // Deletion wipes the phone, so a 410 that does not name this account is only a failed request.
+  function reportDeletion(body: ErrorBody | undefined): void {
+    if (body?.accountId === credentials.accountId && !isClosed) listeners.onAccountDeleted()
+  }
+
+  return {
+    send,
+    getCredentials: () => credentials,
+    close() {
+      isClosed = true
+    },
+  }
+}

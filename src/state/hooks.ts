@@ -1,0 +1,58 @@
+import { invariant } from 'es-toolkit'
+import { createContext, use, useEffect, useState } from 'react'
+import { useStore } from 'zustand'
+
+import type { RecordType } from '../api/types'
+import type { Queries } from '../storage/database'
+import type { Account, AccountState } from './account'
+import type { AppInstance } from './app'
+
+export const AppContext = createContext<AppInstance | null>(null)
+export const AccountContext = createContext<Account | null>(null)
+
+export function useApp(): AppInstance {
+  const app = use(AppContext)
+  invariant(app, 'useApp requires an AppContext provider')
+  return app
+}
+
+export function useAccount(): Account {
+  const account = use(AccountContext)
+  invariant(account, 'useAccount requires an AccountContext provider')
+  return account
+}
+
+export function useAccountState<Value>(selector: (state: AccountState) => Value): Value {
+  return useStore(useAccount().store, selector)
+}
+
+/** One id for the lifetime of a form, so that submitting it twice writes one record. */
+export function useRecordId(existingId: string | undefined): string {
+  const { random } = useAccount().services
+  const [id] = useState(() => existingId ?? random.createUuid())
+  return id
+}
+
+/**
+ * Runs `query`, which must be memoized, again whenever a record of `type` changes.
+ * The result is `undefined` until the first run ends. A failure reaches the error boundary.
+ */
+export function useDatabaseQuery<Result>(
+  type: RecordType,
+  query: (queries: Queries) => Promise<Result>,
+): Result | undefined {
+  const { database } = useAccount()
+  const changeCount = useAccountState((state) => state.changeCountByType[type])
+  const [outcome, setOutcome] = useState<{ result?: Result; error?: unknown }>({})
+
+  // Reads run in order, so the last result to arrive is the current one.
+  useEffect(() => {
+    database.read(query).then(
+      (result) => setOutcome({ result }),
+      (error: unknown) => setOutcome({ error }),
+    )
+  }, [database, query, changeCount])
+
+  if (outcome.error) throw outcome.error
+  return outcome.result
+}

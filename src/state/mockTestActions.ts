@@ -1,0 +1,45 @@
+import type { UpcomingTestDetails } from '../api/types'
+import type { MockTestInput } from '../mockTests/mockTest'
+import type { Account } from './account'
+import { runAction } from './runAction'
+
+/** The caller supplies the id, so saving twice writes one test. */
+export function saveMockTest(account: Account, id: string, input: MockTestInput): Promise<boolean> {
+  return runAction(account, ({ state, now }) => {
+    const createdAt = state.mockTests.find((test) => test.id === id)?.createdAt ?? now
+    return {
+      upserts: [{ type: 'mock_test', id, data: { ...input, createdAt } }],
+      message: { title: input.name, detail: `Saved · ${input.score} of ${input.maxScore}` },
+    }
+  })
+}
+
+export function deleteMockTest(account: Account, id: string): Promise<boolean> {
+  return runAction(account, ({ state }) => {
+    const test = state.mockTests.find((candidate) => candidate.id === id)
+    if (!test) return null
+    return {
+      deletions: [{ type: 'mock_test', id }],
+      message: { title: test.name, detail: 'Test deleted' },
+    }
+  })
+}
+
+export function saveUpcomingTest(
+  account: Account,
+  id: string,
+  data: UpcomingTestDetails,
+): Promise<boolean> {
+  return runAction(account, () => ({ upserts: [{ type: 'upcoming_test', id, data }] }))
+}
+
+export function deleteUpcomingTest(account: Account, id: string): Promise<boolean> {
+  return runAction(account, ({ state }) => {
+    const test = state.upcomingTests.find((candidate) => candidate.id === id)
+    if (!test) return null
+    return {
+      deletions: [{ type: 'upcoming_test', id }],
+      message: { title: test.name, detail: 'Removed from your plan' },
+    }
+  })
+}

@@ -1,0 +1,93 @@
+import type { TopicEvent } from '../api/types'
+import { planBacklog } from '../examPlan/backlog'
+import { createRescheduleEvent, createResetEvent, createReviseEvent } from '../progress/topicEvents'
+import type { Schedule, TopicState } from '../progress/topicEvents'
+import { describeOutcome, describeTopics } from '../progress/topicLabels'
+import { canRevise, isDue, listCompletedTopics, wasRevisedOn } from '../progress/topicProgress'
+import { XP_PER_REVISION } from '../progress/xp'
+import { createRevisionRecords } from '../revisions/revisionRecords'
+import type { Topic } from '../syllabus/syllabus'
+import { formatCount } from '../text/formatNumber'
+import { addDays } from '../time/localDate'
+import type { Account } from './account'
+import { runAction } from './runAction'
+import type { ActionContext, ActionResult } from './runAction'
+import { selectPlanInput } from './selectors'
+
+/** Skips topics that cannot take a revision today. */
+export function completeRevisions(account: Account, topics: Topic[]): Promise<boolean> {
+  return runAction(account, (context) =>
+    recordRevisions(context, topics, createReviseEvent, 'Revised'),
+  )
+}
+
+export function resetRevisionCycle(account: Account, topic: Topic): Promise<boolean> {
+  return runAction(account, (context) =>
+    recordRevisions(context, [topic], createResetEvent, 'Starting again'),
+  )
+}
+
+export function snoozeRevision(account: Account, topic: Topic): Promise<boolean> {
+  return runAction(account, (context) => {
+    const { state, today } = context
+    const progress = state.progressByTopicId.get(topic.id)
+    if (!progress || !isDue(progress, today)) return null
+
+    const event = createRescheduleEvent(progress, today, addDays(today, 1))
+    return {
+      upserts: createRevisionRecords(progress, event, context),
+      message: { title: topic.title, detail: 'Snoozed until tomorrow' },
+    }
+  })
+}
+
+export function rescheduleBacklog(account: Account): Promise<boolean> {
+  return runAction(account, (context) => {
+    const { assignments, todayCount } = planBacklog(selectPlanInput(context.state))
+    const moves = assignments.filter(({ dueOn, assignedDate }) => assignedDate !== dueOn)
+    if (moves.length === 0) return null
+
+    return {
+      upserts: moves.flatMap(({ progress, assignedDate }) =>
+        createRevisionRecords(
+          progress,
+          createRescheduleEvent(progress, context.today, assignedDate),
+          context,
+        ),
+      ),
+      message: {
+        title: `${formatCount(assignments.length, 'revision')} spread out`,
+        detail: `${todayCount} for today`,
+      },
+    }
+  })
+}
+
+function recordRevisions(
+  context: ActionContext,
+  topics: Topic[],
+  createEvent: (state: TopicState, schedule: Schedule) => TopicEvent,
+  summary: string,
+): ActionResult | null {
+  const { state, today } = context
+  const revisions = listCompletedTopics(state.progressByTopicId, topics)
+    .filter(({ progress }) => canRevise(progress, today))
+    .map(({ topic, progress }) => ({ topic, progress, event: createEvent(progress, context) }))
+  if (revisions.length === 0) return null
+
+  const xp =
+    revisions.filter(({ progress }) => !wasRevisedOn(progress, today)).length * XP_PER_REVISION
+  return {
+    upserts: revisions.flatMap(({ progress, event }) =>
+      createRevisionRecords(progress, event, context),
+    ),
+    message: {
+      title: describeTopics(revisions.map(({ topic }) => topic)),
+      detail: describeOutcome(
+        summary,
+        xp,
+        revisions.map(({ event }) => event),
+      ),
+    },
+  }
+}

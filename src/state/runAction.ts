@@ -1,0 +1,126 @@
+import { uniq } from 'es-toolkit'
+
+import type { SyncRecord } from '../api/types'
+import type { Queries } from '../storage/database'
+import { updateLocalState } from '../storage/localState'
+import type { LocalState } from '../storage/localState'
+import { getOutboxCounts } from '../storage/outbox'
+import { saveChanges } from '../storage/recordWrites'
+import type { RecordChanges } from '../storage/recordWrites'
+import type { StudyTimer } from '../study/timer'
+import type { LocalDate, Timestamp } from '../time/localDate'
+import type { Account, AccountState, SnackbarMessage } from './account'
+import { findMilestone } from './findMilestone'
+import { reloadReadModels } from './readModels'
+import { selectIntervals, selectTimer, selectToday } from './selectors'
+
+export interface ActionContext {
+  state: AccountState
+  queries: Queries
+  now: Timestamp
+  today: LocalDate
+  intervals: number[]
+  createId(): string
+}
+
+export interface ActionResult extends RecordChanges {
+  localState?: Partial<LocalState>
+  /** Shown in the snackbar, with Undo when the action changed records. */
+  message?: Omit<SnackbarMessage, 'undo'>
+}
+
+/** Returns `null` when there is nothing to do, as on the second tap of a double tap. */
+type Action = (context: ActionContext) => ActionResult | null | Promise<ActionResult | null>
+
+const SAVE_FAILED_MESSAGE = {
+  title: 'That could not be saved',
+  detail: 'Check that your phone has free space, then try again.',
+}
+
+/**
+ * Runs one user action as one transaction, and updates the store only after it commits.
+ * Resolves to `false`, and tells the student, when the write fails.
+ */
+export function runAction(account: Account, action: Action): Promise<boolean> {
+  const { database, jobs, mutex, store } = account
+  return mutex.runExclusive(async () => {
+    try {
+      store.setState(await database.write((queries) => applyAction(account, queries, action)))
+    } catch (error) {
+      console.error(error)
+      store.setState({ snackbar: { ...SAVE_FAILED_MESSAGE } })
+      return false
+    }
+    const { isOnline, pendingActionCount } = store.getState()
+    if (isOnline && pendingActionCount > 0) jobs.sync.request()
+    return true
+  })
+}
+
+/** The parts of the state that `changedRecords` make stale, read again from the database. */
+export async function readStateChanges(
+  queries: Queries,
+  state: AccountState,
+  changedRecords: SyncRecord[],
+): Promise<Partial<AccountState>> {
+  const changeCountByType = { ...state.changeCountByType }
+  for (const type of uniq(changedRecords.map((record) => record.type))) {
+    changeCountByType[type] = (changeCountByType[type] ?? 0) + 1
+  }
+  return {
+    ...(await reloadReadModels(queries, state, changedRecords)),
+    ...(await getOutboxCounts(queries)),
+    changeCountByType,
+  }
+}
+
+async function applyAction(
+  account: Account,
+  queries: Queries,
+  action: Action,
+): Promise<Partial<AccountState>> {
+  const { clock, random } = account.services
+  const now = clock.now()
+  const state = { ...account.store.getState(), now }
+  const createId = (): string => random.createUuid()
+  const result = await action({
+    state,
+    queries,
+    now,
+    today: selectToday(state),
+    intervals: selectIntervals(state),
+    createId,
+  })
+  if (!result) return { now }
+
+  const { savedRecords, inverseChanges } = await saveChanges(queries, result, {
+    actionId: createId(),
+    now,
+  })
+  const changes = { ...(await readStateChanges(queries, state, savedRecords)), now }
+
+  if (result.localState) {
+    await updateLocalState(queries, result.localState)
+    changes.localState = { ...state.localState, ...result.localState }
+  }
+  if (result.message) {
+    const undo = (): Promise<boolean> =>
+      undoAction(account, inverseChanges, result.localState && selectTimer(state))
+    changes.snackbar = savedRecords.length > 0 ? { ...result.message, undo } : result.message
+    changes.milestone = findMilestone(state, { ...state, ...changes }, savedRecords)
+  }
+  return changes
+}
+
+/** Undoing a Stop also brings its timer back, unless another has been started since. */
+function undoAction(
+  account: Account,
+  inverseChanges: RecordChanges,
+  stoppedTimer: StudyTimer | null | undefined,
+): Promise<boolean> {
+  return runAction(account, ({ state }) =>
+    stoppedTimer && !selectTimer(state)
+      ? { ...inverseChanges, localState: { timer: stoppedTimer } }
+      : inverseChanges,
+  )
+}

@@ -1,0 +1,86 @@
+import { sumBy } from 'es-toolkit'
+
+import { listRecords } from '../storage/recordQueries'
+import { createSessionRecords, listSessionKeys } from '../study/studySession'
+import type { StudySession } from '../study/studySession'
+import { createTimer, isTimerCapped, pauseTimer, resumeTimer } from '../study/timer'
+import { listTimerSessions } from '../study/timerSessions'
+import { getStudyTitle } from '../study/studyTitle'
+import { formatDuration } from '../text/duration'
+import type { Account } from './account'
+import { runAction } from './runAction'
+import { selectTimer } from './selectors'
+
+/** A timer that is running for another topic is saved first. */
+export async function startTimer(account: Account, topicId: string | null): Promise<void> {
+  const previousTimer = selectTimer(account.store.getState())
+  if (previousTimer && previousTimer.topicId !== topicId) await stopTimer(account)
+  await runAction(account, ({ state, now }) =>
+    selectTimer(state) ? null : { localState: { timer: createTimer(topicId, now) } },
+  )
+}
+
+export function setTimerPaused(account: Account, isPaused: boolean): Promise<boolean> {
+  return runAction(account, ({ state, now }) => {
+    const timer = selectTimer(state)
+    if (!timer) return null
+    return { localState: { timer: isPaused ? pauseTimer(timer, now) : resumeTimer(timer, now) } }
+  })
+}
+
+/** A timer that has reached its cap is saved only after the student confirms the time. */
+export async function stopTimer(account: Account): Promise<void> {
+  const timer = selectTimer(account.store.getState())
+  if (timer && isTimerCapped(timer, account.services.clock.now())) {
+    account.store.setState({ isConfirmingTimer: true })
+  } else {
+    await saveTimer(account)
+  }
+}
+
+export function saveTimer(account: Account, correctedMinutes?: number): Promise<boolean> {
+  return runAction(account, ({ state, now, createId }) => {
+    const timer = selectTimer(state)
+    if (!timer) return null
+
+    const { dayStartTime } = state.profile
+    const sessions = listTimerSessions(timer, { now, dayStartTime, correctedMinutes })
+    const minutes = sumBy(sessions, (session) => session.minutes)
+    return {
+      upserts: sessions.flatMap((session) => createSessionRecords({ id: createId(), ...session })),
+      localState: { timer: null },
+      message: {
+        title: getStudyTitle(timer.topicId),
+        detail:
+          minutes > 0 ? `${formatDuration(minutes)} saved` : 'Under a minute, so nothing was saved',
+      },
+    }
+  })
+}
+
+export function discardTimer(account: Account): Promise<boolean> {
+  return runAction(account, () => ({ localState: { timer: null } }))
+}
+
+/** The caller supplies the id, so saving twice writes one study session. */
+export function saveStudySession(account: Account, session: StudySession): Promise<boolean> {
+  return runAction(account, () => ({
+    upserts: createSessionRecords(session),
+    message: {
+      title: getStudyTitle(session.topicId),
+      detail: `${formatDuration(session.minutes)} saved`,
+    },
+  }))
+}
+
+export function deleteStudySession(account: Account, id: string): Promise<boolean> {
+  return runAction(account, async ({ queries }) => {
+    const [record] = await listRecords(queries, 'study_session', { ids: [id] })
+    if (!record) return null
+    const { topicId, minutes } = record.data
+    return {
+      deletions: listSessionKeys(id),
+      message: { title: getStudyTitle(topicId), detail: `${formatDuration(minutes)} deleted` },
+    }
+  })
+}

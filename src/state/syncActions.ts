@@ -1,0 +1,39 @@
+import type { SyncRecord } from '../api/types'
+import { getLocalState } from '../storage/localState'
+import { syncRecords } from '../sync/syncRecords'
+import type { Account } from './account'
+import { readStateChanges } from './runAction'
+
+/** The attempt of the sync job. Pages pulled before a failure still reach the store. */
+export async function syncAccount(account: Account, failureCount: number): Promise<void> {
+  const { api, database, jobs, services, store } = account
+  const pulledRecords: SyncRecord[] = []
+  function onRecordsPulled(records: SyncRecord[]): void {
+    pulledRecords.push(...records)
+    store.setState((state) => ({ pulledRecordCount: state.pulledRecordCount + records.length }))
+  }
+
+  let hasSyncFailed = true
+  store.setState({ isSyncing: true })
+  try {
+    await syncRecords({ api, clock: services.clock, database, failureCount, onRecordsPulled })
+    hasSyncFailed = false
+  } finally {
+    await publishSyncResult(account, pulledRecords, hasSyncFailed)
+  }
+  jobs.photos.request()
+}
+
+function publishSyncResult(
+  { database, mutex, store }: Account,
+  pulledRecords: SyncRecord[],
+  hasSyncFailed: boolean,
+): Promise<void> {
+  return mutex.runExclusive(async () => {
+    const changes = await database.read(async (queries) => ({
+      ...(await readStateChanges(queries, store.getState(), pulledRecords)),
+      localState: await getLocalState(queries),
+    }))
+    store.setState({ ...changes, hasSyncFailed, isSyncing: false })
+  })
+}

@@ -1,0 +1,49 @@
+import { takeWhile } from 'es-toolkit'
+
+import { readData } from '../api/apiError'
+import type { ApiClient } from '../api/client'
+import type { Database } from '../storage/database'
+import { deleteAcceptedEntries, listOutboxEntries, markEntryRejected } from '../storage/outbox'
+import type { OutboxEntry } from '../storage/outbox'
+
+const MAX_BATCH_RECORDS = 2000
+const MAX_BATCH_BYTES = 512 * 1024
+
+interface PushOptions {
+  api: ApiClient
+  database: Database
+  /** Each recent failure halves the batch, so a slow connection still finishes within the timeout. */
+  failureCount: number
+}
+
+export async function pushOutbox({ api, database, failureCount }: PushOptions): Promise<void> {
+  const maxByteCount = MAX_BATCH_BYTES / 2 ** Math.min(failureCount, 5)
+  let batch = await readBatch(database, maxByteCount)
+  while (batch.length > 0) {
+    await pushBatch(api, database, batch)
+    batch = await readBatch(database, maxByteCount)
+  }
+}
+
+/** Holds at least one entry unless the outbox is empty. */
+async function readBatch(database: Database, maxByteCount: number): Promise<OutboxEntry[]> {
+  const entries = await database.read((queries) => listOutboxEntries(queries, MAX_BATCH_RECORDS))
+  let byteCount = 0
+  return takeWhile(entries, (entry, index) => {
+    byteCount += entry.byteCount
+    return index === 0 || byteCount <= maxByteCount
+  })
+}
+
+async function pushBatch(api: ApiClient, database: Database, batch: OutboxEntry[]): Promise<void> {
+  const body = { records: batch.map((entry) => entry.record) }
+  const { rejectedRecords } = readData(await api.POST('/sync/push', { body }))
+
+  await database.write(async (queries) => {
+    for (const { index, reason } of rejectedRecords) {
+      const entry = batch[index]
+      if (entry) await markEntryRejected(queries, entry.sequence, reason)
+    }
+    await deleteAcceptedEntries(queries, Math.max(...batch.map((entry) => entry.sequence)))
+  })
+}
