@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useEffect } from 'react'
+import type { ReactNode } from 'react'
+
+import type { TabParams } from '../screens/routes'
+import { useRouter } from '../screens/useRouter'
+import { useAccount, useAccountState } from '../state/hooks'
+import { TabLayout } from './TabLayout'
+import { TABS } from './tabs'
+import { TabStack } from './TabStack'
+
+const Tab = createBottomTabNavigator<TabParams>()
+
+export function MainTabs(): ReactNode {
+  useRequestedScreen()
+  return (
+    <Tab.Navigator
+      initialRouteName="HomeTab"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // Android can blur the screens only from outside them, so `TabLayout` draws the tab bar.
+      tabBar={() => null}
+      layout={(props) => <TabLayout {...props} />}
+    >
+      {TABS.map(({ screen }) => (
+        <Tab.Screen key={screen} name={`${screen}Tab`}>
+          {() => <TabStack firstScreen={screen} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  )
+}
+
+function useRequestedScreen(): void {
+  const { store } = useAccount()
+  const router = useRouter()
+  const screen = useAccountState((state) => state.requestedScreen)
+
+  useEffect(() => {
+    if (screen === null) return
+    store.setState({ requestedScreen: null })
+    if (screen === 'Paywall') router.navigate(screen)
+    else router.openTab({ screen })
+  }, [router, screen, store])
+}

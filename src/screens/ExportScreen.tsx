@@ -1,0 +1,81 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import { shareExport } from '../state/exportActions'
+import type { ExportFormat } from '../state/exportActions'
+import { useAccount } from '../state/hooks'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { Callout } from '../ui/Callout'
+import { GlassCard } from '../ui/GlassCard'
+import { IconTile } from '../ui/IconTile'
+import { Row } from '../ui/Row'
+import { Screen } from '../ui/Screen'
+import { useRouter } from './useRouter'
+
+const FORMATS = [
+  {
+    format: 'pdf',
+    icon: 'document-text-outline',
+    title: 'Progress report',
+    description:
+      'An A4 report to show a parent or teacher, with your subjects, tests, topics, notes and study sessions.',
+    buttonLabel: 'Export PDF',
+  },
+  {
+    format: 'csv',
+    icon: 'grid-outline',
+    title: 'Spreadsheet',
+    description:
+      'Every topic, note, study session, test and task in one CSV file that any spreadsheet app opens.',
+    buttonLabel: 'Export spreadsheet',
+  },
+] as const
+
+export function ExportScreen(): ReactNode {
+  const account = useAccount()
+  const router = useRouter()
+  const [activeFormat, setActiveFormat] = useState<ExportFormat | null>(null)
+  const [hasFailed, setHasFailed] = useState(false)
+
+  async function exportFile(format: ExportFormat): Promise<void> {
+    setActiveFormat(format)
+    setHasFailed(false)
+    await shareExport(account, format).catch(() => setHasFailed(true))
+    setActiveFormat(null)
+  }
+
+  return (
+    <Screen title="Export" onBack={router.goBack}>
+      {hasFailed && (
+        <Callout
+          tone="danger"
+          icon="alert-circle"
+          message="The file could not be made. Check that your phone has free space, then try again."
+        />
+      )}
+      {FORMATS.map(({ format, icon, title, description, buttonLabel }) => (
+        <GlassCard key={format}>
+          <Row gap="md">
+            <IconTile icon={icon} />
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          </Row>
+          <AppText color="textSecondary">{description}</AppText>
+          <Button
+            icon="share-outline"
+            variant={format === 'pdf' ? 'primary' : 'tonal'}
+            label={activeFormat === format ? 'Preparing your file' : buttonLabel}
+            isBusy={activeFormat === format}
+            isDisabled={activeFormat !== null}
+            onPress={() => exportFile(format)}
+          />
+        </GlassCard>
+      ))}
+      <AppText variant="detail" color="textSecondary" isCentered>
+        Exports work offline. Anyone you send a file to can read it.
+      </AppText>
+    </Screen>
+  )
+}

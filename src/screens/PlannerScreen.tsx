@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import type { Task } from '../planner/task'
+import { getDayWorkload } from '../planner/taskSections'
+import { WorkloadCard } from '../planner/WorkloadCard'
+import { useAccount, useAccountState } from '../state/hooks'
+import { selectProfile, selectTaskSections, selectTodayTasks } from '../state/selectors'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { FloatingButton } from '../ui/FloatingButton'
+import { ListScreen } from '../ui/ListScreen'
+import { SectionHeader } from '../ui/SectionHeader'
+import { SuggestionStrip } from './containers/SuggestionStrip'
+import { SyncBadge } from './containers/SyncBadge'
+import { TaskEditor } from './containers/TaskEditor'
+import { TaskList } from './containers/TaskList'
+
+export function PlannerScreen(): ReactNode {
+  const { jobs } = useAccount()
+  const { dailyGoalMin } = useAccountState(selectProfile)
+  const todayTasks = useAccountState(selectTodayTasks)
+  const sections = useAccountState(selectTaskSections)
+  const [editedTask, setEditedTask] = useState<Task | null>(null)
+  const [isAdding, setIsAdding] = useState(false)
+
+  return (
+    <ListScreen
+      icon="calendar-outline"
+      title="Planner"
+      actions={<SyncBadge />}
+      items={sections}
+      getKey={(section) => section.title}
+      renderItem={({ title, tasks }) => (
+        <>
+          <SectionHeader title={title} />
+          <TaskList tasks={tasks} onEdit={setEditedTask} />
+        </>
+      )}
+      onRefresh={jobs.sync.runNow}
+      overlay={
+        <>
+          {sections.length > 0 && (
+            <FloatingButton label="Add task" onPress={() => setIsAdding(true)} />
+          )}
+          {isAdding && <TaskEditor onClose={() => setIsAdding(false)} />}
+          {editedTask && <TaskEditor task={editedTask} onClose={() => setEditedTask(null)} />}
+        </>
+      }
+    >
+      <WorkloadCard workload={getDayWorkload(todayTasks)} goalMinutes={dailyGoalMin} />
+      <SuggestionStrip />
+      {sections.length === 0 && (
+        <EmptyState
+          illustration="tasks"
+          title="No tasks — add one or take a suggestion"
+          message="Keep homework, question practice and reading in one list."
+          action={<Button icon="add" label="Add task" onPress={() => setIsAdding(true)} />}
+        />
+      )}
+    </ListScreen>
+  )
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+
+import { StatCard } from '../../home/StatCard'
+import { getLevelProgress } from '../../progress/xp'
+import { useAccount, useAccountState } from '../../state/hooks'
+import {
+  selectMinutesToday,
+  selectProfile,
+  selectTimer,
+  selectTotalXp,
+} from '../../state/selectors'
+import { startTimer } from '../../state/studyActions'
+import { formatCompactDuration } from '../../text/duration'
+import { formatNumber } from '../../text/formatNumber'
+import { Columns } from '../../ui/Columns'
+import { IconButton } from '../../ui/IconButton'
+import { useRouter } from '../useRouter'
+
+export function DailyStats(): ReactNode {
+  const account = useAccount()
+  const router = useRouter()
+  const { dailyGoalMin } = useAccountState(selectProfile)
+  const minutesToday = useAccountState(selectMinutesToday)
+  const timer = useAccountState(selectTimer)
+  const totalXp = useAccountState(selectTotalXp)
+  const { level, nextLevelXp, ratio } = getLevelProgress(totalXp)
+
+  return (
+    <Columns>
+      <StatCard
+        label="Studied today"
+        value={formatCompactDuration(minutesToday)}
+        unit={`of ${formatCompactDuration(dailyGoalMin)}`}
+        ratio={minutesToday / dailyGoalMin}
+        action={
+          !timer && (
+            <IconButton
+              icon="play-circle"
+              size={26}
+              color="accent"
+              label="Start timer"
+              onPress={() => startTimer(account, null)}
+            />
+          )
+        }
+        onPress={() => router.navigate('StudyTime')}
+      />
+      <StatCard
+        label={`Level ${level}`}
+        value={formatNumber(totalXp)}
+        unit={`of ${formatNumber(nextLevelXp)} XP`}
+        ratio={ratio}
+        onPress={() => router.openTab({ screen: 'Progress', params: { section: 'analytics' } })}
+      />
+    </Columns>
+  )
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react'
+
+import { ExamDateSheet } from '../../profile/ExamDateSheet'
+import { ReminderTimeSheet } from '../../profile/ReminderTimeSheet'
+import {
+  CLASS_LEVEL_OPTIONS,
+  DAILY_GOAL_OPTIONS,
+  DAY_START_OPTIONS,
+  REVISION_LIMIT_OPTIONS,
+} from '../../profile/settingOptions'
+import { useAccount, useAccountState } from '../../state/hooks'
+import { saveSetting } from '../../state/profileActions'
+import { selectPlanInput, selectProfile } from '../../state/selectors'
+import { DurationSheet } from '../../ui/sheets/DurationSheet'
+import { OptionSheet } from '../../ui/sheets/OptionSheet'
+
+export type EditableSetting =
+  | 'classLevel'
+  | 'examDate'
+  | 'dailyGoalMin'
+  | 'dailyRevisionLimitMin'
+  | 'reminderTime'
+  | 'dayStartTime'
+
+export function SettingEditor({
+  name,
+  onClose,
+}: {
+  name: EditableSetting
+  onClose(): void
+}): ReactNode {
+  const account = useAccount()
+  const profile = useAccountState(selectProfile)
+  const { today, examDate, limitMinutes } = useAccountState(selectPlanInput)
+
+  switch (name) {
+    case 'examDate':
+      return (
+        <ExamDateSheet
+          examDate={examDate}
+          today={today}
+          onSave={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+    case 'reminderTime':
+      return (
+        <ReminderTimeSheet
+          reminderTime={profile.reminderTime}
+          onSave={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+    case 'dailyGoalMin':
+      return (
+        <DurationSheet
+          title="Daily goal"
+          message="The time you can give to study on a usual day, revision included."
+          minutes={profile.dailyGoalMin}
+          {...DAILY_GOAL_OPTIONS}
+          onSave={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+    case 'dailyRevisionLimitMin':
+      return (
+        <DurationSheet
+          title="Daily revision limit"
+          message="Extra revisions and Catch up stay within this time. It is half your daily goal until you change it."
+          minutes={limitMinutes}
+          {...REVISION_LIMIT_OPTIONS}
+          onSave={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+    case 'classLevel':
+      return (
+        <OptionSheet
+          label="Which class are you in?"
+          message="In Class 11, suggestions and weak areas leave out Class 12 chapters."
+          options={CLASS_LEVEL_OPTIONS}
+          value={profile.classLevel}
+          onChange={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+    case 'dayStartTime':
+      return (
+        <OptionSheet
+          label="My day starts at"
+          message="If you study past midnight, anything before this time counts for the day before."
+          options={DAY_START_OPTIONS}
+          value={profile.dayStartTime}
+          onChange={(value) => saveSetting(account, { name, value })}
+          onClose={onClose}
+        />
+      )
+  }
+}

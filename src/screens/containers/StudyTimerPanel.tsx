@@ -1,0 +1,34 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import { useAccount, useAccountState } from '../../state/hooks'
+import { selectTimer } from '../../state/selectors'
+import { setTimerPaused, startTimer, stopTimer } from '../../state/studyActions'
+import { TimerCard } from '../../study/TimerCard'
+import type { TimerDialProps } from '../../study/TimerDial'
+import { StudySessionEditor } from './StudySessionEditor'
+
+interface StudyTimerPanelProps extends Pick<TimerDialProps, 'target'> {
+  topicId: string | null
+}
+
+export function StudyTimerPanel({ topicId, target }: StudyTimerPanelProps): ReactNode {
+  const account = useAccount()
+  const timer = useAccountState(selectTimer)
+  const [isLogging, setIsLogging] = useState(false)
+  return (
+    <>
+      <TimerCard
+        topicId={topicId}
+        timer={timer}
+        clock={account.services.clock}
+        target={target}
+        onStart={() => startTimer(account, topicId)}
+        onSetPaused={(isPaused) => setTimerPaused(account, isPaused)}
+        onStop={() => stopTimer(account)}
+        onLogMinutes={() => setIsLogging(true)}
+      />
+      {isLogging && <StudySessionEditor topicId={topicId} onClose={() => setIsLogging(false)} />}
+    </>
+  )
+}

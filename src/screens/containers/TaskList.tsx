@@ -1,0 +1,39 @@
+import { useCallback } from 'react'
+import type { ReactNode } from 'react'
+
+import type { Task } from '../../planner/task'
+import { TaskRow } from '../../planner/TaskRow'
+import { useAccount, useAccountState } from '../../state/hooks'
+import { selectToday } from '../../state/selectors'
+import { deleteTask, setTaskDone } from '../../state/taskActions'
+import { ListCard } from '../../ui/ListCard'
+
+export function TaskList({
+  tasks,
+  onEdit,
+}: {
+  tasks: Task[]
+  onEdit(task: Task): void
+}): ReactNode {
+  const account = useAccount()
+  const today = useAccountState(selectToday)
+  const handleSetDone = useCallback(
+    (id: string, isDone: boolean) => setTaskDone(account, id, isDone),
+    [account],
+  )
+  const handleDelete = useCallback((id: string) => deleteTask(account, id), [account])
+  return (
+    <ListCard>
+      {tasks.map((task) => (
+        <TaskRow
+          key={task.id}
+          task={task}
+          today={today}
+          onSetDone={handleSetDone}
+          onDelete={handleDelete}
+          onEdit={onEdit}
+        />
+      ))}
+    </ListCard>
+  )
+}
