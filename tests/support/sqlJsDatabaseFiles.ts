@@ -1,0 +1,43 @@
+import initSqlJs from 'sql.js'
+import type { Database } from 'sql.js'
+
+import type { DatabaseFiles } from '../../src/services/databaseFiles'
+
+export interface SqlJsDatabaseFiles extends DatabaseFiles {
+  filesByName: Map<string, { key: string; database: Database }>
+  /** Makes every commit fail, as a full disk does. */
+  isDiskFull: boolean
+}
+
+/** Real SQLite in memory. A file outlives its connection, and opens only with its own key. */
+export function createSqlJsDatabaseFiles(): SqlJsDatabaseFiles {
+  const files: SqlJsDatabaseFiles = {
+    filesByName: new Map(),
+    isDiskFull: false,
+
+    async open(fileName, key) {
+      const { Database } = await initSqlJs()
+      const file = files.filesByName.get(fileName) ?? { key, database: new Database() }
+      if (file.key !== key) throw new Error(`file is not a database: ${fileName}`)
+      files.filesByName.set(fileName, file)
+
+      let isOpen = true
+      return {
+        async execute(sql, parameters) {
+          if (!isOpen) throw new Error(`the connection to ${fileName} is closed`)
+          if (files.isDiskFull && sql === 'commit') throw new Error('database or disk is full')
+          return file.database.exec(sql, parameters)[0]?.values ?? []
+        },
+        async close() {
+          isOpen = false
+        },
+      }
+    },
+
+    async delete(fileName) {
+      files.filesByName.get(fileName)?.database.close()
+      files.filesByName.delete(fileName)
+    },
+  }
+  return files
+}
