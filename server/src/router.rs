@@ -8,6 +8,7 @@ use axum::{
     response::Response,
 };
 use tower_http::{
+    CompressionLevel,
     compression::{CompressionLayer, DefaultPredicate, Predicate, predicate::SizeAbove},
     trace::{DefaultOnResponse, TraceLayer},
 };
@@ -26,6 +27,8 @@ use crate::{
     sync::socket::{LiveAuthentication, LiveMessage},
 };
 
+/// Compresses a page of records almost as well as the default level, in less time.
+const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(4);
 const MIN_COMPRESSED_BYTES: u64 = 1024;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
@@ -56,6 +59,7 @@ fn build_account_routes() -> OpenApiRouter<AppState> {
 pub fn build_router(state: &AppState) -> anyhow::Result<Router> {
     let pages = routes::pages::build_file_service(&state.config.public_directory)?;
     let compression = CompressionLayer::new()
+        .quality(GZIP_LEVEL)
         .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BYTES)));
     let request_log = TraceLayer::new_for_http()
         .make_span_with(create_request_span)
