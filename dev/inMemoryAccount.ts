@@ -1,13 +1,9 @@
-import { sortBy } from 'es-toolkit'
-
-import type { components } from '../src/api/schema.generated'
 import type { SyncRecord } from '../src/api/types'
 import type { SocketHandlers } from '../src/services/network'
 import type { Timestamp } from '../src/time/localDate'
+import { createErrorResponse } from './inMemoryErrors'
 
-type Schemas = components['schemas']
-
-const PAGE_SIZE = 2000
+const MS_PER_YEAR = 365 * 86_400_000
 
 export interface ServerAccount {
   id: string
@@ -16,7 +12,9 @@ export interface ServerAccount {
   version: number
   syncEpoch: string
   premiumExpiresAt: Timestamp | null
+  purchaseTokens: Set<string>
   rowsByKey: Map<string, { version: number; record: SyncRecord }>
+  photosById: Map<string, Uint8Array<ArrayBuffer>>
   sockets: Set<SocketHandlers>
 }
 
@@ -28,46 +26,41 @@ export function createServerAccount(name: string): ServerAccount {
     version: 0,
     syncEpoch: crypto.randomUUID(),
     premiumExpiresAt: null,
+    purchaseTokens: new Set(),
     rowsByKey: new Map(),
+    photosById: new Map(),
     sockets: new Set(),
   }
 }
 
-export function pushRecords(
+/** Confirms the token `dev:<anything>` for one year, as the dev server does. */
+export function verifyPurchase(
   account: ServerAccount,
-  { records }: Schemas['PushRequest'],
-): Schemas['PushResponse'] {
-  for (const record of records) {
-    const key = `${record.type}/${record.id}`
-    account.version += 1
-    if (record.updatedAt > (account.rowsByKey.get(key)?.record.updatedAt ?? -1)) {
-      account.rowsByKey.set(key, { version: account.version, record })
-    }
+  purchaseToken: string,
+  { accounts, now }: { accounts: ServerAccount[]; now: Timestamp },
+): Response {
+  if (!purchaseToken.startsWith('dev:')) {
+    return createErrorResponse('purchase_not_confirmed', 'purchaseToken has no subscription')
   }
-  account.sockets.forEach((socket) => socket.onMessage('{"type":"changed"}'))
-  return { rejectedRecords: [] }
+  if (accounts.some((other) => other !== account && other.purchaseTokens.has(purchaseToken))) {
+    return createErrorResponse('purchase_already_claimed', 'purchaseToken has another owner')
+  }
+  if (account.premiumExpiresAt === null) account.syncEpoch = crypto.randomUUID()
+  account.purchaseTokens.add(purchaseToken)
+  account.premiumExpiresAt = now + MS_PER_YEAR
+  return Response.json({ premiumExpiresAt: account.premiumExpiresAt })
 }
 
-export function pullRecords(account: ServerAccount, since: number): Schemas['PullResponse'] {
-  const rows = sortBy(
-    [...account.rowsByKey.values()].filter(({ version }) => version > since),
-    ['version'],
-  )
-  const page = rows.slice(0, PAGE_SIZE)
-  return {
-    records: page.map(({ record }) => record),
-    cursor: page.at(-1)?.version ?? since,
-    hasMore: rows.length > PAGE_SIZE,
-    syncEpoch: account.syncEpoch,
-    premiumExpiresAt: account.premiumExpiresAt,
+export function clearExpiredPremium(account: ServerAccount, now: Timestamp): void {
+  if (account.premiumExpiresAt !== null && account.premiumExpiresAt <= now) {
+    account.premiumExpiresAt = null
   }
 }
 
-export function grantPremium(
-  account: ServerAccount,
-  now: Timestamp,
-): { premiumExpiresAt: Timestamp } {
+/** The state after an operator restores a backup from before the account's first push. */
+export function resetAccountData(account: ServerAccount): void {
+  account.version = 0
   account.syncEpoch = crypto.randomUUID()
-  account.premiumExpiresAt = now + 365 * 86_400_000
-  return { premiumExpiresAt: account.premiumExpiresAt }
+  account.rowsByKey.clear()
+  account.photosById.clear()
 }

@@ -1,12 +1,22 @@
-import type { components } from '../src/api/schema.generated'
-import type { ErrorBody } from '../src/api/types'
+import { isJSON } from 'es-toolkit'
+
 import type { Clock } from '../src/services/device'
 import type { Socket, SocketHandlers } from '../src/services/network'
 import type { Transport } from './fakes/fakeNetwork'
-import { createServerAccount, grantPremium, pullRecords, pushRecords } from './inMemoryAccount'
+import { clearExpiredPremium, resetAccountData, verifyPurchase } from './inMemoryAccount'
 import type { ServerAccount } from './inMemoryAccount'
+import { refreshTokens, signIn, signOut } from './inMemoryAuth'
+import type { AuthState } from './inMemoryAuth'
+import {
+  createDeletedResponse,
+  createErrorResponse,
+  createUnauthorizedResponse,
+} from './inMemoryErrors'
+import { downloadPhoto, uploadPhoto } from './inMemoryPhotos'
+import { CHANGED_MESSAGE, pullRecords, pushRecords } from './inMemorySync'
 
-type Schemas = components['schemas']
+const UNAUTHORIZED_CLOSE_CODE = 4401
+const ACCOUNT_DELETED_CLOSE_CODE = 4410
 
 export interface InMemoryServer extends Transport {
   apiUrl: string
@@ -14,118 +24,95 @@ export interface InMemoryServer extends Transport {
   suggestionNote: string | null
   expireAccessTokens(): void
   revokeRefreshTokens(): void
+  /** Drops every record and photo and replaces each sync epoch. Sign-ins stay valid. */
+  restoreEmptyBackup(): void
 }
 
 /** The server's routes as a `fetch` function, for tests that need no Rust or PostgreSQL. */
 export function createInMemoryServer(clock: Clock): InMemoryServer {
-  const accounts: ServerAccount[] = []
-  const accountsByAccessToken = new Map<string, ServerAccount>()
-  const accountsByRefreshToken = new Map<string, ServerAccount>()
+  const state: AuthState = { accounts: [], accountsByAccessToken: new Map(), tokenFamilies: [] }
 
-  function issueTokens(account: ServerAccount): { accessToken: string; refreshToken: string } {
-    const tokens = { accessToken: crypto.randomUUID(), refreshToken: crypto.randomUUID() }
-    accountsByAccessToken.set(tokens.accessToken, account)
-    accountsByRefreshToken.set(tokens.refreshToken, account)
-    return tokens
-  }
-
-  function signIn({ idToken, localAccountIds = [] }: Schemas['SignInRequest']): Response {
-    if (!idToken.startsWith('dev:')) return createErrorResponse(401, 'unauthorized')
-    const displayName = idToken.slice('dev:'.length)
-    let account = accounts.find(({ name, isDeleted }) => name === displayName && !isDeleted)
-    if (!account) accounts.push((account = createServerAccount(displayName)))
-
-    const deletedAccountIds = accounts
-      .filter(({ id, isDeleted }) => isDeleted && localAccountIds.includes(id))
-      .map(({ id }) => id)
-    const body: Schemas['SignInResponse'] = {
-      accountId: account.id,
-      displayName,
-      email: null,
-      deletedAccountIds,
-      ...issueTokens(account),
-    }
-    return Response.json(body)
-  }
-
-  function refreshTokens({ refreshToken }: { refreshToken: string }): Response {
-    const account = accountsByRefreshToken.get(refreshToken)
-    if (!account) return createErrorResponse(401, 'unauthorized')
-    if (account.isDeleted) return createErrorResponse(410, 'account_deleted', account.id)
-    return Response.json(issueTokens(account))
-  }
-
-  function handleAuthenticated(
+  function handleJsonRoute(
     account: ServerAccount,
     route: string,
     url: URL,
-    body: string,
+    json: string,
   ): Response {
     switch (route) {
       case 'POST /sync/push':
-        return Response.json(pushRecords(account, JSON.parse(body)))
+        return pushRecords(account, JSON.parse(json))
       case 'GET /sync/pull':
-        return Response.json(pullRecords(account, Number(url.searchParams.get('since'))))
+        return pullRecords(account, url.searchParams)
       case 'POST /premium/verify':
-        return Response.json(grantPremium(account, clock.now()))
+        return verifyPurchase(account, JSON.parse(json).purchaseToken, {
+          accounts: state.accounts,
+          now: clock.now(),
+        })
       case 'POST /suggest/rephrase':
         return server.suggestionNote
           ? Response.json({ note: server.suggestionNote })
-          : createErrorResponse(503, 'service_unavailable')
+          : createErrorResponse('service_unavailable', 'suggestionNote is null')
       case 'DELETE /account':
         account.isDeleted = true
-        account.sockets.forEach((socket) => socket.onClose(4410))
+        account.purchaseTokens.clear()
+        account.sockets.forEach((socket) => socket.onClose(ACCOUNT_DELETED_CLOSE_CODE))
         return new Response(null, { status: 204 })
       default:
-        return createErrorResponse(404, 'not_found')
+        return createErrorResponse('not_found', `route ${route} not found`)
     }
   }
 
   const server: InMemoryServer = {
     apiUrl: 'http://localhost',
     suggestionNote: null,
-    expireAccessTokens: () => accountsByAccessToken.clear(),
-    revokeRefreshTokens: () => accountsByRefreshToken.clear(),
+    expireAccessTokens: () => state.accountsByAccessToken.clear(),
+    revokeRefreshTokens: () => (state.tokenFamilies = []),
+    restoreEmptyBackup: () => state.accounts.forEach(resetAccountData),
+    openSocket: (_url, handlers) => openSocket(state, handlers),
 
-    async fetch(input, init) {
+    async fetch(input, { method, headers, body }) {
       const url = new URL(input)
-      const route = `${init.method} ${url.pathname}`
-      const body = String(init.body)
-      if (route === 'POST /auth/google') return signIn(JSON.parse(body))
-      if (route === 'POST /auth/refresh') return refreshTokens(JSON.parse(body))
-      if (route === 'POST /auth/sign-out') {
-        accountsByRefreshToken.delete(JSON.parse(body).refreshToken)
-        return new Response(null, { status: 204 })
+      const route = `${method} ${url.pathname}`
+      const json = typeof body === 'string' ? body : ''
+      if (method === 'POST' && !isJSON(json)) {
+        return createErrorResponse('invalid_request', 'the request body is not JSON')
       }
+      if (route === 'POST /auth/google') return signIn(state, JSON.parse(json))
+      if (route === 'POST /auth/refresh') return refreshTokens(state, JSON.parse(json))
+      if (route === 'POST /auth/sign-out') return signOut(state, JSON.parse(json))
 
-      const accessToken = new Headers(init.headers).get('authorization')?.replace('Bearer ', '')
-      const account = accountsByAccessToken.get(accessToken ?? '')
-      if (!account) return createErrorResponse(401, 'unauthorized')
-      if (account.isDeleted) return createErrorResponse(410, 'account_deleted', account.id)
-      return handleAuthenticated(account, route, url, body)
-    },
+      const accessToken = new Headers(headers).get('authorization')?.replace('Bearer ', '')
+      const account = state.accountsByAccessToken.get(accessToken ?? '')
+      if (!account) return createUnauthorizedResponse('accessToken')
+      if (account.isDeleted) return createDeletedResponse(account.id)
+      clearExpiredPremium(account, clock.now())
 
-    openSocket(_url: string, handlers: SocketHandlers): Socket {
-      let account: ServerAccount | undefined
-      void Promise.resolve().then(handlers.onOpen)
-      return {
-        send(message) {
-          account = accountsByAccessToken.get(JSON.parse(message).accessToken)
-          if (account) account.sockets.add(handlers)
-          else handlers.onClose(4401)
-        },
-        close: () => account?.sockets.delete(handlers),
-      }
+      const photoId = url.pathname.match(/^\/photos\/(.+)/)?.[1]
+      if (!photoId) return handleJsonRoute(account, route, url, json)
+      if (body instanceof Uint8Array) return uploadPhoto(account, photoId, body)
+      return downloadPhoto(account, photoId)
     },
   }
   return server
 }
 
-function createErrorResponse(
-  status: number,
-  code: ErrorBody['code'],
-  accountId?: string,
-): Response {
-  const body: ErrorBody = { code, message: code, accountId }
-  return Response.json(body, { status })
+function openSocket(state: AuthState, handlers: SocketHandlers): Socket {
+  let account: ServerAccount | undefined
+  let isClosed = false
+  void Promise.resolve().then(() => {
+    if (!isClosed) handlers.onOpen()
+  })
+  return {
+    send(message) {
+      account = state.accountsByAccessToken.get(JSON.parse(message).accessToken)
+      if (!account) return handlers.onClose(UNAUTHORIZED_CLOSE_CODE)
+      if (account.isDeleted) return handlers.onClose(ACCOUNT_DELETED_CLOSE_CODE)
+      account.sockets.add(handlers)
+      handlers.onMessage(CHANGED_MESSAGE)
+    },
+    close() {
+      isClosed = true
+      account?.sockets.delete(handlers)
+    },
+  }
 }
