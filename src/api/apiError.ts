@@ -1,23 +1,31 @@
+import { clamp } from 'es-toolkit'
+
 import type { ErrorBody } from './types'
 
-/** The request got no response: the device is offline, or the request timed out. */
+const MAX_RETRY_AFTER_SECONDS = 3600
+
+/** No complete response arrived: the connection failed, or the request timed out. */
 export class NetworkError extends Error {
-  constructor(url: string, cause: unknown) {
+  readonly isTimeout: boolean
+
+  constructor(url: string, { cause, isTimeout }: { cause: unknown; isTimeout: boolean }) {
     super(`no response from ${url}`, { cause })
     this.name = 'NetworkError'
+    this.isTimeout = isTimeout
   }
 }
 
 export class ApiError extends Error {
   readonly status: number
-  /** 0 without a `Retry-After` header. */
+  /** 0 without a `Retry-After` header in seconds. */
   readonly retryAfterMs: number
 
   constructor(response: Response, body?: ErrorBody) {
     super(`request failed with status ${response.status}: ${body?.message ?? 'no message'}`)
     this.name = 'ApiError'
     this.status = response.status
-    this.retryAfterMs = (Number(response.headers.get('Retry-After')) || 0) * 1000
+    const retryAfterSeconds = Number(response.headers.get('Retry-After')) || 0
+    this.retryAfterMs = clamp(retryAfterSeconds, 0, MAX_RETRY_AFTER_SECONDS) * 1000
   }
 }
 

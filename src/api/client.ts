@@ -15,16 +15,22 @@ export interface HttpRequest {
   headers?: Record<string, string>
   body?: string | Uint8Array<ArrayBuffer>
   timeoutMs?: number
+  /** Converts the body of a successful response to text. The default decodes UTF-8. */
+  readBody?: (response: Response) => Promise<string>
 }
 
 export type SendRequest = (request: HttpRequest) => Promise<Response>
 
+/** Reads the whole body, so a timeout or a disconnect after the headers is also a `NetworkError`. */
 export async function sendRequest(network: Network, request: HttpRequest): Promise<Response> {
-  const { url, timeoutMs = REQUEST_TIMEOUT_MS, ...init } = request
+  const { url, timeoutMs = REQUEST_TIMEOUT_MS, readBody, ...init } = request
+  const signal = AbortSignal.timeout(timeoutMs)
   try {
-    return await network.fetch(url, { ...init, signal: AbortSignal.timeout(timeoutMs) })
+    const response = await network.fetch(url, { ...init, signal })
+    const text = await (readBody && response.ok ? readBody(response) : response.text())
+    return new Response(text || null, { status: response.status, headers: response.headers })
   } catch (error) {
-    throw new NetworkError(url, error)
+    throw new NetworkError(url, { cause: error, isTimeout: signal.aborted })
   }
 }
 

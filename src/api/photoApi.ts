@@ -5,12 +5,19 @@ import type { SendRequest } from './client'
 const PHOTO_TIMEOUT_MS = 90_000
 
 export interface PhotoApi {
+  hasPhoto(id: string): Promise<boolean>
   uploadPhoto(id: string, jpegBase64: string): Promise<void>
   downloadPhoto(id: string): Promise<string>
 }
 
 export function createPhotoApi(apiUrl: string, send: SendRequest): PhotoApi {
   return {
+    async hasPhoto(id) {
+      const response = await send({ url: `${apiUrl}/photos/${id}`, method: 'HEAD' })
+      if (response.status !== 404) assertSuccess({ response })
+      return response.ok
+    },
+
     async uploadPhoto(id, jpegBase64) {
       const response = await send({
         url: `${apiUrl}/photos/${id}`,
@@ -27,12 +34,17 @@ export function createPhotoApi(apiUrl: string, send: SendRequest): PhotoApi {
         url: `${apiUrl}/photos/${id}`,
         method: 'GET',
         timeoutMs: PHOTO_TIMEOUT_MS,
+        readBody: readBase64,
       })
       assertSuccess({ response })
-      const bytes = new Uint8Array(await response.arrayBuffer())
-      return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
+      return response.text()
     },
   }
+}
+
+async function readBase64(response: Response): Promise<string> {
+  const bytes = new Uint8Array(await response.arrayBuffer())
+  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
 }
 
 // On the phone, FormData takes only a file, which would put the photo on disk unencrypted.

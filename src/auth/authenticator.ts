@@ -1,3 +1,6 @@
+import { Mutex } from 'async-mutex'
+import { attemptAsync } from 'es-toolkit'
+
 import { readData } from '../api/apiError'
 import { createPublicClient, sendRequest } from '../api/client'
 import type { HttpRequest, SendRequest } from '../api/client'
@@ -16,8 +19,8 @@ export interface Authenticator {
   /** Adds the access token. After a 401, refreshes it and sends the request once more. */
   send: SendRequest
   getCredentials(): Credentials
-  /** After this, a late response can neither store tokens nor call a listener. */
-  close(): void
+  /** Once this resolves, a late response can neither store tokens nor call a listener. */
+  close(): Promise<void>
 }
 
 export function createAuthenticator(
@@ -26,6 +29,7 @@ export function createAuthenticator(
   listeners: AuthListeners,
 ): Authenticator {
   const publicClient = createPublicClient(services)
+  const storageMutex = new Mutex()
   let credentials = initialCredentials
   let pendingRefresh: Promise<void> | null = null
   let isClosed = false
@@ -40,14 +44,17 @@ export function createAuthenticator(
       pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null))
       await pendingRefresh
     }
-    return sendWithToken(request)
+    return isClosed ? response : sendWithToken(request)
   }
 
   async function sendWithToken(request: HttpRequest): Promise<Response> {
     const headers = { ...request.headers, authorization: `Bearer ${credentials.accessToken}` }
     const response = await sendRequest(services.network, { ...request, headers })
     if (response.status === 403 && !isClosed) listeners.onPremiumRequired()
-    if (response.status === 410) reportDeletion(await response.clone().json())
+    if (response.status === 410) {
+      const [, body] = await attemptAsync<ErrorBody, unknown>(() => response.clone().json())
+      reportDeletion(body?.accountId)
+    }
     return response
   }
 
@@ -56,17 +63,19 @@ export function createAuthenticator(
     const result = await publicClient.POST('/auth/refresh', { body: { accountId, refreshToken } })
     if (isClosed) return
     if (result.response.status === 401) listeners.onRefreshRefused()
-    if (result.response.status === 410) reportDeletion(result.error)
+    if (result.response.status === 410) reportDeletion(result.error?.accountId)
 
     // Using the new refresh token retires the old one, so it must be stored before it is used.
     const refreshedCredentials = { ...credentials, ...readData(result) }
-    await saveCredentials(services.secureStorage, refreshedCredentials)
+    await storageMutex.runExclusive(() =>
+      saveCredentials(services.secureStorage, refreshedCredentials),
+    )
     credentials = refreshedCredentials
   }
 
   // Deletion wipes the phone, so a 410 that does not name this account is only a failed request.
-  function reportDeletion(body: ErrorBody | undefined): void {
-    if (body?.accountId === credentials.accountId && !isClosed) listeners.onAccountDeleted()
+  function reportDeletion(accountId: string | undefined): void {
+    if (accountId === credentials.accountId && !isClosed) listeners.onAccountDeleted()
   }
 
   return {
@@ -74,6 +83,7 @@ export function createAuthenticator(
     getCredentials: () => credentials,
     close() {
       isClosed = true
+      return storageMutex.waitForUnlock()
     },
   }
 }

@@ -3,7 +3,6 @@ import { union, without } from 'es-toolkit'
 import type { Services } from '../services/services'
 import { openDatabase } from '../storage/database'
 import type { Database } from '../storage/database'
-import { initializeLocalState } from '../storage/localState'
 
 const ACCOUNT_IDS_KEY = 'accountIds'
 const KEY_BYTE_COUNT = 32
@@ -20,13 +19,11 @@ export async function openAccountDatabase(
   services: StorageServices,
   accountId: string,
 ): Promise<Database> {
-  const { databaseFiles, random, secureStorage } = services
+  const { databaseFiles, secureStorage } = services
   const key =
     (await secureStorage.getItem(getKeyName(accountId))) ??
     (await createDatabaseKey(services, accountId))
-  const database = await openDatabase(await databaseFiles.open(getFileName(accountId), key))
-  await database.write((queries) => initializeLocalState(queries, random.createUuid()))
-  return database
+  return openDatabase(await databaseFiles.open(getFileName(accountId), key))
 }
 
 /** The database must be closed. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { createStore } from 'zustand/vanilla'
 import type { StoreApi } from 'zustand/vanilla'
 
@@ -19,11 +20,14 @@ export type AppPhase =
 export interface AppInstance {
   services: Services
   store: StoreApi<{ phase: AppPhase }>
+  /** Held while an account opens or closes, so at most one is ever open. */
+  mutex: Mutex
 }
 
 export function createAppInstance(services: Services): AppInstance {
   return {
     services,
     store: createStore<{ phase: AppPhase }>(() => ({ phase: { name: 'starting' } })),
+    mutex: new Mutex(),
   }
 }

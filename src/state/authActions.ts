@@ -8,26 +8,25 @@ import type { AppInstance, AppPhase, SignOutReason } from './app'
 import { openAccount } from './openAccount'
 
 /** Opens the stored sign-in, if there is one. A storage failure deletes nothing. */
-export async function restoreSignIn(app: AppInstance): Promise<void> {
-  try {
+export function restoreSignIn(app: AppInstance): Promise<void> {
+  return runTransition(app, async () => {
     const credentials = await loadCredentials(app.services.secureStorage)
     if (!credentials) return setPhase(app, { name: 'signed_out', reason: null })
 
+    const { accountId } = credentials
     const account = await openAccount(app.services, credentials, {
-      onRefreshRefused: () => void endSignIn(app, 'refresh_refused'),
-      onAccountDeleted: () => void endSignIn(app, 'account_deleted'),
+      onRefreshRefused: () => void endSignIn(app, accountId, 'refresh_refused'),
+      onAccountDeleted: () => void endSignIn(app, accountId, 'account_deleted'),
     })
     setPhase(app, { name: 'signed_in', account })
-  } catch (error) {
-    console.error(error)
-    setPhase(app, { name: 'storage_failed' })
-  }
+  })
 }
 
-export async function closeApp(app: AppInstance): Promise<void> {
-  const { phase } = app.store.getState()
-  setPhase(app, { name: 'starting' })
-  if (phase.name === 'signed_in') await phase.account.close()
+export function closeApp(app: AppInstance): Promise<void> {
+  return runTransition(app, async (phase) => {
+    setPhase(app, { name: 'starting' })
+    if (phase.name === 'signed_in') await phase.account.close()
+  })
 }
 
 export async function retryStartup(app: AppInstance): Promise<void> {
@@ -50,7 +49,7 @@ export async function signIn(app: AppInstance): Promise<void> {
 
 /** Keeps the database: it holds pending changes, and history that the free backup has trimmed. */
 export async function signOut(app: AppInstance, account: Account): Promise<void> {
-  await endSignIn(app, null)
+  await endSignIn(app, getAccountId(account), null)
   // When this fails offline, the token is no longer on the phone and expires on the server.
   await revokeRefreshToken(app.services, account.authenticator.getCredentials()).catch(
     logUnexpectedError,
@@ -59,29 +58,55 @@ export async function signOut(app: AppInstance, account: Account): Promise<void>
 
 /** Rejects, and deletes nothing on the phone, unless the server confirms the deletion. */
 export async function deleteAccount(app: AppInstance, account: Account): Promise<void> {
-  assertSuccess(await account.api.DELETE('/account'))
-  await endSignIn(app, 'account_deleted')
+  const accountId = getAccountId(account)
+  const result = await account.api.DELETE('/account')
+  const wasAlreadyDeleted = result.error?.accountId === accountId
+  if (!wasAlreadyDeleted) assertSuccess(result)
+  await endSignIn(app, accountId, 'account_deleted')
 }
 
-async function endSignIn(app: AppInstance, reason: SignOutReason | null): Promise<void> {
-  const { services, store } = app
-  const { phase } = store.getState()
-  if (phase.name !== 'signed_in') return
+function endSignIn(
+  app: AppInstance,
+  accountId: string,
+  reason: SignOutReason | null,
+): Promise<void> {
+  const { services } = app
+  return runTransition(app, async (phase) => {
+    // A slow response can arrive after a sign-out, when another account may be open.
+    if (phase.name !== 'signed_in' || getAccountId(phase.account) !== accountId) {
+      if (reason !== 'account_deleted') return
+      // After a failure, the next sign-in repeats this deletion.
+      return deleteLocalAccount(services, accountId).catch(console.error)
+    }
 
-  const { accountId } = phase.account.authenticator.getCredentials()
-  setPhase(app, { name: 'switching' })
-  try {
+    setPhase(app, { name: 'switching' })
     await phase.account.close()
-    await reconcileReminders(services.notifier, [])
+    // A failing notification service must not keep the account on the phone.
+    await reconcileReminders(services.notifier, []).catch(console.error)
     await services.fileExporter.deleteExports()
     if (reason === 'account_deleted') await deleteLocalAccount(services, accountId)
     // Last, so that an interrupted deletion meets the 410 again at the next start.
     await deleteCredentials(services.secureStorage)
     setPhase(app, { name: 'signed_out', reason })
-  } catch (error) {
-    console.error(error)
-    setPhase(app, { name: 'storage_failed' })
-  }
+  })
+}
+
+function runTransition(
+  app: AppInstance,
+  transition: (phase: AppPhase) => Promise<void>,
+): Promise<void> {
+  return app.mutex.runExclusive(async () => {
+    try {
+      await transition(app.store.getState().phase)
+    } catch (error) {
+      console.error(error)
+      setPhase(app, { name: 'storage_failed' })
+    }
+  })
+}
+
+function getAccountId({ authenticator }: Account): string {
+  return authenticator.getCredentials().accountId
 }
 
 function setPhase({ store }: AppInstance, phase: AppPhase): void {

@@ -8,8 +8,8 @@ import type { AuthListeners } from '../auth/authenticator'
 import type { Credentials } from '../auth/credentials'
 import { openAccountDatabase } from '../auth/localAccounts'
 import type { Services } from '../services/services'
-import type { Queries } from '../storage/database'
-import { getLocalState } from '../storage/localState'
+import type { Database, Queries } from '../storage/database'
+import { getLocalState, initializeLocalState } from '../storage/localState'
 import { getOutboxCounts, requeueRejectedEntries } from '../storage/outbox'
 import { createRetryingJob } from '../sync/retryingJob'
 import type { Timestamp } from '../time/localDate'
@@ -21,17 +21,35 @@ import { updateReminders } from './reminderActions'
 import { startSubscriptions } from './subscriptions'
 import { syncAccount } from './syncActions'
 
+type SignOutListeners = Omit<AuthListeners, 'onPremiumRequired'>
+
 /** Waits for no request, so a stored sign-in opens offline. */
 export async function openAccount(
   services: Services,
   credentials: Credentials,
-  listeners: Omit<AuthListeners, 'onPremiumRequired'>,
+  listeners: SignOutListeners,
 ): Promise<Account> {
   const database = await openAccountDatabase(services, credentials.accountId)
-  await database.write(requeueRejectedEntries)
-  const initialState = await database.read((queries) =>
-    loadInitialState(queries, services.clock.now()),
-  )
+  try {
+    return await startAccount(services, database, credentials, listeners)
+  } catch (error) {
+    // An open connection would keep the file from being deleted.
+    await database.close()
+    throw error
+  }
+}
+
+async function startAccount(
+  services: Services,
+  database: Database,
+  credentials: Credentials,
+  listeners: SignOutListeners,
+): Promise<Account> {
+  const initialState = await database.write(async (queries) => {
+    await initializeLocalState(queries, services.random.createUuid())
+    await requeueRejectedEntries(queries)
+    return loadInitialState(queries, services.clock.now())
+  })
   const store = createStore(() => initialState)
   const authenticator = createAuthenticator(services, credentials, {
     ...listeners,
@@ -47,18 +65,17 @@ export async function openAccount(
     photoApi: createPhotoApi(services.apiUrl, authenticator.send),
     mutex: new Mutex(),
     jobs: {
-      sync: createRetryingJob((failureCount) => syncAccount(account, failureCount)),
+      sync: createRetryingJob((timeoutCount) => syncAccount(account, timeoutCount)),
       photos: createRetryingJob(() => transferPhotos(account)),
       purchase: createRetryingJob(() => verifyStoredReceipt(account)),
       reminders: createRetryingJob(() => updateReminders(account)),
     },
     async close() {
       stopSubscriptions()
-      authenticator.close()
       const { reminders, ...networkJobs } = account.jobs
       // A request in flight can take 15 seconds, and fails harmlessly once the database is closed.
       for (const job of Object.values(networkJobs)) void job.stop()
-      await reminders.stop()
+      await Promise.all([authenticator.close(), reminders.stop()])
       await account.mutex.runExclusive(() => database.close())
     },
   }

@@ -1,6 +1,8 @@
+import type { RecordDraft } from '../api/types'
 import { MAX_PHOTOS_PER_TOPIC } from '../notes/photo'
 import type { PhotoSource } from '../services/photoPicker'
-import { deletePhotoData, insertPhoto, listTopicPhotos } from '../storage/photoStore'
+import { deletePhotoData, findPhoto, insertPhoto, listTopicPhotos } from '../storage/photoStore'
+import type { StoredPhoto } from '../storage/photoStore'
 import type { Account } from './account'
 import { runAction } from './runAction'
 
@@ -27,10 +29,16 @@ export async function addPhoto(
 
 export async function deletePhoto(account: Account, id: string): Promise<void> {
   await runAction(account, async ({ queries }) => {
+    const photo = await findPhoto(queries, id)
     await deletePhotoData(queries, id)
-    return { deletions: [{ type: 'topic_photo', id }] }
+    // A pending photo also gets a tombstone, because its upload may have reached the server.
+    return { deletions: [photo ? createPhotoRecord(photo) : { type: 'topic_photo', id }] }
   })
   notifyPhotosChanged(account)
+}
+
+export function createPhotoRecord({ id, topicId, createdAt }: StoredPhoto): RecordDraft {
+  return { type: 'topic_photo', id, data: { topicId, createdAt } }
 }
 
 /** Photo data is not a record, so its changes have to be announced to the screens. */

@@ -1,4 +1,5 @@
 import { hasStatus } from '../api/apiError'
+import { FREE_PHOTO_QUOTA } from '../notes/photo'
 import type { UploadStatus } from '../notes/photo'
 import {
   deleteTombstonedPhotoData,
@@ -8,18 +9,22 @@ import {
   setUploadStatus,
 } from '../storage/photoStore'
 import type { StoredPhoto } from '../storage/photoStore'
-import { FREE_PHOTO_QUOTA } from '../notes/photo'
-import { listRecords } from '../storage/recordQueries'
+import { findRecordsByKey, listRecords } from '../storage/recordQueries'
 import type { Account } from './account'
-import { notifyPhotosChanged } from './photoActions'
+import { createPhotoRecord, notifyPhotosChanged } from './photoActions'
 import { runAction } from './runAction'
 import { selectIsPremium } from './selectors'
+
+const MAX_PHOTO_BYTES = 1024 * 1024
 
 /** Runs as its own job, so a slow or failed transfer never delays record sync. */
 export async function transferPhotos(account: Account): Promise<void> {
   await account.database.write(deleteTombstonedPhotoData)
-  await uploadPhotos(account)
-  await downloadPhotos(account)
+  try {
+    await uploadPhotos(account)
+  } finally {
+    await downloadPhotos(account)
+  }
 }
 
 async function uploadPhotos(account: Account): Promise<void> {
@@ -40,16 +45,22 @@ async function uploadPhoto(account: Account, id: string): Promise<void> {
   const uploadStatus = await sendPhoto(account, photo)
 
   await runAction(account, async ({ queries }) => {
-    const wasDeleted = !(await findPhoto(queries, id))
-    if (wasDeleted) return null
+    const draft = createPhotoRecord(photo)
+    const [record] = await findRecordsByKey(queries, [draft])
+    // The first tombstone may have overtaken the upload. A newer one deletes the server's copy.
+    if (record?.deleted) return { deletions: [draft] }
+
     await setUploadStatus(queries, id, uploadStatus)
-    const data = { topicId: photo.topicId, createdAt: photo.createdAt }
-    return { upserts: uploadStatus === 'uploaded' ? [{ type: 'topic_photo', id, data }] : [] }
+    return { upserts: uploadStatus === 'uploaded' && !record ? [draft] : [] }
   })
   notifyPhotosChanged(account)
 }
 
 async function sendPhoto({ photoApi }: Account, photo: StoredPhoto): Promise<UploadStatus> {
+  // The server can close the connection on a large body, which would hide its 413 from the phone.
+  if (atob(photo.jpegBase64).length > MAX_PHOTO_BYTES) return 'rejected'
+  // Usually true after an epoch change or a lost response.
+  if (await photoApi.hasPhoto(photo.id)) return 'uploaded'
   try {
     await photoApi.uploadPhoto(photo.id, photo.jpegBase64)
     return 'uploaded'

@@ -1,16 +1,18 @@
+import { isEqual } from 'es-toolkit'
+
 import { hasStatus, logUnexpectedError, readData } from '../api/apiError'
 import type { PurchaseOutcome } from '../premium/purchaseOutcome'
 import type { BillingResult, PurchaseReceipt } from '../services/billing'
+import type { LocalState } from '../storage/localState'
 import type { Account } from './account'
 import { runAction } from './runAction'
-import { selectIsPremium } from './selectors'
 
 export function buyPremium(account: Account): Promise<PurchaseOutcome> {
-  return completePurchase(account, account.services.billing.buy())
+  return completePurchase(account, () => account.services.billing.buy())
 }
 
 export function restorePremium(account: Account): Promise<PurchaseOutcome> {
-  return completePurchase(account, account.services.billing.restore())
+  return completePurchase(account, () => account.services.billing.restore())
 }
 
 /** The attempt that the purchase job repeats until the server gives a final answer. */
@@ -21,9 +23,15 @@ export async function verifyStoredReceipt(account: Account): Promise<void> {
 
 async function completePurchase(
   account: Account,
-  pendingResult: Promise<BillingResult>,
+  requestPurchase: () => Promise<BillingResult>,
 ): Promise<PurchaseOutcome> {
-  const result = await pendingResult
+  let result: BillingResult
+  try {
+    result = await requestPurchase()
+  } catch (error) {
+    console.warn(error)
+    return 'unavailable'
+  }
   if (!result.isPremium) return result.reason
 
   // The student has paid, so the receipt is stored before any request can fail.
@@ -42,13 +50,26 @@ async function verifyReceipt(account: Account, receipt: PurchaseReceipt): Promis
     const { premiumExpiresAt } = readData(
       await account.api.POST('/premium/verify', { body: receipt }),
     )
-    await runAction(account, () => ({ localState: { premiumExpiresAt, unverifiedReceipt: null } }))
+    await finishVerification(account, receipt, { premiumExpiresAt })
     // The upgrade changed the epoch, so this sync uploads the history that was trimmed.
-    account.jobs.sync.request()
-    return selectIsPremium(account.store.getState()) ? 'verified' : 'not_found'
+    void account.jobs.sync.runNow()
+    return premiumExpiresAt === null ? 'not_found' : 'verified'
   } catch (error) {
-    if (!hasStatus(error, 409, 422)) throw error
-    await runAction(account, () => ({ localState: { unverifiedReceipt: null } }))
+    if (!hasStatus(error, 400, 409, 422)) throw error
+    await finishVerification(account, receipt)
     return hasStatus(error, 409) ? 'other_account' : 'invalid'
   }
+}
+
+/** Keeps a different receipt, which a purchase stored during the request. */
+async function finishVerification(
+  account: Account,
+  receipt: PurchaseReceipt,
+  entitlement?: Pick<LocalState, 'premiumExpiresAt'>,
+): Promise<void> {
+  await runAction(account, ({ state }) => {
+    const storedReceipt = state.localState.unverifiedReceipt
+    const unverifiedReceipt = isEqual(storedReceipt, receipt) ? null : storedReceipt
+    return { localState: { ...entitlement, unverifiedReceipt } }
+  })
 }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { isEqual, uniq } from 'es-toolkit'
 
 import type { SyncRecord } from '../api/types'
 import type { Queries } from '../storage/database'
@@ -104,23 +104,23 @@ async function applyAction(
     changes.localState = { ...state.localState, ...result.localState }
   }
   if (result.message) {
-    const undo = (): Promise<boolean> =>
-      undoAction(account, inverseChanges, result.localState && selectTimer(state))
+    const timerChange = { before: selectTimer(state), after: result.localState?.timer }
+    const undo = (): Promise<boolean> => undoAction(account, inverseChanges, timerChange)
     changes.snackbar = savedRecords.length > 0 ? { ...result.message, undo } : result.message
     changes.milestone = findMilestone(state, { ...state, ...changes }, savedRecords)
   }
   return changes
 }
 
-/** Undoing a Stop also brings its timer back, unless another has been started since. */
+/** Also restores a timer that the action replaced, unless the timer has changed again since. */
 function undoAction(
   account: Account,
   inverseChanges: RecordChanges,
-  stoppedTimer: StudyTimer | null | undefined,
+  timerChange: { before: StudyTimer | null; after: StudyTimer | null | undefined },
 ): Promise<boolean> {
   return runAction(account, ({ state }) =>
-    stoppedTimer && !selectTimer(state)
-      ? { ...inverseChanges, localState: { timer: stoppedTimer } }
+    isEqual(selectTimer(state), timerChange.after)
+      ? { ...inverseChanges, localState: { timer: timerChange.before } }
       : inverseChanges,
   )
 }

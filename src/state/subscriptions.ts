@@ -14,8 +14,9 @@ const REMINDER_DEBOUNCE_MS = 500
 export function startSubscriptions(account: Account): Unsubscribe {
   return combine([
     subscribeToClock(account),
-    subscribeToNetwork(account),
     subscribeToReminders(account),
+    // Last, so an account that fails to open sends no request.
+    subscribeToNetwork(account),
   ])
 }
 
@@ -58,7 +59,7 @@ function subscribeToNetwork({ authenticator, jobs, services, store }: Account): 
       apiUrl,
       network,
       getAccessToken: () => authenticator.getCredentials().accessToken,
-      requestSync: () => void jobs.sync.runNow(),
+      syncJob: jobs.sync,
     })
   }
 

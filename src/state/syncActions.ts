@@ -5,7 +5,7 @@ import type { Account } from './account'
 import { readStateChanges } from './runAction'
 
 /** The attempt of the sync job. Pages pulled before a failure still reach the store. */
-export async function syncAccount(account: Account, failureCount: number): Promise<void> {
+export async function syncAccount(account: Account, timeoutCount: number): Promise<void> {
   const { api, database, jobs, services, store } = account
   const pulledRecords: SyncRecord[] = []
   function onRecordsPulled(records: SyncRecord[]): void {
@@ -16,7 +16,7 @@ export async function syncAccount(account: Account, failureCount: number): Promi
   let hasSyncFailed = true
   store.setState({ isSyncing: true })
   try {
-    await syncRecords({ api, clock: services.clock, database, failureCount, onRecordsPulled })
+    await syncRecords({ api, clock: services.clock, database, timeoutCount, onRecordsPulled })
     hasSyncFailed = false
   } finally {
     await publishSyncResult(account, pulledRecords, hasSyncFailed)

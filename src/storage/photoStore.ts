@@ -1,4 +1,5 @@
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, inArray, not } from 'drizzle-orm'
+import type { SQL } from 'drizzle-orm'
 import { sortBy, unionBy } from 'es-toolkit'
 
 import type { Photo, UploadStatus } from '../notes/photo'
@@ -13,7 +14,7 @@ export async function listTopicPhotos(queries: Queries, topicId: string): Promis
   const storedPhotos: Photo[] = await queries
     .select()
     .from(photos)
-    .where(eq(photos.topicId, topicId))
+    .where(and(eq(photos.topicId, topicId), not(hasTombstone(queries))))
   const photoRecords = await listRecords(queries, 'topic_photo', { topicIds: [topicId] })
   const syncedPhotos = photoRecords.map(({ id, data }): Photo => ({
     id,
@@ -54,14 +55,25 @@ export async function setUploadStatus(
   await queries.update(photos).set({ uploadStatus }).where(eq(photos.id, id))
 }
 
+export async function requeueUploadedPhotos(queries: Queries): Promise<void> {
+  await queries
+    .update(photos)
+    .set({ uploadStatus: 'pending' })
+    .where(eq(photos.uploadStatus, 'uploaded'))
+}
+
 export async function deletePhotoData(queries: Queries, id: string): Promise<void> {
   await queries.delete(photos).where(eq(photos.id, id))
 }
 
 export async function deleteTombstonedPhotoData(queries: Queries): Promise<void> {
+  await queries.delete(photos).where(hasTombstone(queries))
+}
+
+function hasTombstone(queries: Queries): SQL {
   const tombstoneIds = queries
     .select({ id: records.id })
     .from(records)
     .where(and(eq(records.type, 'topic_photo'), eq(records.deleted, true)))
-  await queries.delete(photos).where(inArray(photos.id, tombstoneIds))
+  return inArray(photos.id, tombstoneIds)
 }

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm'
+import { cloneDeepWith } from 'es-toolkit'
 
 import type { RecordDraft, RecordKey, SyncRecord } from '../api/types'
 import type { Timestamp } from '../time/localDate'
@@ -7,9 +8,13 @@ import { enqueueRecords } from './outbox'
 import { findRecordsByKey } from './recordQueries'
 import { records } from './schema'
 
+// With the `u` flag, a surrogate pair is one code point outside this range.
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu
+
 export interface RecordChanges {
   upserts?: RecordDraft[]
-  deletions?: RecordKey[]
+  /** A key that is not stored is skipped. A draft always leaves a tombstone. */
+  deletions?: (RecordKey | RecordDraft)[]
 }
 
 export interface SavedChanges {
@@ -32,9 +37,15 @@ export async function saveChanges(
     return Math.max(now, (previousByKey.get(formatKey(key))?.updatedAt ?? 0) + 1)
   }
 
-  const deletedRecords = deletions.flatMap((key) => previousByKey.get(formatKey(key)) ?? [])
+  const deletedRecords = deletions.flatMap<RecordDraft>(
+    (key) => previousByKey.get(formatKey(key)) ?? ('data' in key ? key : []),
+  )
   const savedRecords: SyncRecord[] = [
-    ...upserts.map((draft) => ({ ...draft, updatedAt: getUpdatedAt(draft), deleted: false })),
+    ...upserts.map((draft) => ({
+      ...replaceLoneSurrogates(draft),
+      updatedAt: getUpdatedAt(draft),
+      deleted: false,
+    })),
     ...deletedRecords.map((record) => ({
       ...record,
       updatedAt: getUpdatedAt(record),
@@ -62,6 +73,13 @@ export async function upsertRecords(
     WHERE true
     ON CONFLICT (type, id) DO UPDATE SET body = excluded.body
     WHERE excluded.body ->> 'updatedAt' >= body ->> 'updatedAt'`)
+}
+
+/** Half of an emoji is not valid UTF-8, so the server would reject its record on every push. */
+function replaceLoneSurrogates(draft: RecordDraft): RecordDraft {
+  return cloneDeepWith(draft, (value) =>
+    typeof value === 'string' ? value.replace(LONE_SURROGATE_PATTERN, '\uFFFD') : undefined,
+  )
 }
 
 function formatKey({ type, id }: RecordKey): string {

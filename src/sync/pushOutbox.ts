@@ -5,6 +5,7 @@ import type { ApiClient } from '../api/client'
 import type { Database } from '../storage/database'
 import { deleteAcceptedEntries, listOutboxEntries, markEntryRejected } from '../storage/outbox'
 import type { OutboxEntry } from '../storage/outbox'
+import { getTransferLimit } from './backoff'
 
 const MAX_BATCH_RECORDS = 2000
 const MAX_BATCH_BYTES = 512 * 1024
@@ -12,12 +13,11 @@ const MAX_BATCH_BYTES = 512 * 1024
 interface PushOptions {
   api: ApiClient
   database: Database
-  /** Each recent failure halves the batch, so a slow connection still finishes within the timeout. */
-  failureCount: number
+  timeoutCount: number
 }
 
-export async function pushOutbox({ api, database, failureCount }: PushOptions): Promise<void> {
-  const maxByteCount = MAX_BATCH_BYTES / 2 ** Math.min(failureCount, 5)
+export async function pushOutbox({ api, database, timeoutCount }: PushOptions): Promise<void> {
+  const maxByteCount = getTransferLimit(MAX_BATCH_BYTES, timeoutCount)
   let batch = await readBatch(database, maxByteCount)
   while (batch.length > 0) {
     await pushBatch(api, database, batch)
@@ -36,9 +36,7 @@ async function readBatch(database: Database, maxByteCount: number): Promise<Outb
 }
 
 async function pushBatch(api: ApiClient, database: Database, batch: OutboxEntry[]): Promise<void> {
-  const body = { records: batch.map((entry) => entry.record) }
-  const { rejectedRecords } = readData(await api.POST('/sync/push', { body }))
-
+  const rejectedRecords = await sendBatch(api, batch)
   await database.write(async (queries) => {
     for (const { index, reason } of rejectedRecords) {
       const entry = batch[index]
@@ -46,4 +44,20 @@ async function pushBatch(api: ApiClient, database: Database, batch: OutboxEntry[
     }
     await deleteAcceptedEntries(queries, Math.max(...batch.map((entry) => entry.sequence)))
   })
+}
+
+/** Resolves to the records that the server did not store. */
+async function sendBatch(
+  api: ApiClient,
+  batch: OutboxEntry[],
+): Promise<{ index: number; reason: string }[]> {
+  const result = await api.POST('/sync/push', {
+    body: { records: batch.map((entry) => entry.record) },
+  })
+  // Retrying cannot help a full account, and would keep it from ever pulling.
+  if (result.error?.code === 'record_quota_exceeded') {
+    const reason = result.error.message
+    return batch.map((_entry, index) => ({ index, reason }))
+  }
+  return readData(result).rejectedRecords
 }

@@ -1,4 +1,4 @@
-import { ApiError, logUnexpectedError } from '../api/apiError'
+import { ApiError, logUnexpectedError, NetworkError } from '../api/apiError'
 import { getBackoffMs } from './backoff'
 
 /** Background work that runs one at a time and retries with backoff. Its promises never reject. */
@@ -11,43 +11,50 @@ export interface RetryingJob {
   stop(): Promise<void>
 }
 
+/** `runAttempt` receives the number of timeouts since the last successful attempt. */
 export function createRetryingJob(
-  runAttempt: (failureCount: number) => Promise<void>,
+  runAttempt: (timeoutCount: number) => Promise<void>,
 ): RetryingJob {
   let activeRun: Promise<void> | null = null
   let retryTimer: ReturnType<typeof setTimeout> | undefined
+  // An `immediate` attempt also follows a failed one, because the network may just have returned.
+  let nextAttempt: 'none' | 'after_success' | 'immediate' = 'none'
   let failureCount = 0
-  let isRunRequested = false
+  let timeoutCount = 0
   let isThrottled = false
   let isStopped = false
 
   async function runNow(): Promise<void> {
     if (isStopped || isThrottled) return
-    clearTimeout(retryTimer)
-    retryTimer = undefined
-    isRunRequested = true
+    nextAttempt = 'immediate'
     activeRun ??= runWhileRequested()
     await activeRun
   }
 
   async function runWhileRequested(): Promise<void> {
-    try {
-      while (isRunRequested && !isStopped) {
-        isRunRequested = false
-        await runAttempt(failureCount)
-        failureCount = 0
-      }
-    } catch (error) {
-      if (!isStopped) scheduleRetry(error)
+    while (nextAttempt !== 'none' && !isStopped) {
+      clearTimeout(retryTimer)
+      retryTimer = undefined
+      nextAttempt = 'none'
+      await runAttempt(timeoutCount).then(resetBackoff, scheduleRetry)
     }
     activeRun = null
   }
 
+  function resetBackoff(): void {
+    failureCount = 0
+    timeoutCount = 0
+  }
+
   function scheduleRetry(error: unknown): void {
+    if (isStopped) return
     logUnexpectedError(error)
     failureCount += 1
+    if (error instanceof NetworkError && error.isTimeout) timeoutCount += 1
+
     const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : 0
     isThrottled = retryAfterMs > 0
+    if (isThrottled || nextAttempt === 'after_success') nextAttempt = 'none'
     retryTimer = setTimeout(
       () => {
         isThrottled = false
@@ -60,7 +67,9 @@ export function createRetryingJob(
   return {
     runNow,
     request() {
-      if (retryTimer === undefined) void runNow()
+      if (retryTimer !== undefined) return
+      if (!activeRun) void runNow()
+      else if (nextAttempt === 'none') nextAttempt = 'after_success'
     },
     async stop() {
       isStopped = true

@@ -5,14 +5,18 @@ import type { Clock } from '../services/device'
 import type { Database } from '../storage/database'
 import { getLocalState, updateLocalState } from '../storage/localState'
 import { enqueueAllRecords } from '../storage/outbox'
+import { requeueUploadedPhotos } from '../storage/photoStore'
 import { upsertRecords } from '../storage/recordWrites'
+import { getTransferLimit } from './backoff'
 import { pushOutbox } from './pushOutbox'
+
+const MAX_PAGE_RECORDS = 2000
 
 interface SyncOptions {
   api: ApiClient
   clock: Clock
   database: Database
-  failureCount: number
+  timeoutCount: number
   /** Called after each page has been committed. */
   onRecordsPulled(records: SyncRecord[]): void
 }
@@ -29,36 +33,34 @@ export async function syncRecords(options: SyncOptions): Promise<void> {
   if (result === 'epoch_changed') await syncRecords(options)
 }
 
-async function pullPage({
-  api,
-  clock,
-  database,
-  onRecordsPulled,
-}: SyncOptions): Promise<PageResult> {
-  const localState = await database.read(getLocalState)
-  const query = { since: localState.syncCursor }
+async function pullPage(options: SyncOptions): Promise<PageResult> {
+  const { api, clock, database, timeoutCount, onRecordsPulled } = options
+  const initialState = await database.read(getLocalState)
+  const limit = getTransferLimit(MAX_PAGE_RECORDS, timeoutCount)
+  const query = { since: initialState.syncCursor, limit }
   const page = readData(await api.GET('/sync/pull', { params: { query } }))
   const { records, cursor, hasMore, syncEpoch, premiumExpiresAt } = page
+  const hasEpochChanged = initialState.syncEpoch !== null && initialState.syncEpoch !== syncEpoch
 
-  // A new epoch means that the server may lack records which this phone still has.
-  if (localState.syncEpoch !== null && localState.syncEpoch !== syncEpoch) {
-    await database.write(async (queries) => {
-      await updateLocalState(queries, { syncCursor: 0, syncEpoch, premiumExpiresAt })
-      await enqueueAllRecords(queries, syncEpoch)
-    })
-    return 'epoch_changed'
-  }
-
-  const lastSyncedAt = hasMore ? localState.lastSyncedAt : clock.now()
   await database.write(async (queries) => {
-    await upsertRecords(queries, records)
-    await updateLocalState(queries, {
-      syncCursor: cursor,
-      syncEpoch,
-      premiumExpiresAt,
-      lastSyncedAt,
-    })
+    // A purchase that was verified during the request is newer than this page.
+    const currentState = await getLocalState(queries)
+    const isPageCurrent = currentState.premiumExpiresAt === initialState.premiumExpiresAt
+    const accountState = isPageCurrent ? { syncEpoch, premiumExpiresAt } : { syncEpoch }
+
+    if (hasEpochChanged) {
+      // The server may lack records and photos that this phone still has.
+      await enqueueAllRecords(queries, syncEpoch)
+      await requeueUploadedPhotos(queries)
+      await updateLocalState(queries, { ...accountState, syncCursor: 0 })
+    } else {
+      const lastSyncedAt = hasMore ? initialState.lastSyncedAt : clock.now()
+      await upsertRecords(queries, records)
+      await updateLocalState(queries, { ...accountState, syncCursor: cursor, lastSyncedAt })
+    }
   })
+
+  if (hasEpochChanged) return 'epoch_changed'
   onRecordsPulled(records)
   return hasMore ? 'has_more' : 'complete'
 }
