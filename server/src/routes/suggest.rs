@@ -12,8 +12,6 @@ use crate::{
     state::AppState,
 };
 
-const SERVICE_NAME: &str = "the AI service";
-
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(rephrase_suggestion))
 }
@@ -31,7 +29,9 @@ struct RephraseRequest {
 
 #[derive(Serialize, ToSchema)]
 struct RephraseResponse {
-    note: String,
+    /// Null when the operator has configured no AI server.
+    #[schema(required)]
+    note: Option<String>,
 }
 
 /// Write a short motivating note for a suggestion
@@ -43,7 +43,7 @@ struct RephraseResponse {
     responses(
         (status = 200, description = "The note", body = RephraseResponse),
         (status = 400, description = "The body is malformed", body = ErrorBody),
-        (status = 503, description = "The AI service is off or failing", body = ErrorBody),
+        (status = 503, description = "The AI service is failing", body = ErrorBody),
         AccountErrors,
     ),
 )]
@@ -52,12 +52,12 @@ async fn rephrase_suggestion(
     _account: CurrentAccount,
     ValidJson(request): ValidJson<RephraseRequest>,
 ) -> ApiResult<Json<RephraseResponse>> {
-    let note = state
-        .rephrase_client
-        .as_ref()
-        .ok_or(ApiError::NotConfigured(SERVICE_NAME))?
+    let Some(rephrase_client) = &state.rephrase_client else {
+        return Ok(Json(RephraseResponse { note: None }));
+    };
+    let note = rephrase_client
         .generate_note(request.kind, &request.topic_title, &request.chapter_title)
         .await
-        .map_err(|error| ApiError::Unavailable(SERVICE_NAME, error))?;
-    Ok(Json(RephraseResponse { note }))
+        .map_err(|error| ApiError::Unavailable("the AI service", error))?;
+    Ok(Json(RephraseResponse { note: Some(note) }))
 }

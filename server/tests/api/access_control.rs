@@ -72,7 +72,7 @@ async fn assert_every_route_refuses(app: &TestApp, token: Option<&str>) {
 #[tokio::test]
 async fn every_route_accepts_a_valid_token() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let token = sign_token(&build_access_claims(&user), ACCESS_TOKEN_SECRET);
 
     let routes = find_accepting_routes(&app, Some(&token)).await;
@@ -100,7 +100,7 @@ async fn every_route_refuses_a_missing_token() {
 #[tokio::test]
 async fn every_route_refuses_an_expired_token() {
     let app = TestApp::start().await;
-    let mut claims = build_access_claims(&app.sign_in("asha").await);
+    let mut claims = build_access_claims(&app.sign_in("student").await);
     claims["exp"] = json!(Utc::now().timestamp() - 1);
 
     assert_every_route_refuses(&app, Some(&sign_token(&claims, ACCESS_TOKEN_SECRET))).await;
@@ -109,7 +109,7 @@ async fn every_route_refuses_an_expired_token() {
 #[tokio::test]
 async fn every_route_refuses_a_forged_token() {
     let app = TestApp::start().await;
-    let claims = build_access_claims(&app.sign_in("asha").await);
+    let claims = build_access_claims(&app.sign_in("student").await);
 
     assert_every_route_refuses(&app, Some(&sign_token(&claims, "another-secret"))).await;
 }
@@ -117,7 +117,7 @@ async fn every_route_refuses_a_forged_token() {
 #[tokio::test]
 async fn every_route_refuses_a_token_for_another_audience() {
     let app = TestApp::start().await;
-    let mut claims = build_access_claims(&app.sign_in("asha").await);
+    let mut claims = build_access_claims(&app.sign_in("student").await);
     claims["aud"] = json!("another-api");
 
     assert_every_route_refuses(&app, Some(&sign_token(&claims, ACCESS_TOKEN_SECRET))).await;
@@ -126,7 +126,7 @@ async fn every_route_refuses_a_token_for_another_audience() {
 #[tokio::test]
 async fn every_route_refuses_a_refresh_token() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     assert_every_route_refuses(&app, Some(&user.refresh_token)).await;
 }

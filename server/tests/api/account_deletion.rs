@@ -12,7 +12,7 @@ use crate::support::{
 #[tokio::test]
 async fn removes_every_row_of_the_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("note", 1)).await;
     user.save_photo("photo").await;
     app.buy_premium(&user).await;
@@ -33,8 +33,8 @@ async fn removes_every_row_of_the_account() {
 #[tokio::test]
 async fn leaves_other_accounts_intact() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
     other_user.save_records(&build_notes("note", 2)).await;
 
     user.delete_account().await;
@@ -45,18 +45,18 @@ async fn leaves_other_accounts_intact() {
 #[tokio::test]
 async fn signing_in_again_gives_an_empty_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("note", 1)).await;
 
     user.delete_account().await;
 
-    assert_eq!(app.sign_in("asha").await.pull_records().await.len(), 0);
+    assert_eq!(app.sign_in("student").await.pull_records().await.len(), 0);
 }
 
 #[tokio::test]
 async fn authenticated_route_names_the_deleted_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.delete_account().await;
 
@@ -70,7 +70,7 @@ async fn authenticated_route_names_the_deleted_account() {
 #[tokio::test]
 async fn refresh_answers_410_before_it_checks_the_token() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.delete_account().await;
 
@@ -81,7 +81,7 @@ async fn refresh_answers_410_before_it_checks_the_token() {
 #[tokio::test]
 async fn emptied_database_answers_401_instead_of_410() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     app.database.execute_sql("DELETE FROM accounts").await;
 
@@ -91,11 +91,11 @@ async fn emptied_database_answers_401_instead_of_410() {
 #[tokio::test]
 async fn sign_in_reports_which_local_accounts_were_deleted() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
     user.delete_account().await;
     let body = json!({
-        "idToken": GOOGLE_KEY.sign_claims(&build_claims("ravi")),
+        "idToken": GOOGLE_KEY.sign_claims(&build_claims("other_student")),
         "nonce": NONCE,
         "localAccountIds": [user.account_id, other_user.account_id, Uuid::new_v4()],
     });
@@ -108,11 +108,11 @@ async fn sign_in_reports_which_local_accounts_were_deleted() {
 #[tokio::test]
 async fn mails_a_receipt() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.delete_account().await;
 
-    let expected = "To: asha@example.com\nSubject: Your Smaran account has been deleted";
+    let expected = "To: student@example.com\nSubject: Your Smaran account has been deleted";
     assert!(app.collect_mail().await[0].contains(expected));
 }
 
@@ -122,7 +122,7 @@ async fn does_not_wait_for_the_mail_server() {
     let smtp_url = format!("smtp://{}", unresponsive_listener.local_addr().unwrap());
     let app = TestApp::start_with(&[("SMTP_URL", &smtp_url)]).await;
 
-    app.sign_in("asha").await.delete_account().await;
+    app.sign_in("student").await.delete_account().await;
 
     assert_eq!(app.state.background_tasks.len(), 1);
 }
@@ -130,7 +130,7 @@ async fn does_not_wait_for_the_mail_server() {
 #[tokio::test]
 async fn succeeds_when_mail_is_off() {
     let app = TestApp::start_with(&[("SMTP_URL", ""), ("MAIL_SENDER", "")]).await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     assert_eq!(user.delete_account().await.status, 204);
 }

@@ -31,7 +31,7 @@ fn build_not_found() -> MockResponse {
 
 async fn verify_with_response(app: &TestApp, store_response: MockResponse) -> TestResponse {
     app.services.set_response(PRODUCTION_PATH, store_response);
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.verify_purchase("app_store", "1002").await
 }
 
@@ -118,7 +118,7 @@ async fn another_transaction_of_a_claimed_subscription_is_refused() {
     let status = build_status(1, &build_transaction());
     app.services
         .set_response("/production/inApps/v1/subscriptions/1003", status.clone());
-    let other_user = app.sign_in("ravi").await;
+    let other_user = app.sign_in("other_student").await;
     other_user.verify_purchase("app_store", "1003").await;
 
     assert_eq!(verify_with_response(&app, status).await.status, 409);

@@ -6,7 +6,7 @@ use crate::support::{
 #[tokio::test]
 async fn note_text_is_unreadable_in_the_tables() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.save_records(&[build_note("note", 1, "mitochondria")])
         .await;
@@ -17,7 +17,7 @@ async fn note_text_is_unreadable_in_the_tables() {
 #[tokio::test]
 async fn photo_content_is_unreadable_in_the_tables() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let response = user
         .upload_photo("photo", build_jpeg(b"mitochondria"))
@@ -30,7 +30,7 @@ async fn photo_content_is_unreadable_in_the_tables() {
 #[tokio::test]
 async fn refresh_token_is_unreadable_in_the_tables() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     assert!(!app.database.contains_text(&user.refresh_token).await);
 }
@@ -38,7 +38,7 @@ async fn refresh_token_is_unreadable_in_the_tables() {
 #[tokio::test]
 async fn table_search_finds_an_unencrypted_payload() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&[build_note("note", 1, "text")]).await;
 
     let sql = "UPDATE sync_records SET payload = 'the mitochondria'";
@@ -50,11 +50,11 @@ async fn table_search_finds_an_unencrypted_payload() {
 #[tokio::test]
 async fn payload_moved_to_another_account_does_not_decrypt() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
-    user.save_records(&[build_note("asha", 1, "text")]).await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
+    user.save_records(&[build_note("student", 1, "text")]).await;
     other_user
-        .save_records(&[build_note("ravi", 1, "text")])
+        .save_records(&[build_note("other_student", 1, "text")])
         .await;
 
     let sql = format!("UPDATE sync_records SET account_id = '{}'", user.account_id);

@@ -6,7 +6,7 @@ use crate::support::{TestApp, send_request};
 #[tokio::test]
 async fn malformed_json_answers_400() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     for body in ["", "{", "{}", r#"{"records": 1}"#] {
         let response = user.post_raw_json("/sync/push", body).await;

@@ -7,7 +7,7 @@ use crate::support::{
 };
 
 async fn sign_in_with_key(app: &TestApp, key: &SigningKey) -> TestResponse {
-    let id_token = key.sign_claims(&build_claims("asha"));
+    let id_token = key.sign_claims(&build_claims("student"));
     app.client.post_id_token(&id_token).await
 }
 
@@ -25,8 +25,8 @@ fn start_outage(app: &TestApp) {
 async fn caches_keys_within_their_max_age() {
     let app = TestApp::start().await;
 
-    app.sign_in("asha").await;
-    app.sign_in("ravi").await;
+    app.sign_in("student").await;
+    app.sign_in("other_student").await;
 
     assert_eq!(app.services.get_requests(KEYS_PATH).len(), 1);
 }
@@ -35,7 +35,7 @@ async fn caches_keys_within_their_max_age() {
 async fn refuses_a_withdrawn_key_after_its_max_age() {
     let app = TestApp::start().await;
     publish_key(&app, &GOOGLE_KEY, 0);
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     publish_key(&app, &NEXT_GOOGLE_KEY, 3600);
 
@@ -45,7 +45,7 @@ async fn refuses_a_withdrawn_key_after_its_max_age() {
 #[tokio::test]
 async fn accepts_a_rotated_key_before_the_cache_expires() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     publish_key(&app, &NEXT_GOOGLE_KEY, 3600);
 
@@ -55,7 +55,7 @@ async fn accepts_a_rotated_key_before_the_cache_expires() {
 #[tokio::test]
 async fn fetches_once_for_a_repeated_unknown_key_id() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     for _ in 0..3 {
         sign_in_with_key(&app, &NEXT_GOOGLE_KEY).await;
@@ -77,7 +77,7 @@ async fn answers_503_when_keys_cannot_be_fetched() {
 #[tokio::test]
 async fn keeps_cached_keys_after_a_failed_fetch() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
     start_outage(&app);
 
     sign_in_with_key(&app, &NEXT_GOOGLE_KEY).await;

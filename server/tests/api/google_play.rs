@@ -11,7 +11,7 @@ fn get_acknowledge_path() -> String {
 
 async fn verify_with_response(app: &TestApp, store_response: MockResponse) -> TestResponse {
     app.set_play_response("token-1", store_response);
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.verify_purchase("google_play", "token-1").await
 }
 
@@ -111,8 +111,8 @@ async fn lookup_carries_the_service_account_token() {
 #[tokio::test]
 async fn token_with_url_syntax_cannot_alias_a_claimed_purchase() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    app.buy_premium(&app.sign_in("ravi").await).await;
+    let user = app.sign_in("student").await;
+    app.buy_premium(&app.sign_in("other_student").await).await;
 
     for alias in ["token-1?a", "token-1#a", "a/../token-1", "token%2D1"] {
         let response = user.verify_purchase("google_play", alias).await;

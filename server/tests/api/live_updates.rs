@@ -10,7 +10,7 @@ use crate::support::{
 #[tokio::test]
 async fn announces_a_change_after_authentication() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let mut socket = TestSocket::authenticate(&app.client, &user.access_token).await;
 
@@ -20,7 +20,7 @@ async fn announces_a_change_after_authentication() {
 #[tokio::test]
 async fn announces_a_push() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let mut socket = TestSocket::subscribe(&user).await;
 
     user.save_records(&build_notes("note", 1)).await;
@@ -31,9 +31,9 @@ async fn announces_a_push() {
 #[tokio::test]
 async fn announces_a_push_to_another_instance() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let second_instance = app.start_second_instance().await;
-    let mut socket = TestSocket::subscribe(&second_instance.sign_in("asha").await).await;
+    let mut socket = TestSocket::subscribe(&second_instance.sign_in("student").await).await;
 
     user.save_records(&build_notes("note", 1)).await;
 
@@ -43,7 +43,7 @@ async fn announces_a_push_to_another_instance() {
 #[tokio::test]
 async fn announces_a_premium_change() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let mut socket = TestSocket::subscribe(&user).await;
 
     app.buy_premium(&user).await;
@@ -54,7 +54,7 @@ async fn announces_a_premium_change() {
 #[tokio::test]
 async fn announces_a_change_after_the_listen_connection_reconnects() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let mut socket = TestSocket::subscribe(&user).await;
 
     app.database.terminate_listen_connections().await;
@@ -65,8 +65,8 @@ async fn announces_a_change_after_the_listen_connection_reconnects() {
 #[tokio::test]
 async fn does_not_announce_the_push_of_another_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
     let mut socket = TestSocket::subscribe(&user).await;
 
     other_user.save_records(&build_notes("note", 1)).await;
@@ -88,7 +88,7 @@ async fn closes_on_a_malformed_first_message() {
 #[tokio::test]
 async fn closes_when_the_token_expires() {
     let app = TestApp::start_with(&[("ACCESS_TOKEN_LIFETIME_SECONDS", "5")]).await;
-    let mut socket = TestSocket::subscribe(&app.sign_in("asha").await).await;
+    let mut socket = TestSocket::subscribe(&app.sign_in("student").await).await;
 
     assert_eq!(socket.receive_event().await, Closed(4401));
 }
@@ -96,9 +96,9 @@ async fn closes_when_the_token_expires() {
 #[tokio::test]
 async fn closes_when_the_account_is_deleted_on_another_instance() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let second_instance = app.start_second_instance().await;
-    let mut socket = TestSocket::subscribe(&second_instance.sign_in("asha").await).await;
+    let mut socket = TestSocket::subscribe(&second_instance.sign_in("student").await).await;
 
     user.delete_account().await;
 
@@ -108,7 +108,7 @@ async fn closes_when_the_account_is_deleted_on_another_instance() {
 #[tokio::test]
 async fn closes_for_an_account_that_was_already_deleted() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.delete_account().await;
 
     let mut socket = TestSocket::authenticate(&app.client, &user.access_token).await;

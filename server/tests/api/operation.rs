@@ -44,7 +44,7 @@ async fn finish_restore(app: &TestApp, deleted_account_ids: &[&str]) {
 async fn kill_during_a_push_loses_nothing_acknowledged() {
     let environment = TestEnvironment::create().await;
     let mut server = ServerProcess::start(&environment).await;
-    let mut user = TestUser::sign_in(&server.client, "asha").await;
+    let mut user = TestUser::sign_in(&server.client, "student").await;
     let acknowledged = build_notes("acknowledged", 100);
     let interrupted = build_notes("interrupted", 100);
     user.save_records(&acknowledged).await;
@@ -66,7 +66,7 @@ async fn kill_during_a_push_loses_nothing_acknowledged() {
 async fn shutdown_lets_a_running_push_finish() {
     let environment = TestEnvironment::create().await;
     let server = ServerProcess::start(&environment).await;
-    let user = TestUser::sign_in(&server.client, "asha").await;
+    let user = TestUser::sign_in(&server.client, "student").await;
     let push = start_blocked_push(&environment, &user, &build_notes("note", 1)).await;
 
     server.send_sigterm().await;
@@ -80,7 +80,7 @@ async fn shutdown_lets_a_running_push_finish() {
 async fn shutdown_closes_sockets_as_going_away() {
     let environment = TestEnvironment::create().await;
     let server = ServerProcess::start(&environment).await;
-    let user = TestUser::sign_in(&server.client, "asha").await;
+    let user = TestUser::sign_in(&server.client, "student").await;
     let mut socket = TestSocket::subscribe(&user).await;
 
     server.send_sigterm().await;
@@ -147,7 +147,7 @@ async fn liveness_succeeds_without_the_database() {
 #[tokio::test]
 async fn refresh_answers_503_without_the_database() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     app.state.database.close_by_ref().await.unwrap();
 
@@ -157,7 +157,7 @@ async fn refresh_answers_503_without_the_database() {
 #[tokio::test]
 async fn finishing_a_restore_replaces_the_sync_epoch() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let previous_page = user.pull_page(0).await;
 
     finish_restore(&app, &[]).await;
@@ -171,7 +171,7 @@ async fn finishing_a_restore_replaces_the_sync_epoch() {
 #[tokio::test]
 async fn finishing_a_restore_repeats_deletions() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     finish_restore(&app, &[&user.account_id]).await;
 

@@ -30,29 +30,33 @@ async fn run_cleanup_after(app: &TestApp, day_count: u32) {
 #[tokio::test]
 async fn photo_reaches_a_second_device() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.upload_photo("photo", build_jpeg(b"diagram")).await;
 
-    let response = app.sign_in("asha").await.get("/photos/photo").await;
+    let response = app.sign_in("student").await.get("/photos/photo").await;
     assert_eq!(response.body, build_jpeg(b"diagram"));
 }
 
 #[tokio::test]
 async fn another_account_cannot_fetch_a_photo() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     user.save_photo("photo").await;
 
-    let response = app.sign_in("ravi").await.get("/photos/photo").await;
+    let response = app
+        .sign_in("other_student")
+        .await
+        .get("/photos/photo")
+        .await;
     assert_eq!(response.get_error(), (404, "not_found"));
 }
 
 #[tokio::test]
 async fn photo_of_1_mebibyte_is_accepted() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let response = user
         .upload_photo("photo", build_jpeg_of_size(MEBIBYTE))
@@ -64,7 +68,7 @@ async fn photo_of_1_mebibyte_is_accepted() {
 #[tokio::test]
 async fn photo_over_1_mebibyte_is_refused() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let response = user
         .upload_photo("photo", build_jpeg_of_size(MEBIBYTE + 1))
@@ -76,7 +80,7 @@ async fn photo_over_1_mebibyte_is_refused() {
 #[tokio::test]
 async fn content_other_than_jpeg_is_refused() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let contents: [&[u8]; 4] = [
         b"",
         b"<script>alert(1)</script>",
@@ -94,7 +98,7 @@ async fn content_other_than_jpeg_is_refused() {
 #[tokio::test]
 async fn upload_without_a_photo_field_is_refused() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let request = user.build_request(Method::PUT, "/photos/photo");
     let response = send_request(request.multipart(Form::new().text("other", "text"))).await;
@@ -105,7 +109,7 @@ async fn upload_without_a_photo_field_is_refused() {
 #[tokio::test]
 async fn free_account_cannot_exceed_50_photos() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     fill_free_quota(&user).await;
 
     let response = user.upload_photo("extra", build_jpeg(b"")).await;
@@ -116,7 +120,7 @@ async fn free_account_cannot_exceed_50_photos() {
 #[tokio::test]
 async fn repeated_upload_succeeds_at_the_quota() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     fill_free_quota(&user).await;
 
     let response = user.upload_photo("photo-49", build_jpeg(b"")).await;
@@ -127,7 +131,7 @@ async fn repeated_upload_succeeds_at_the_quota() {
 #[tokio::test]
 async fn premium_account_can_exceed_50_photos() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     fill_free_quota(&user).await;
     app.buy_premium(&user).await;
 
@@ -139,7 +143,7 @@ async fn premium_account_can_exceed_50_photos() {
 #[tokio::test]
 async fn tombstone_deletes_the_photo() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
     let tombstone = build_tombstone(build_record("topic_photo", "photo"), 1);
 
@@ -151,7 +155,7 @@ async fn tombstone_deletes_the_photo() {
 #[tokio::test]
 async fn stale_tombstone_keeps_the_photo() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
     let record = build_record("topic_photo", "photo");
     let stale_tombstone = build_tombstone(record.clone(), 1);
@@ -165,11 +169,14 @@ async fn stale_tombstone_keeps_the_photo() {
 #[tokio::test]
 async fn tombstone_of_another_account_keeps_the_photo() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
     let tombstone = build_tombstone(build_record("topic_photo", "photo"), 1);
 
-    app.sign_in("ravi").await.save_records(&[tombstone]).await;
+    app.sign_in("other_student")
+        .await
+        .save_records(&[tombstone])
+        .await;
 
     assert_eq!(user.get("/photos/photo").await.status, 200);
 }
@@ -177,7 +184,7 @@ async fn tombstone_of_another_account_keeps_the_photo() {
 #[tokio::test]
 async fn job_deletes_an_old_upload_without_a_record() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
     user.save_records(&[build_record("topic_photo", "other")])
         .await;
@@ -190,7 +197,7 @@ async fn job_deletes_an_old_upload_without_a_record() {
 #[tokio::test]
 async fn job_keeps_a_recent_upload_without_a_record() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
 
     run_cleanup_after(&app, 29).await;
@@ -201,7 +208,7 @@ async fn job_keeps_a_recent_upload_without_a_record() {
 #[tokio::test]
 async fn job_keeps_an_old_upload_with_a_record() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_photo("photo").await;
     user.save_records(&[build_record("topic_photo", "photo")])
         .await;

@@ -31,18 +31,18 @@ async fn replace_purchase(app: &TestApp, user: &TestUser) {
 #[tokio::test]
 async fn entitlement_reaches_a_second_device() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     app.buy_premium(&user).await;
 
-    let second_device = app.sign_in("asha").await;
+    let second_device = app.sign_in("student").await;
     assert_eq!(get_expiry(&second_device).await, Some(EXPIRY_MILLISECONDS));
 }
 
 #[tokio::test]
 async fn forged_billing_result_grants_nothing() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let body = json!({
         "store": "google_play",
         "purchaseToken": "dev:forged",
@@ -58,8 +58,8 @@ async fn forged_billing_result_grants_nothing() {
 #[tokio::test]
 async fn purchase_of_another_account_is_refused() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    app.buy_premium(&app.sign_in("ravi").await).await;
+    let user = app.sign_in("student").await;
+    app.buy_premium(&app.sign_in("other_student").await).await;
 
     let response = user.verify_purchase("google_play", "token-1").await;
 
@@ -74,7 +74,7 @@ async fn unconfigured_store_answers_503() {
         ("PLAY_API_URL", ""),
     ];
     let app = TestApp::start_with(&overrides).await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     let response = user.verify_purchase("google_play", "token-1").await;
 
@@ -84,7 +84,7 @@ async fn unconfigured_store_answers_503() {
 #[tokio::test]
 async fn becoming_premium_replaces_the_sync_epoch() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let free_epoch = get_epoch(&user).await;
 
     app.buy_premium(&user).await;
@@ -95,7 +95,7 @@ async fn becoming_premium_replaces_the_sync_epoch() {
 #[tokio::test]
 async fn renewal_keeps_the_sync_epoch() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
     let premium_epoch = get_epoch(&user).await;
     let mut renewal = build_purchase();
@@ -109,10 +109,10 @@ async fn renewal_keeps_the_sync_epoch() {
 #[tokio::test]
 async fn replaced_purchase_stops_granting_premium() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
 
-    replace_purchase(&app, &app.sign_in("ravi").await).await;
+    replace_purchase(&app, &app.sign_in("other_student").await).await;
 
     assert_eq!(get_expiry(&user).await, None);
 }
@@ -120,9 +120,9 @@ async fn replaced_purchase_stops_granting_premium() {
 #[tokio::test]
 async fn replaced_purchase_cannot_be_restored() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
-    replace_purchase(&app, &app.sign_in("ravi").await).await;
+    replace_purchase(&app, &app.sign_in("other_student").await).await;
 
     let response = user.verify_purchase("google_play", "token-1").await;
 
@@ -132,7 +132,7 @@ async fn replaced_purchase_cannot_be_restored() {
 #[tokio::test]
 async fn recheck_applies_a_renewal() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
     let mut renewal = build_purchase();
     renewal["lineItems"][0]["expiryTime"] = json!("2101-01-01T00:00:00Z");
@@ -145,7 +145,7 @@ async fn recheck_applies_a_renewal() {
 #[tokio::test]
 async fn recheck_ends_a_refunded_purchase() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
     let mut refund = build_purchase();
     refund["subscriptionState"] = json!("SUBSCRIPTION_STATE_EXPIRED");
@@ -158,7 +158,7 @@ async fn recheck_ends_a_refunded_purchase() {
 #[tokio::test]
 async fn recheck_keeps_the_entitlement_during_a_store_outage() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
 
     recheck_next_day(&app, MockResponse::Error(503, json!({}))).await;
@@ -169,7 +169,7 @@ async fn recheck_keeps_the_entitlement_during_a_store_outage() {
 #[tokio::test]
 async fn recheck_skips_a_purchase_that_was_checked_today() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
     app.set_play_response("token-1", MockResponse::Error(410, json!({})));
 
@@ -181,7 +181,7 @@ async fn recheck_skips_a_purchase_that_was_checked_today() {
 #[tokio::test]
 async fn recheck_asks_hourly_about_a_purchase_that_just_expired() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     app.buy_premium(&user).await;
     let sql = "UPDATE accounts SET premium_expires_at = now();
         UPDATE purchases SET expires_at = now(), checked_at = now() - interval '1 hour'";

@@ -21,7 +21,7 @@ fn spawn_writer(user: TestUser, writer_index: usize) -> JoinHandle<()> {
 #[tokio::test]
 async fn returns_only_changes_after_the_cursor() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("note", 3)).await;
     let mut cursor = 0;
     user.pull_records_after(&mut cursor).await;
@@ -35,7 +35,7 @@ async fn returns_only_changes_after_the_cursor() {
 #[tokio::test]
 async fn returns_an_old_edit_that_was_pushed_late() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&[build_note("online", 10, "text")]).await;
     let mut cursor = 0;
     user.pull_records_after(&mut cursor).await;
@@ -49,19 +49,21 @@ async fn returns_an_old_edit_that_was_pushed_late() {
 #[tokio::test]
 async fn returns_nothing_from_another_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
 
-    user.save_records(&build_notes("asha", 2)).await;
-    other_user.save_records(&build_notes("ravi", 2)).await;
+    user.save_records(&build_notes("student", 2)).await;
+    other_user
+        .save_records(&build_notes("other_student", 2))
+        .await;
 
-    assert_eq!(user.pull_records().await, build_notes("asha", 2));
+    assert_eq!(user.pull_records().await, build_notes("student", 2));
 }
 
 #[tokio::test]
 async fn page_holds_at_most_2000_records() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("first", 3)).await;
     user.save_records(&build_notes("second", 2000)).await;
 
@@ -73,7 +75,7 @@ async fn page_holds_at_most_2000_records() {
 #[tokio::test]
 async fn paging_inside_a_batch_misses_no_record() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let batches = [
         build_notes("first", 3),
         build_notes("second", 2000),
@@ -90,7 +92,7 @@ async fn paging_inside_a_batch_misses_no_record() {
 #[tokio::test]
 async fn page_of_large_records_ends_early() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let text = "अ".repeat(20_000);
     let records: Vec<_> = (0..40)
         .map(|index| build_note(&index.to_string(), 1, &text))
@@ -106,7 +108,7 @@ async fn page_of_large_records_ends_early() {
 #[tokio::test]
 async fn page_is_compressed() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("note", 100)).await;
 
     let request = user.build_request(Method::GET, "/sync/pull?since=0");
@@ -118,7 +120,7 @@ async fn page_is_compressed() {
 #[tokio::test]
 async fn malformed_cursor_is_refused() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     for query in [
         "",
@@ -139,8 +141,8 @@ async fn polling_reader_misses_no_record_of_concurrent_pushes() {
     let app = TestApp::start().await;
     let second_instance = app.start_second_instance().await;
     let devices = [
-        app.sign_in("asha").await,
-        second_instance.sign_in("asha").await,
+        app.sign_in("student").await,
+        second_instance.sign_in("student").await,
     ];
     let reader = &devices[0];
     let writers: Vec<_> = (0..8)

@@ -7,7 +7,7 @@ const ADDRESS_LIMIT: (&str, &str) = ("ADDRESS_REQUESTS_PER_MINUTE", "1");
 const ONE_PROXY: (&str, &str) = ("TRUSTED_PROXY_COUNT", "1");
 
 async fn exceed_account_limit(app: &TestApp) -> TestResponse {
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.pull_page(0).await;
     user.get("/sync/pull?since=0").await
 }
@@ -42,7 +42,7 @@ async fn refusal_says_when_to_retry() {
 #[tokio::test]
 async fn limit_of_one_account_does_not_affect_another() {
     let app = TestApp::start_with(&[ACCOUNT_LIMIT]).await;
-    let other_user = app.sign_in("ravi").await;
+    let other_user = app.sign_in("other_student").await;
 
     exceed_account_limit(&app).await;
 
@@ -52,7 +52,7 @@ async fn limit_of_one_account_does_not_affect_another() {
 #[tokio::test]
 async fn address_limit_does_not_apply_to_authenticated_routes() {
     let app = TestApp::start_with(&[ADDRESS_LIMIT]).await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     assert_eq!(user.get("/sync/pull?since=0").await.status, 200);
 }

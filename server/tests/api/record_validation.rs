@@ -16,7 +16,7 @@ fn build_setting(name: &str, value: Value) -> Value {
 
 async fn get_rejections(records: &[Value]) -> Vec<Value> {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let response = user.push_records(records).await;
     response.json["rejectedRecords"].as_array().unwrap().clone()
 }

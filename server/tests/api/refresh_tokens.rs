@@ -22,7 +22,7 @@ async fn expire_tokens(app: &TestApp) {
 #[tokio::test]
 async fn refresh_issues_a_working_access_token() {
     let app = TestApp::start().await;
-    let mut user = app.sign_in("asha").await;
+    let mut user = app.sign_in("student").await;
 
     let response = user.exchange_token(&user.refresh_token).await;
     user.access_token = response.get_string("accessToken");
@@ -33,7 +33,7 @@ async fn refresh_issues_a_working_access_token() {
 #[tokio::test]
 async fn token_stays_valid_when_the_response_is_lost() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     rotate_token(&user, &user.refresh_token).await;
 
@@ -43,7 +43,7 @@ async fn token_stays_valid_when_the_response_is_lost() {
 #[tokio::test]
 async fn earlier_successor_stays_valid_after_a_retry() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let first_successor = rotate_token(&user, &user.refresh_token).await;
 
     rotate_token(&user, &user.refresh_token).await;
@@ -54,7 +54,7 @@ async fn earlier_successor_stays_valid_after_a_retry() {
 #[tokio::test]
 async fn using_a_successor_revokes_its_parent() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let successor = rotate_token(&user, &user.refresh_token).await;
 
     rotate_token(&user, &successor).await;
@@ -65,7 +65,7 @@ async fn using_a_successor_revokes_its_parent() {
 #[tokio::test]
 async fn using_a_successor_revokes_its_siblings() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let first_successor = rotate_token(&user, &user.refresh_token).await;
     let second_successor = rotate_token(&user, &user.refresh_token).await;
 
@@ -77,8 +77,8 @@ async fn using_a_successor_revokes_its_siblings() {
 #[tokio::test]
 async fn rotation_leaves_other_devices_signed_in() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_device = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
+    let other_device = app.sign_in("student").await;
 
     rotate_token(&other_device, &other_device.refresh_token).await;
 
@@ -88,8 +88,8 @@ async fn rotation_leaves_other_devices_signed_in() {
 #[tokio::test]
 async fn refresh_refuses_the_token_of_another_account() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let other_user = app.sign_in("ravi").await;
+    let user = app.sign_in("student").await;
+    let other_user = app.sign_in("other_student").await;
 
     let response = user.exchange_token(&other_user.refresh_token).await;
 
@@ -99,7 +99,7 @@ async fn refresh_refuses_the_token_of_another_account() {
 #[tokio::test]
 async fn refresh_refuses_an_expired_token() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     expire_tokens(&app).await;
 
@@ -109,7 +109,7 @@ async fn refresh_refuses_an_expired_token() {
 #[tokio::test]
 async fn sign_out_revokes_the_successors_of_the_token() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let successor = rotate_token(&user, &user.refresh_token).await;
 
     sign_out(&user).await;
@@ -120,9 +120,9 @@ async fn sign_out_revokes_the_successors_of_the_token() {
 #[tokio::test]
 async fn sign_out_leaves_other_devices_signed_in() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
-    sign_out(&app.sign_in("asha").await).await;
+    sign_out(&app.sign_in("student").await).await;
 
     assert_eq!(user.exchange_token(&user.refresh_token).await.status, 200);
 }
@@ -130,7 +130,7 @@ async fn sign_out_leaves_other_devices_signed_in() {
 #[tokio::test]
 async fn sign_out_is_idempotent() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
 
     sign_out(&user).await;
 
@@ -140,10 +140,10 @@ async fn sign_out_is_idempotent() {
 #[tokio::test]
 async fn job_deletes_only_expired_tokens() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
+    app.sign_in("student").await;
     expire_tokens(&app).await;
-    app.sign_in("ravi").await;
+    app.sign_in("other_student").await;
 
     app.run_job(Job::DeleteExpiredTokens).await;
 

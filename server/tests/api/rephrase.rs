@@ -12,7 +12,7 @@ fn build_completion(content: &str, finish_reason: &str) -> MockResponse {
 async fn request_note(app: &TestApp, ai_response: MockResponse) -> TestResponse {
     app.services.set_response(COMPLETIONS_PATH, ai_response);
     let body = json!({ "kind": "next_topic", "topicTitle": "Lenses", "chapterTitle": "Optics" });
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.post("/suggest/rephrase", &body).await
 }
 
@@ -45,15 +45,6 @@ async fn prompt_holds_only_the_kind_and_titles() {
 }
 
 #[tokio::test]
-async fn answers_503_when_no_url_is_set() {
-    let app = TestApp::start_with(&[("AI_BASE_URL", "")]).await;
-
-    let response = request_note(&app, build_completion("Keep going.", "stop")).await;
-
-    assert_eq!(response.get_error(), (503, "service_unavailable"));
-}
-
-#[tokio::test]
 async fn answers_503_for_a_truncated_completion() {
     assert_eq!(
         get_status_for(build_completion("Keep", "length")).await,
@@ -83,4 +74,13 @@ async fn answers_503_instead_of_an_upstream_401() {
 #[tokio::test]
 async fn answers_503_when_the_service_does_not_respond() {
     assert_eq!(get_status_for(MockResponse::Unanswered).await, 503);
+}
+
+#[tokio::test]
+async fn returns_no_note_when_no_service_is_configured() {
+    let app = TestApp::start_with(&[("AI_BASE_URL", "")]).await;
+
+    let response = request_note(&app, build_completion("Keep going.", "stop")).await;
+
+    assert_eq!(response.json, json!({ "note": null }));
 }

@@ -9,7 +9,7 @@ use crate::support::{
 
 async fn sign_in_with_claim(name: &str, value: Value) -> TestResponse {
     let app = TestApp::start().await;
-    let mut claims = build_claims("asha");
+    let mut claims = build_claims("student");
     claims[name] = value;
     app.client
         .post_id_token(&GOOGLE_KEY.sign_claims(&claims))
@@ -25,9 +25,9 @@ async fn returns_the_google_name() {
 
 #[tokio::test]
 async fn returns_a_verified_email_in_lowercase() {
-    let response = sign_in_with_claim("email", json!("Asha@Example.com")).await;
+    let response = sign_in_with_claim("email", json!("Student@Example.com")).await;
 
-    assert_eq!(response.json["email"], "asha@example.com");
+    assert_eq!(response.json["email"], "student@example.com");
 }
 
 #[tokio::test]
@@ -40,8 +40,8 @@ async fn drops_an_unverified_email() {
 #[tokio::test]
 async fn keeps_the_account_when_its_email_changes() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
-    let mut claims = build_claims("asha");
+    let user = app.sign_in("student").await;
+    let mut claims = build_claims("student");
     claims["email"] = json!("new@example.com");
 
     let response = app
@@ -97,7 +97,7 @@ async fn refuses_an_id_token_without_a_nonce() {
 #[tokio::test]
 async fn refuses_a_signature_by_another_key_with_the_same_id() {
     let app = TestApp::start().await;
-    let id_token = generate_rsa_key(GOOGLE_KEY.id).sign_claims(&build_claims("asha"));
+    let id_token = generate_rsa_key(GOOGLE_KEY.id).sign_claims(&build_claims("student"));
 
     assert_eq!(app.client.post_id_token(&id_token).await.status, 401);
 }
@@ -106,5 +106,5 @@ async fn refuses_a_signature_by_another_key_with_the_same_id() {
 async fn refuses_the_development_id_token() {
     let app = TestApp::start().await;
 
-    assert_eq!(app.client.post_id_token("dev:asha").await.status, 401);
+    assert_eq!(app.client.post_id_token("dev:student").await.status, 401);
 }

@@ -63,7 +63,7 @@ async fn short_secret_stops_the_server() {
 #[tokio::test]
 async fn changed_encryption_key_stops_the_server() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&build_notes("note", 1)).await;
     let other_key = "AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA=";
 
@@ -87,7 +87,7 @@ async fn two_instances_start_at_once_on_an_empty_database() {
 #[tokio::test]
 async fn migrations_can_be_reverted_and_applied_again() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     Migrator::refresh(&app.database.connection).await.unwrap();
 

@@ -8,7 +8,7 @@ use crate::support::{
 
 async fn trim_free_account(records: &[Value]) -> Vec<Value> {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(records).await;
     app.run_job(Job::TrimHistory).await;
     user.pull_records().await
@@ -16,7 +16,7 @@ async fn trim_free_account(records: &[Value]) -> Vec<Value> {
 
 async fn count_old_sessions_after_trim(days_until_premium_expiry: i32) -> usize {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     user.save_records(&[build_past_record("study_session", 100)])
         .await;
     let expiry = format!("now() + interval '{days_until_premium_expiry} days'");
@@ -72,7 +72,7 @@ async fn trims_an_account_that_lapsed_31_days_ago() {
 #[tokio::test]
 async fn runs_on_two_instances_at_once() {
     let app = TestApp::start().await;
-    let user = app.sign_in("asha").await;
+    let user = app.sign_in("student").await;
     let second_instance = app.start_second_instance().await;
     user.save_records(&[build_past_record("study_session", 31)])
         .await;

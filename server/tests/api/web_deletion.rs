@@ -16,8 +16,8 @@ async fn request_link(app: &TestApp, email: &str) -> String {
 
 /// Creates an account and returns the path and query of the link that is mailed for it.
 async fn receive_link(app: &TestApp) -> String {
-    app.sign_in("asha").await;
-    request_link(app, "asha@example.com").await;
+    app.sign_in("student").await;
+    request_link(app, "student@example.com").await;
     let messages = app.collect_mail().await;
     let mut lines = messages[0].lines();
     let link = lines.find_map(|line| line.strip_prefix("https://smaran.example"));
@@ -85,7 +85,7 @@ async fn link_works_once() {
     let link = receive_link(&app).await;
 
     let first_page = submit_form(&app, &link, &[]).await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
     let second_page = submit_form(&app, &link, &[]).await;
 
     assert_eq!(
@@ -119,9 +119,9 @@ async fn job_deletes_expired_links() {
 #[tokio::test]
 async fn response_does_not_reveal_whether_an_address_has_an_account() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
-    for email in ["asha@example.com", "unknown@example.com"] {
+    for email in ["student@example.com", "unknown@example.com"] {
         assert_eq!(request_link(&app, email).await, "/deletion-requested");
     }
 }
@@ -129,7 +129,7 @@ async fn response_does_not_reveal_whether_an_address_has_an_account() {
 #[tokio::test]
 async fn address_without_an_account_gets_no_mail() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     request_link(&app, "unknown@example.com").await;
 
@@ -139,9 +139,9 @@ async fn address_without_an_account_gets_no_mail() {
 #[tokio::test]
 async fn address_matches_despite_case_and_spaces() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
-    request_link(&app, " Asha@Example.com ").await;
+    request_link(&app, " Student@Example.com ").await;
 
     assert_eq!(app.collect_mail().await.len(), 1);
 }
@@ -149,10 +149,10 @@ async fn address_matches_despite_case_and_spaces() {
 #[tokio::test]
 async fn address_gets_at_most_three_links_in_an_hour() {
     let app = TestApp::start().await;
-    app.sign_in("asha").await;
+    app.sign_in("student").await;
 
     for _ in 0..5 {
-        request_link(&app, "asha@example.com").await;
+        request_link(&app, "student@example.com").await;
     }
 
     assert_eq!(app.collect_mail().await.len(), 3);
@@ -162,7 +162,7 @@ async fn address_gets_at_most_three_links_in_an_hour() {
 async fn page_promises_no_link_when_mail_is_off() {
     let app = TestApp::start_with(&[("SMTP_URL", ""), ("MAIL_SENDER", "")]).await;
 
-    let page = request_link(&app, "asha@example.com").await;
+    let page = request_link(&app, "student@example.com").await;
 
     assert_eq!(page, "/deletion-unavailable");
 }
