@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { pressButton, pressControl, renderSignedInApp } from '../support/renderApp'
+import { completeTopicsOn } from '../support/arrangeAccount'
+import { getButton, getCheckbox, pressButton, pressControl } from '../support/interactions'
+import { renderSignedInApp } from '../support/renderApp'
+import { IMPULSE } from '../support/topics'
 
 describe('ticking a Physics topic on 1 March', () => {
   beforeEach(async () => {
@@ -10,13 +13,30 @@ describe('ticking a Physics topic on 1 March', () => {
     await pressControl('checkbox', 'Impulse')
   })
 
-  it('shows the topic as completed', () => {
-    expect(screen.getByRole('checkbox', { name: 'Impulse' })).toBeChecked()
+  it('shows it completed, with its next revision on 2 March', () => {
+    expect(getCheckbox('Impulse')).toBeChecked()
+    expect(getButton(/^Impulse.*Revise 2 Mar/)).toBeOnTheScreen()
   })
 
   it('raises XP by 10', async () => {
     await pressControl('tab', 'Home')
 
-    expect(screen.getByRole('button', { name: 'Level 1, 10 of 100 XP' })).toBeOnTheScreen()
+    expect(getButton('Level 1, 10 of 100 XP')).toBeOnTheScreen()
   })
+})
+
+it('moves a stage 0 topic to stage 1, due 7 days later, when Done is tapped', async () => {
+  await renderSignedInApp({
+    date: '2027-03-02',
+    arrange: (device) => completeTopicsOn(device, '2027-03-01', [IMPULSE]),
+  })
+  await pressControl('tab', 'Revisions')
+
+  await pressButton('Done: Impulse')
+
+  await pressControl('tab', 'Syllabus')
+  await pressButton(/^Laws of Motion/)
+  await pressButton(/^Impulse/)
+  expect(screen.getByText('Revision 2 of 3')).toBeOnTheScreen()
+  expect(screen.getByText('Due 9 Mar')).toBeOnTheScreen()
 })

@@ -1,6 +1,13 @@
+import { AccessibilityInfo } from 'react-native'
 import 'react-native-gesture-handler/jestSetup'
 
+import { installConsoleGuard } from './consoleGuard'
+
 jest.useFakeTimers()
+installConsoleGuard()
+beforeEach(() => {
+  AccessibilityInfo.announceForAccessibility.mockClear()
+})
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

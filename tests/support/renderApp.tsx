@@ -1,19 +1,31 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { App } from '../../App'
+import { createFakeClock } from '../../dev/fakes/fakeClock'
+import { createInMemoryServer } from '../../dev/inMemoryServer'
+import { DateTimePickerContext } from '../../src/ui/fields/dateTimePickerContext'
+import { advanceTimers } from './interactions'
 import { openDevice } from './testDevice'
 import type { TestDevice } from './testDevice'
 import { createTestServices } from './testServices'
 import type { TestServiceOptions, TestServices } from './testServices'
 
-interface RenderOptions extends TestServiceOptions {
+export interface RenderOptions extends TestServiceOptions {
   /** Records what the student did before this launch. */
   arrange?(device: TestDevice): unknown
 }
 
-export function renderApp(services: TestServices) {
-  return render(<App services={{ ...services, DateTimePicker: FakeDateTimePicker }} />)
+/** For tests that reach into the server, or share it between phones. */
+export function createServer() {
+  return createInMemoryServer(createFakeClock('2027-01-09'))
+}
+
+export async function renderApp(services: TestServices) {
+  await render(<App services={{ ...services, DateTimePicker: FakeDateTimePicker }} />)
+  await advanceTimers(0)
+  return services
 }
 
 /** Launches the app on Home, for a signed-in and onboarded student. */
@@ -28,36 +40,19 @@ export async function renderSignedInApp({ arrange, ...options }: RenderOptions =
   return services
 }
 
-export async function pressButton(name: string | RegExp) {
-  await pressControl('button', name)
+/** Closes the app and launches it again on the same phone. */
+export async function restartApp(services: TestServices) {
+  await screen.unmount()
+  await renderApp(services)
 }
 
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'tab',
-  name: string | RegExp,
-) {
-  await fireEvent.press(await screen.findByRole(role, { name }))
-  await advanceTimers(300)
-}
-
-export async function typeText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text)
-}
-
-/** Opens the picker of the field with `label` and picks a local date and time. */
-export async function pickDateTime(label: string, dateTime: string) {
-  await pressButton(new RegExp(`^${label},`))
-  await fireEvent(screen.getByLabelText(`${label} picker`), 'change', new Date(dateTime))
-}
-
-/** Returns to the app at a later time. */
-export async function resumeApp(services: TestServices, date: string, time?: string) {
-  services.clock.setTime(date, time)
-  await act(() => services.lifecycle.emit(true))
-}
-
-export async function advanceTimers(milliseconds: number) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds))
+/** Renders one presentational component, without an account or navigation. */
+export async function renderComponent(element: ReactElement) {
+  await render(
+    <DateTimePickerContext value={{ DateTimePicker: FakeDateTimePicker }}>
+      {element}
+    </DateTimePickerContext>,
+  )
 }
 
 function FakeDateTimePicker({ label }) {
