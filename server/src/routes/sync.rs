@@ -19,6 +19,7 @@ use crate::{
     validation::check_range,
 };
 
+const MAX_PAGE_RECORD_COUNT: i64 = 2000;
 const MAX_PUSH_RECORD_COUNT: usize = 2000;
 const MAX_PUSH_BYTES: usize = 2 * 1024 * 1024;
 
@@ -56,6 +57,9 @@ struct PullQuery {
     /// The `cursor` of the previous page, or 0 for the first.
     #[garde(custom(check_range(0..=i64::MAX)))]
     since: i64,
+    /// The most records to return, from 1 to the default of 2,000. A slow connection needs fewer.
+    #[garde(inner(custom(check_range(1..=MAX_PAGE_RECORD_COUNT))))]
+    limit: Option<i64>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -118,8 +122,8 @@ async fn push_records(
     security(("bearer" = [])),
     params(PullQuery),
     responses(
-        (status = 200, description = "At most 2,000 records and 2 MiB", body = PullResponse),
-        (status = 400, description = "The cursor is missing or malformed", body = ErrorBody),
+        (status = 200, description = "At most `limit` records and 2 MiB", body = PullResponse),
+        (status = 400, description = "A parameter is missing or malformed", body = ErrorBody),
         AccountErrors,
     ),
 )]
@@ -128,7 +132,8 @@ async fn pull_records(
     CurrentAccount(account): CurrentAccount,
     ValidQuery(query): ValidQuery<PullQuery>,
 ) -> ApiResult<Json<PullResponse>> {
-    let page = load_page(&state, &account, query.since).await?;
+    let limit = query.limit.unwrap_or(MAX_PAGE_RECORD_COUNT);
+    let page = load_page(&state, &account, query.since, limit).await?;
     Ok(Json(PullResponse {
         records: page.records,
         cursor: page.cursor,

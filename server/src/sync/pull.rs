@@ -11,7 +11,6 @@ use crate::{
     state::AppState,
 };
 
-const MAX_PAGE_RECORD_COUNT: i64 = 2000;
 /// Must exceed the largest valid record, or a page could never advance past that record.
 const MAX_PAGE_BYTES: i64 = 2 * 1024 * 1024;
 
@@ -31,8 +30,13 @@ struct PageRow {
     has_successor: bool,
 }
 
-/// Returns the account's next records after the version `since`.
-pub async fn load_page(state: &AppState, account: &account::Model, since: i64) -> ApiResult<Page> {
+/// Returns at most `limit` of the account's records after the version `since`.
+pub async fn load_page(
+    state: &AppState,
+    account: &account::Model,
+    since: i64,
+    limit: i64,
+) -> ApiResult<Page> {
     let mut page = Page {
         records: Vec::new(),
         cursor: since,
@@ -45,7 +49,7 @@ pub async fn load_page(state: &AppState, account: &account::Model, since: i64) -
     let values = [
         account.id.into(),
         since.into(),
-        MAX_PAGE_RECORD_COUNT.into(),
+        limit.into(),
         MAX_PAGE_BYTES.into(),
     ];
     let statement = build_statement(include_str!("pull.sql"), values);
