@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit'
+
 import type { TopicEvent } from '../api/types'
 import type { Tone } from '../theme/themes'
 import { formatRelativeDate } from '../time/formatDate'
@@ -30,7 +32,8 @@ export function listHistoryEntries(
   today: LocalDate,
   intervalCount: number,
 ): HistoryEntry[] {
-  const entries = progress.events.map(({ id, data }): HistoryEntry => ({
+  const events = sortBy(progress.events, [({ data }) => data.recordedOn])
+  const entries = events.map(({ id, data }): HistoryEntry => ({
     ...ACTION_APPEARANCE[data.action],
     key: id,
     detail: formatRelativeDate(data.recordedOn, today),

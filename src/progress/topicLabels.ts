@@ -60,7 +60,7 @@ export function describeTopicStatus(progress: TopicProgress | undefined): string
 }
 
 function describeAge(dayCount: number): string {
-  if (dayCount === 0) return 'today'
+  if (dayCount <= 0) return 'today'
   if (dayCount === 1) return 'yesterday'
   if (dayCount < 14) return `${dayCount} days ago`
   if (dayCount < 90) return `${Math.round(dayCount / 7)} weeks ago`

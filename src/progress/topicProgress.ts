@@ -69,15 +69,23 @@ export function isPriorStudy(progress: TopicProgress): boolean {
   return isCompleted(progress) && isUndated && !isMastered(progress)
 }
 
-/** A schedule recorded after tomorrow came from a wrong clock, so it is due today. */
+/** A schedule that was recorded under a wrong clock is due today. */
 export function getDueDate(progress: TopicProgress, today: LocalDate): LocalDate | null {
   const { nextReviewOn, recordedOn } = progress
-  const hasWrongClock = recordedOn > today && countDaysBetween(today, recordedOn) > 1
-  return nextReviewOn !== null && hasWrongClock ? today : nextReviewOn
+  return nextReviewOn !== null && isFromWrongClock(recordedOn, today) ? today : nextReviewOn
 }
 
 export function getLastReviewDate(progress: TopicProgress, today: LocalDate): LocalDate | null {
-  return progress.reviewDates.findLast((date) => date <= today) ?? null
+  return progress.reviewDates.findLast((date) => !isFromWrongClock(date, today)) ?? null
+}
+
+export function wasReviewedSince(
+  progress: TopicProgress,
+  startDate: LocalDate,
+  today: LocalDate,
+): boolean {
+  const lastReviewedOn = getLastReviewDate(progress, today)
+  return lastReviewedOn !== null && lastReviewedOn >= startDate
 }
 
 export function wasRevisedOn(progress: TopicProgress, date: LocalDate): boolean {
@@ -112,6 +120,11 @@ export function listRemainingTopics(
   topics: Topic[],
 ): Topic[] {
   return topics.filter((topic) => !isCompleted(progressByTopicId.get(topic.id)))
+}
+
+// Tomorrow is valid: a later day start or a change of time zone moves `today` back by one day.
+function isFromWrongClock(recordedOn: LocalDate, today: LocalDate): boolean {
+  return recordedOn > today && countDaysBetween(today, recordedOn) > 1
 }
 
 function listDistinctDates(records: TopicEventRecord[]): LocalDate[] {

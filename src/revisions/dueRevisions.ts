@@ -1,6 +1,6 @@
 import { clamp, sortBy, sumBy } from 'es-toolkit'
 
-import { getDueDate, wasRevisedOn } from '../progress/topicProgress'
+import { getDueDate, isDue, wasRevisedOn } from '../progress/topicProgress'
 import type { CompletedTopic } from '../progress/topicProgress'
 import type { Topic } from '../syllabus/syllabus'
 import type { LocalDate } from '../time/localDate'
@@ -18,8 +18,13 @@ export function sumRevisionMinutes(items: { topic: Topic }[]): number {
   return sumBy(items, ({ topic }) => getRevisionMinutes(topic))
 }
 
+/** A topic that is due again counts as due work instead, so that it takes its minutes once. */
 export function sumMinutesRevisedOn(completedTopics: CompletedTopic[], date: LocalDate): number {
-  return sumRevisionMinutes(completedTopics.filter(({ progress }) => wasRevisedOn(progress, date)))
+  return sumRevisionMinutes(
+    completedTopics.filter(
+      ({ progress }) => wasRevisedOn(progress, date) && !isDue(progress, date),
+    ),
+  )
 }
 
 export function listScheduledRevisions(

@@ -1,0 +1,136 @@
+import { range } from 'es-toolkit'
+import { describe, expect, it } from 'vitest'
+
+import {
+  createDueTopic,
+  createImportedTopic,
+  createPlanInput,
+} from '../../tests/support/planBuilders'
+import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
+import type { Task } from '../planner/task'
+import { addDays, listDates, toLocalDate, toTimestamp } from '../time/localDate'
+import { listReminders } from './reminderSchedule'
+import type { ReminderInput } from './reminderSchedule'
+
+const DUE_TODAY = createPlanInput({ completedTopics: [createDueTopic(IMPULSE, '2027-01-09')] })
+const DUE_TOMORROW = createPlanInput({ completedTopics: [createDueTopic(IMPULSE, '2027-01-10')] })
+
+function listRemindersAt(time: string, overrides: Partial<ReminderInput>) {
+  return listReminders(
+    {
+      planInput: createPlanInput(),
+      tasks: [],
+      reminderTime: '20:00',
+      dayStartTime: '00:00',
+      ...overrides,
+    },
+    toTimestamp('2027-01-09', time),
+  )
+}
+
+function createTask(overrides: Partial<Task> = {}): Task {
+  return {
+    id: 'task-1',
+    title: 'Solve 40 questions',
+    topicId: null,
+    dueOn: '2027-01-09',
+    dueTime: '18:00',
+    priority: 'medium',
+    estMinutes: null,
+    suggested: false,
+    createdAt: 0,
+    status: 'open',
+    doneAt: null,
+    ...overrides,
+  }
+}
+
+describe('daily reminders', () => {
+  it('lists none when nothing is due', () => {
+    expect(listRemindersAt('10:00', {})).toEqual([])
+  })
+
+  it('lists one a day from the due date to 14 days after today', () => {
+    const reminders = listRemindersAt('10:00', { planInput: DUE_TOMORROW })
+
+    expect(reminders.map(({ at }) => toLocalDate(at))).toEqual(
+      listDates({ startDate: '2027-01-10', endDate: '2027-01-23' }),
+    )
+  })
+
+  it.each([
+    ['19:59', '2027-01-09'],
+    ['20:00', '2027-01-10'],
+  ])('at %s lists the first one for %s', (time, expectedDate) => {
+    const [reminder] = listRemindersAt(time, { planInput: DUE_TODAY })
+
+    expect(reminder.at).toBe(toTimestamp(expectedDate, '20:00'))
+  })
+
+  it('counts due and extra revisions together', () => {
+    const completedTopics = [...DUE_TODAY.completedTopics, createImportedTopic(DNA_REPLICATION)]
+
+    const [reminder] = listRemindersAt('10:00', { planInput: createPlanInput({ completedTopics }) })
+
+    expect(reminder).toMatchObject({
+      title: '2 revisions due',
+      body: 'About 25 min keeps what you learnt fresh.',
+    })
+  })
+
+  it('mentions Catch up when due revisions exceed the limit', () => {
+    const completedTopics = [IMPULSE, DNA_REPLICATION].map((topic) =>
+      createDueTopic(topic, '2027-01-09'),
+    )
+    const planInput = createPlanInput({ completedTopics, limitMinutes: 20 })
+
+    const [reminder] = listRemindersAt('10:00', { planInput })
+
+    expect(reminder.body).toBe('You need not do them all today. Catch up spreads them out.')
+  })
+
+  it('lists none for extra revisions from exam day', () => {
+    const completedTopics = [createImportedTopic(IMPULSE)]
+    const planInput = createPlanInput({ completedTopics, examDate: '2027-01-10' })
+
+    expect(listRemindersAt('10:00', { planInput })).toMatchObject([{ id: 'revisions:2027-01-09' }])
+  })
+
+  it('assigns a reminder before the day start to the previous study date', () => {
+    const input = { planInput: DUE_TOMORROW, reminderTime: '01:00', dayStartTime: '04:00' }
+
+    const [reminder] = listRemindersAt('10:00', input)
+
+    expect(reminder.at).toBe(toTimestamp('2027-01-11', '01:00'))
+  })
+})
+
+describe('task reminders', () => {
+  it('lists one 30 minutes before the due time', () => {
+    expect(listRemindersAt('10:00', { tasks: [createTask()] })).toEqual([
+      {
+        id: 'task:task-1',
+        at: toTimestamp('2027-01-09', '17:30'),
+        title: 'Solve 40 questions',
+        body: 'Due at 6:00 pm',
+      },
+    ])
+  })
+
+  it.each<Partial<Task>>([{ status: 'done' }, { dueTime: null }, { dueTime: '10:30' }])(
+    'lists none at 10:00 for a task with %j',
+    (overrides) => {
+      expect(listRemindersAt('10:00', { tasks: [createTask(overrides)] })).toEqual([])
+    },
+  )
+
+  it('gives the nearest 45 tasks what 15 daily reminders leave of 60', () => {
+    const tasks = range(70, 0, -1).map((dayOffset) =>
+      createTask({ id: String(dayOffset), dueOn: addDays('2027-01-09', dayOffset) }),
+    )
+
+    const reminders = listRemindersAt('10:00', { planInput: DUE_TODAY, tasks })
+
+    expect(reminders.slice(59)).toMatchObject([{ id: 'task:45' }])
+  })
+})
