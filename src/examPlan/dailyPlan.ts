@@ -56,8 +56,8 @@ export function getFutureMinutesByDate({
 }: PlanInput): Map<LocalDate, number> {
   const minutesByDate = new Map<LocalDate, number>()
   for (const { topic, dueOn } of listScheduledRevisions(completedTopics, today)) {
-    if (dueOn > today)
-      minutesByDate.set(dueOn, (minutesByDate.get(dueOn) ?? 0) + getRevisionMinutes(topic))
+    if (dueOn <= today) continue
+    minutesByDate.set(dueOn, (minutesByDate.get(dueOn) ?? 0) + getRevisionMinutes(topic))
   }
   return minutesByDate
 }

@@ -4,13 +4,14 @@ import type { LocalDate } from '../time/localDate'
 import { getFinalRoundStartDate } from './finalRound'
 import type { PlanInput } from './planInput'
 
-export const PACE_WINDOW_DAYS = 14
+const PACE_WINDOW_DAYS = 14
 const MIN_HISTORY_DAYS = 7
 
 export interface LearningPace {
   /** The deadline that the daily goal can meet. `partial` means that it meets neither. */
   status: 'before_final_round' | 'before_exam' | 'partial'
   targetDate: LocalDate
+  remainingTopicCount: number
   requiredTopicsPerDay: number
   /** The share of the syllabus that is complete on `targetDate` at the required pace. */
   coverageRatio: number
@@ -37,6 +38,7 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
   return {
     status,
     targetDate: addDays(deadline, -1),
+    remainingTopicCount: remainingCount,
     requiredTopicsPerDay: reachableCount / dayCount,
     coverageRatio: (completedCount + reachableCount) / totalCount,
     actualTopicsPerDay,

@@ -1,4 +1,4 @@
-import { formatCount, formatPercent } from '../text/formatNumber'
+import { formatCount } from '../text/formatNumber'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import type { LearningPace, Pace } from './pace'
@@ -15,10 +15,13 @@ export function describePace(pace: Pace, today: LocalDate): string {
   if (pace.status === 'exam_reached') return 'Your plan is complete'
   if (pace.status === 'syllabus_complete') return 'Syllabus done, now revise'
 
+  const isExamTomorrow = pace.status !== 'before_final_round' && pace.targetDate === today
+  if (isExamTomorrow) return 'Revise lightly, then sleep well'
+
   const finishDate = getOnPaceFinishDate(pace)
   if (finishDate) return `On pace to finish by ${formatShortDate(finishDate, today)}`
-  if (pace.status === 'partial') return `Your goal covers ${formatCoverage(pace)} by exam day`
-  return `${describeRate(pace.requiredTopicsPerDay)} finishes by ${formatShortDate(pace.targetDate, today)}`
+  if (pace.status === 'partial') return describeCoverage(pace)
+  return describeTarget(pace, today)
 }
 
 export function describePaceBasis(pace: Pace): string {
@@ -31,12 +34,20 @@ export function describePaceBasis(pace: Pace): string {
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
-function formatCoverage({ coverageRatio }: LearningPace): string {
-  return formatPercent(Math.floor(coverageRatio * 100) / 100)
+function describeCoverage({ coverageRatio }: LearningPace): string {
+  const percent = Math.floor(coverageRatio * 100)
+  return percent === 0
+    ? 'Every topic you finish counts'
+    : `Your goal covers ${percent}% by exam day`
 }
 
 // Rounding a low daily rate up to whole topics would overstate it, so it is given per week.
-function describeRate(topicsPerDay: number): string {
-  if (topicsPerDay < 1.5) return `${formatCount(Math.ceil(topicsPerDay * 7), 'topic')} a week`
-  return `${Math.ceil(topicsPerDay)} topics a day`
+function describeTarget(pace: LearningPace, today: LocalDate): string {
+  const { remainingTopicCount, requiredTopicsPerDay, targetDate } = pace
+  const period = requiredTopicsPerDay < 1.5 ? 'week' : 'day'
+  const topicCount = Math.ceil(requiredTopicsPerDay * (period === 'week' ? 7 : 1))
+  const deadline = formatShortDate(targetDate, today)
+  return topicCount >= remainingTopicCount
+    ? `Just ${formatCount(remainingTopicCount, 'topic')} to go by ${deadline}`
+    : `${formatCount(topicCount, 'topic')} a ${period} finishes by ${deadline}`
 }

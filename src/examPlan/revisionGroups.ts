@@ -1,45 +1,41 @@
-import { groupBy } from 'es-toolkit'
-
 import type { CompletedTopic } from '../progress/topicProgress'
-import { groupByChapter } from '../syllabus/groupByChapter'
 import type { ChapterGroup } from '../syllabus/groupByChapter'
+import { getChapter } from '../syllabus/syllabus'
 import { formatDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import type { DailyPlan } from './dailyPlan'
 import type { ExtraReason } from './extraRevisions'
 
-export interface RevisionGroup extends ChapterGroup<CompletedTopic> {
-  key: string
+interface Section {
   sectionTitle: string
   /** `null` for extra revisions. */
   dueOn: LocalDate | null
 }
 
-/** One group per chapter and due date, oldest first, then one per chapter and extra reason. */
-export function listRevisionGroups(plan: DailyPlan, today: LocalDate): RevisionGroup[] {
-  const dueByDate = groupBy(plan.dueRevisions, (revision) => revision.dueOn)
-  const extrasByTitle = groupBy(plan.extraRevisions, (revision) => describeReason(revision.reason))
-  return [
-    ...Object.entries(dueByDate).flatMap(([dueOn, revisions]) =>
-      createGroups(revisions, dueOn < today ? 'Overdue' : 'Today', dueOn),
-    ),
-    ...Object.entries(extrasByTitle).flatMap(([title, revisions]) =>
-      createGroups(revisions, title, null),
-    ),
-  ]
+export interface RevisionGroup extends Section, ChapterGroup<CompletedTopic> {
+  key: string
 }
 
-function createGroups(
-  revisions: CompletedTopic[],
-  sectionTitle: string,
-  dueOn: LocalDate | null,
-): RevisionGroup[] {
-  return groupByChapter(revisions).map((group) => ({
-    ...group,
-    key: `${dueOn ?? sectionTitle}:${group.chapter.id}`,
-    sectionTitle,
-    dueOn,
-  }))
+/** One group per chapter and due date, oldest first, then one per chapter and extra reason. */
+export function listRevisionGroups(plan: DailyPlan, today: LocalDate): RevisionGroup[] {
+  const groupsByKey = new Map<string, RevisionGroup>()
+  function addRevision(revision: CompletedTopic, sectionKey: string, section: Section): void {
+    const chapter = getChapter(revision.topic.chapterId)
+    const key = `${sectionKey}:${chapter.id}`
+    const items = [...(groupsByKey.get(key)?.items ?? []), revision]
+    groupsByKey.set(key, { ...section, key, chapter, items })
+  }
+
+  for (const revision of plan.dueRevisions) {
+    const { dueOn } = revision
+    addRevision(revision, dueOn, { sectionTitle: dueOn < today ? 'Overdue' : 'Today', dueOn })
+  }
+  for (const revision of plan.extraRevisions) {
+    const { reason } = revision
+    const sectionKey = reason.kind === 'upcoming_test' ? reason.test.id : reason.kind
+    addRevision(revision, sectionKey, { sectionTitle: describeReason(reason), dueOn: null })
+  }
+  return [...groupsByKey.values()]
 }
 
 function describeReason(reason: ExtraReason): string {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit'
 
 import type { UpcomingTestDetails } from '../api/types'
-import { getLastReviewDate, listCompletedTopics } from '../progress/topicProgress'
+import { listCompletedTopics, wasReviewedSince } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
 import { findChapters, listTopics } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
@@ -17,7 +17,7 @@ export interface Readiness {
   topicCount: number
 }
 
-export const TEST_PREPARATION_DAYS = 10
+const TEST_PREPARATION_DAYS = 10
 const LARGE_TEST_CHAPTER_COUNT = 20
 const LARGE_TEST_READINESS_DAYS = 60
 
@@ -43,8 +43,8 @@ export function getReadiness(
   topics: Topic[] = listTopics(findChapters(test.chapterIds)),
 ): Readiness {
   const startDate = getReadinessStartDate(test)
-  const readyTopics = listCompletedTopics(progressByTopicId, topics).filter(
-    ({ progress }) => (getLastReviewDate(progress, today) ?? '') >= startDate,
+  const readyTopics = listCompletedTopics(progressByTopicId, topics).filter(({ progress }) =>
+    wasReviewedSince(progress, startDate, today),
   )
   return { readyTopicCount: readyTopics.length, topicCount: topics.length }
 }
