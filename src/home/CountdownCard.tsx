@@ -44,14 +44,14 @@ export function CountdownCard({
             NEET · {formatRelativeDate(examDate, today)}
           </AppText>
           {dayCount > 0 ? (
-            <AppText variant="display" color="onHero">
-              {dayCount}
-              <AppText
-                variant="rowTitle"
-                color="onHero"
-                style={styles.unit}
-              >{`  ${pluralize(dayCount, 'day')} to go`}</AppText>
-            </AppText>
+            <Row canWrap style={styles.figure}>
+              <AppText variant="display" color="onHero">
+                {dayCount}
+              </AppText>
+              <AppText variant="rowTitle" color="onHero">
+                {pluralize(dayCount, 'day')} to go
+              </AppText>
+            </Row>
           ) : (
             <AppText variant="title" color="onHero">
               {hasPassed ? 'Exam day passed — update date' : 'It’s exam day. All the best!'}
@@ -103,5 +103,5 @@ export function CountdownCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.md },
   countdown: { flex: 1, gap: SPACING.xs },
-  unit: { letterSpacing: 0 },
+  figure: { alignItems: 'baseline' },
 })

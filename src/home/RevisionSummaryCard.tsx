@@ -36,6 +36,7 @@ export function RevisionSummaryCard({
       <ListRow
         leading={<IconTile icon="repeat" />}
         title={`${formatCount(remainingCount, 'revision')} due`}
+        isEmphasized
         detail={
           <AppText variant="detail" color="textSecondary">
             About {formatDuration(remainingMinutes)}

@@ -6,6 +6,7 @@ import type { ProgressByTopicId } from '../progress/topicProgress'
 import { SUBJECT_NAMES, TOPICS_BY_SUBJECT_ID } from '../syllabus/syllabus'
 import type { SubjectId } from '../syllabus/syllabus'
 import { formatPercent } from '../text/formatNumber'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressRing } from '../ui/ProgressRing'
@@ -47,6 +48,13 @@ export function SubjectRings({ progressByTopicId, onOpenSubject }: SubjectRingsP
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', padding: 10 },
-  ring: { alignItems: 'center', gap: 6 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: 0,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 10,
+  },
+  ring: { alignItems: 'center', gap: SPACING.sm },
 })

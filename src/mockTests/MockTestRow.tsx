@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { joinDetails } from '../text/joinDetails'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { ListRow } from '../ui/ListRow'
+import { Row } from '../ui/Row'
 import type { MockTest } from './mockTest'
 
 interface MockTestRowProps {
@@ -23,13 +25,19 @@ export function MockTestRow({ test, today, onPress }: MockTestRowProps): ReactNo
         percentile !== null && `${percentile} percentile`,
       ])}
       trailing={
-        <AppText variant="heading">
-          {score}
-          <AppText variant="detail" color="textSecondary">{` /${maxScore}`}</AppText>
-        </AppText>
+        <Row gap="xs" style={styles.score}>
+          <AppText variant="heading">{score}</AppText>
+          <AppText variant="detail" color="textSecondary">
+            /{maxScore}
+          </AppText>
+        </Row>
       }
       hasChevron
       onPress={onPress}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'baseline' },
+})

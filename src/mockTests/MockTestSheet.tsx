@@ -7,7 +7,6 @@ import { ChaptersField } from '../syllabus/ChaptersField'
 import { formatRelativeDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { Button } from '../ui/Button'
-import { Columns } from '../ui/Columns'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { FormSheet } from '../ui/sheets/FormSheet'
@@ -16,6 +15,7 @@ import { MarksTotal } from './MarksTotal'
 import type { MockTestInput } from './mockTest'
 import { createMockTestSchema, toMockTestInput } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
+import { ScoreFields } from './ScoreFields'
 
 interface MockTestSheetProps {
   title: string
@@ -50,7 +50,7 @@ export function MockTestSheet({
         form={form}
         name="name"
         label="Name"
-        placeholder="Full test 1"
+        placeholder="e.g. Full test 1"
         nextName="answerCounts.physics.correct"
       />
       <PickerField
@@ -63,23 +63,7 @@ export function MockTestSheet({
       />
       <AnswerCountGrid form={form} />
       <MarksTotal form={form} />
-      <Columns>
-        <TextField
-          form={form}
-          name="score"
-          label="Total score"
-          keyboardType="number-pad"
-          nextName="maxScore"
-        />
-        <TextField
-          form={form}
-          name="maxScore"
-          label="Maximum score"
-          keyboardType="number-pad"
-          nextName="percentile"
-          dependentName="score"
-        />
-      </Columns>
+      <ScoreFields form={form} />
       <TextField
         form={form}
         name="percentile"

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useEffect } from 'react'
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
 
 import type { TabParams } from '../screens/routes'
 import { useRouter } from '../screens/useRouter'
 import { useAccount, useAccountState } from '../state/hooks'
+import { modalCountStore } from '../ui/sheets/modalCount'
 import { TabLayout } from './TabLayout'
 import { TABS } from './tabs'
 import { TabStack } from './TabStack'
@@ -35,11 +37,13 @@ function useRequestedScreen(): void {
   const { store } = useAccount()
   const router = useRouter()
   const screen = useAccountState((state) => state.requestedScreen)
+  // A tab that loses focus is frozen, so a sheet left open on it could never close.
+  const isDeferred = useStore(modalCountStore, (count) => screen !== null && count > 0)
 
   useEffect(() => {
-    if (screen === null) return
+    if (screen === null || isDeferred) return
     store.setState({ requestedScreen: null })
     if (screen === 'Paywall') router.navigate(screen)
     else router.openTab({ screen })
-  }, [router, screen, store])
+  }, [isDeferred, router, screen, store])
 }

@@ -23,7 +23,7 @@ interface TabLayoutProps {
 
 /** Floats the snackbar, the timer bar and the tab bar over the current tab. */
 export function TabLayout({ state, navigation, children }: TabLayoutProps): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md)
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.md)
   const [overlayHeight, setOverlayHeight] = useState(0)
 
   function selectTab(screen: TabScreenName, index: number): void {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { formatNumber } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
 import { RADII, SPACING, TEXT_STYLES } from '../theme/scales'
+import { useTheme } from '../theme/useTheme'
 import { AppText } from '../ui/AppText'
 import { FieldError } from '../ui/fields/FieldError'
 import { Input } from '../ui/fields/Input'
@@ -21,6 +22,8 @@ const STATUS_LABELS: Record<DraftStatus, string> = {
 export function NoteEditor(props: NoteDraftOptions): ReactNode {
   const { text, status, setText } = useNoteDraft(props)
   const [isEditRefused, setIsEditRefused] = useState(false)
+  const { colors } = useTheme()
+  const hasError = isEditRefused || status === 'failed'
   const limit = formatNumber(MAX_NOTE_LENGTH)
 
   function editText(nextText: string): void {
@@ -30,39 +33,59 @@ export function NoteEditor(props: NoteDraftOptions): ReactNode {
   }
 
   return (
-    <View style={styles.editor}>
+    <View
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.surface,
+          borderColor: hasError ? colors.danger : colors.cardBorder,
+        },
+      ]}
+    >
       <Input
         aria-label="Notes"
         placeholder="Formulae, mnemonics, mistakes to avoid"
         value={text}
         multiline
         scrollEnabled={false}
-        hasError={isEditRefused || status === 'failed'}
+
         onChangeText={editText}
         style={styles.input}
       />
-      <FieldError
-        message={isEditRefused ? `That does not fit. A note holds ${limit} characters.` : undefined}
-      />
-      <AppText variant="detail" color="textSecondary" style={styles.status}>
-        {joinDetails([
-          text !== '' && STATUS_LABELS[status],
-          `${formatNumber(text.length)} / ${limit}`,
-        ])}
-      </AppText>
+      <View style={styles.footer}>
+        <FieldError
+          message={
+            isEditRefused ? `That does not fit. A note holds ${limit} characters.` : undefined
+          }
+        />
+        <AppText
+          variant="detail"
+          color={status === 'failed' ? 'danger' : 'textSecondary'}
+          style={styles.status}
+        >
+          {joinDetails([
+            text !== '' && STATUS_LABELS[status],
+            `${formatNumber(text.length)} / ${limit}`,
+          ])}
+        </AppText>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: SPACING.xs },
+  card: { borderWidth: 1, borderRadius: RADII.card },
   input: {
-    minHeight: 120,
+    minHeight: 88,
     paddingHorizontal: SPACING.edge,
-    paddingVertical: SPACING.md,
-    borderRadius: RADII.card,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderWidth: 0,
+    outlineWidth: 0,
+    backgroundColor: 'transparent',
     lineHeight: TEXT_STYLES.paragraph.lineHeight,
     textAlignVertical: 'top',
   },
+  footer: { paddingHorizontal: SPACING.edge, paddingBottom: SPACING.md },
   status: { textAlign: 'right' },
 })

@@ -39,6 +39,7 @@ export function TaskSheet({ task, today, onSave, onDelete, onClose }: TaskSheetP
       title={task ? 'Edit task' : 'Add task'}
       submitLabel="Save task"
       form={form}
+      initialFocusName={task ? undefined : 'title'}
       isFullHeight
       onSubmit={(values) => onSave(toTaskInput(values))}
       onDelete={task && onDelete}
@@ -48,8 +49,8 @@ export function TaskSheet({ task, today, onSave, onDelete, onClose }: TaskSheetP
         form={form}
         name="title"
         label="Title"
-        placeholder="Solve 40 Ray Optics questions"
-        autoFocus={!task}
+        placeholder="e.g. Solve 40 Optics questions"
+
         nextName="estimate"
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />

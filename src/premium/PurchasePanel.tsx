@@ -80,13 +80,15 @@ export function PurchasePanel({
   }
 
   const isIdle = activeRequest === null
-  if (hasUnverifiedPurchase && isIdle) return <Callout {...NOTICES.unverified} />
-  if (!isOnline) return <Callout {...NOTICES.offline} />
+  if (hasUnverifiedPurchase && isIdle) return <Callout isAnnounced {...NOTICES.unverified} />
+  if (!isOnline) return <Callout isAnnounced {...NOTICES.offline} />
   if (offer === 'loading') return <Button label="Getting the price" isBusy />
-  if (offer === null) return <Callout {...NOTICES.unavailable} />
+  if (offer === null) return <Callout isAnnounced {...NOTICES.unavailable} />
   return (
     <>
-      {outcome && outcome !== 'unverified' && isIdle && <Callout {...NOTICES[outcome]} />}
+      {outcome && outcome !== 'unverified' && isIdle && (
+        <Callout isAnnounced {...NOTICES[outcome]} />
+      )}
       <Button
         label={`Upgrade for ${offer.price} a ${offer.period}`}
         isBusy={activeRequest === 'buy'}

@@ -36,8 +36,27 @@ export function DeleteAccountSheet({
   const [hasFailed, setHasFailed] = useState(false)
   const submitForm = form.handleSubmit(() => onDelete().catch(() => setHasFailed(true)))
 
+  // The field is in the footer, which stays above the keyboard on a small phone.
   const footer = (
     <>
+      <TextField
+        form={form}
+        name="confirmation"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Button
+        variant="danger"
+        label="Delete everything"
+        isDisabled={!isOnline}
+        isBusy={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  )
+  return (
+    <Sheet title="Delete my data" controller={sheet} footer={footer}>
       {!isOnline && (
         <Callout
           tone="warning"
@@ -52,17 +71,6 @@ export function DeleteAccountSheet({
           message="The deletion could not be confirmed, so everything is still on this phone. Check your connection and try again."
         />
       )}
-      <Button
-        variant="danger"
-        label="Delete everything"
-        isDisabled={!isOnline}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </>
-  )
-  return (
-    <Sheet title="Delete my data" controller={sheet} footer={footer}>
       <AppText color="textSecondary">
         This deletes your account, your backup and everything on this phone: progress, notes,
         photos, tasks and tests. Your other devices are cleared when they next connect. It cannot be
@@ -75,13 +83,6 @@ export function DeleteAccountSheet({
           message="Your Premium subscription keeps billing until you cancel it in Google Play or the App Store."
         />
       )}
-      <TextField
-        form={form}
-        name="confirmation"
-        label="Type DELETE to confirm"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Sheet>
   )
 }

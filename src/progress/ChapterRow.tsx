@@ -52,6 +52,6 @@ export const ChapterRow = memo(function ChapterRow({
 })
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   content: { flex: 1, gap: SPACING.xs },
 })

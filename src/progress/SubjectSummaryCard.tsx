@@ -29,6 +29,7 @@ export function SubjectSummaryCard({
           />
         }
         title={`${completedCount} of ${totalCount} topics`}
+        isEmphasized
         detail={
           remainingMinutes > 0 ? `About ${remainingHours} of study left` : 'Every topic is covered'
         }

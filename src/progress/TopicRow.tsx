@@ -1,8 +1,10 @@
 import { memo } from 'react'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import type { Topic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
+import { SPACING } from '../theme/scales'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
@@ -10,6 +12,7 @@ import { Checkbox } from '../ui/Checkbox'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import { describeDelay } from './topicLabels'
 import { getDueDate, isCompleted, isMastered, isPriorStudy } from './topicProgress'
 import type { TopicProgress } from './topicProgress'
@@ -29,6 +32,7 @@ export const TopicRow = memo(function TopicRow({
   onToggle,
   onOpen,
 }: TopicRowProps): ReactNode {
+  const isNarrow = useIsNarrow()
   const dueOn = progress && getDueDate(progress, today)
   const detail = joinDetails([
     `${topic.estMinutes} min`,
@@ -36,18 +40,23 @@ export const TopicRow = memo(function TopicRow({
     progress && isPriorStudy(progress) && 'Studied earlier',
   ])
   const openTopic = (): void => onOpen(topic)
+  const status = (
+    <>
+      {dueOn === today && <Pill tone="warning" label="Due today" />}
+      {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
+      {progress && isMastered(progress) && <Pill icon="ribbon-outline" label="Mastered" />}
+    </>
+  )
 
   return (
     <ListRow
       title={topic.title}
       detail={
-        <Row canWrap>
+        <Row canWrap style={styles.detail}>
           <AppText variant="detail" color="textSecondary">
             {detail}
           </AppText>
-          {dueOn === today && <Pill tone="warning" label="Due today" />}
-          {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
-          {progress && isMastered(progress) && <Pill icon="ribbon-outline" label="Mastered" />}
+          {isNarrow && status}
         </Row>
       }
       leadingControl={
@@ -59,9 +68,14 @@ export const TopicRow = memo(function TopicRow({
           onLongPress={openTopic}
         />
       }
+      trailing={!isNarrow && status}
       hasChevron
       onPress={openTopic}
       onLongPress={openTopic}
     />
   )
+})
+
+const styles = StyleSheet.create({
+  detail: { marginTop: 2, rowGap: SPACING.xs },
 })

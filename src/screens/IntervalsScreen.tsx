@@ -63,7 +63,7 @@ export function IntervalsScreen(): ReactNode {
           form={form}
           name="intervals"
           label="Days between revisions"
-          placeholder="1, 7, 30"
+          placeholder="e.g. 1, 7, 30"
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
         />

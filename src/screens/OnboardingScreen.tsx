@@ -9,7 +9,8 @@ import { DEFAULT_PROFILE } from '../profile/profile'
 import { createOnboardingSchema } from '../profile/profileSchemas'
 import type { OnboardingValues } from '../profile/profileSchemas'
 import { CLASS_LEVEL_OPTIONS, DAILY_GOAL_OPTIONS } from '../profile/settingOptions'
-import { useAccount, useAccountState } from '../state/hooks'
+import { signOut } from '../state/authActions'
+import { useAccount, useAccountState, useApp } from '../state/hooks'
 import { completeOnboarding } from '../state/profileActions'
 import { requestNotificationPermission } from '../state/reminderActions'
 import { selectToday } from '../state/selectors'
@@ -26,8 +27,10 @@ import { ListRow } from '../ui/ListRow'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
+import { TextButton } from '../ui/TextButton'
 
 export function OnboardingScreen(): ReactNode {
+  const app = useApp()
   const account = useAccount()
   const today = useAccountState(selectToday)
   const form = useForm<OnboardingValues>({
@@ -59,6 +62,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Screen
       title="Set up your plan"
+      actions={<TextButton label="Sign out" onPress={() => signOut(app, account)} />}
       footer={<SubmitButton form={form} label="Save and start" onSubmit={saveAnswers} />}
     >
       <AppText variant="paragraph" color="textSecondary">

@@ -34,6 +34,7 @@ export function PaywallScreen(): ReactNode {
       {isPremium && premiumExpiresAt ? (
         <>
           <Callout
+            isAnnounced
             icon="checkmark-circle"
             message={`Active until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. You can manage it in Google Play or the App Store.`}
           />

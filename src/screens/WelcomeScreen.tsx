@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar'
+import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -39,8 +40,16 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
     { backgroundColor: colors.heroFill, borderColor: colors.heroTrack },
   ]
   const message = reason ? REASON_MESSAGES[reason] : undefined
+  const [hasStartedSignIn, setHasStartedSignIn] = useState(false)
   useAnnouncement(message)
 
+  function startSignIn(): void {
+    setHasStartedSignIn(true)
+    void signIn(app)
+  }
+
+  // A sign-out is in progress, and its reason is not known yet.
+  if (isBusy && !hasStartedSignIn) return <HeroBackdrop />
   return (
     <View style={styles.fill}>
       <StatusBar style="light" />
@@ -69,11 +78,11 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
                 {message}
               </AppText>
               {reason !== 'account_deleted' && (
-                <Button variant="onHero" size="small" label="Retry" onPress={() => signIn(app)} />
+                <Button variant="onHero" size="small" label="Retry" onPress={startSignIn} />
               )}
             </Row>
           )}
-          <GoogleButton isBusy={isBusy} onPress={() => signIn(app)} />
+          <GoogleButton isBusy={isBusy} onPress={startSignIn} />
           <Row gap="xs" justify="center" canWrap>
             <AppText variant="detail" color="onHero" isCentered>
               Works offline. Your data is never shared.

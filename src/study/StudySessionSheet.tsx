@@ -44,6 +44,7 @@ export function StudySessionSheet({
     <FormSheet
       title={session ? 'Edit study time' : 'Log study time'}
       form={form}
+      initialFocusName={session ? undefined : 'minutes'}
       isFullHeight
       onSubmit={onSave}
       onDelete={session && onDelete}
@@ -53,9 +54,8 @@ export function StudySessionSheet({
         form={form}
         name="minutes"
         label="Minutes"
-        placeholder="45"
+        placeholder="e.g. 45"
         keyboardType="number-pad"
-        autoFocus={!session}
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />
       <PickerField

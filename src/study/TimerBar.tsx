@@ -9,6 +9,7 @@ import { useTheme } from '../theme/useTheme'
 import { AppText } from '../ui/AppText'
 import { HeroCard } from '../ui/HeroCard'
 import { IconButton } from '../ui/IconButton'
+import { modalCountStore } from '../ui/sheets/modalCount'
 import { Touchable } from '../ui/Touchable'
 import { getStudyTitle } from './studyTitle'
 import { MAX_ELAPSED_MS } from './timer'
@@ -41,7 +42,8 @@ export function TimerBar({
   const handleCap = useEffectEvent(onStop)
 
   useEffect(() => {
-    if (isCapped) handleCap()
+    // iOS cannot present a second modal. With one open, the confirmation waits for Stop.
+    if (isCapped && modalCountStore.getState() === 0) handleCap()
   }, [isCapped])
 
   if (isHidden) return null

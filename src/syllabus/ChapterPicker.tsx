@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { formatCount } from '../text/formatNumber'
 import { Checkbox } from '../ui/Checkbox'
 import { CheckboxRow } from '../ui/CheckboxRow'
+import { DividedList } from '../ui/DividedList'
 import { Icon } from '../ui/Icon'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
@@ -72,15 +73,17 @@ export function ChapterPicker({
         />
         {isExpanded && (
           <View style={styles.chapters}>
-            {chapters.map((chapter) => (
-              <CheckboxRow
-                key={chapter.id}
-                label={chapter.title}
-                detail={getChapterDetail?.(chapter)}
-                tone={subjectId}
-                {...getSelection([chapter])}
-              />
-            ))}
+            <DividedList>
+              {chapters.map((chapter) => (
+                <CheckboxRow
+                  key={chapter.id}
+                  label={chapter.title}
+                  detail={getChapterDetail?.(chapter)}
+                  tone={subjectId}
+                  {...getSelection([chapter])}
+                />
+              ))}
+            </DividedList>
           </View>
         )}
       </View>

@@ -23,10 +23,12 @@ export const TEXT_STYLES = {
   bodyMedium: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
   bodyStrong: { fontFamily: bold, fontSize: 14, lineHeight: 20 },
   paragraph: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
-  rowTitle: { fontFamily: medium, fontSize: 16, lineHeight: 21 },
+  rowTitle: { fontFamily: medium, fontSize: 16, lineHeight: 22 },
+  rowTitleStrong: { fontFamily: bold, fontSize: 16, lineHeight: 22 },
   heading: { fontFamily: bold, fontSize: 17, lineHeight: 23 },
   title: { fontFamily: bold, fontSize: 21, lineHeight: 27 },
   figure: { fontFamily: bold, fontSize: 24, lineHeight: 31 },
+  figureLarge: { fontFamily: bold, fontSize: 34, lineHeight: 42 },
   display: { fontFamily: bold, fontSize: 44, lineHeight: 54, letterSpacing: -1 },
 }
 

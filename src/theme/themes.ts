@@ -8,10 +8,10 @@ export interface Theme {
   colorScheme: 'light' | 'dark'
   statusBarStyle: 'light' | 'dark'
   colors: Record<ColorName, string>
-  /** Hexadecimal alpha that turns a tone into its tint. */
-  tintAlpha: string
   floatingShadow: string
 }
+
+const TINT_HEX_ALPHA = '1A'
 
 // The hero gradient, the photo viewer and Google's button look the same in both themes.
 const FIXED_COLORS = {
@@ -51,15 +51,16 @@ const LIGHT_COLORS = {
   calendarFill: '#066A5138',
   text: '#10302A',
   textSecondary: '#425E56',
+  placeholder: '#667A74',
   onAccent: '#FFFFFF',
   onInverseSurface: '#FFFFFF',
   accent: '#066A51',
   danger: '#B3261E',
   warning: '#8A5200',
-  physics: '#2B62CC',
+  physics: '#285DC4',
   chemistry: '#7445D1',
   botany: '#3A720E',
-  zoology: '#B8336F',
+  zoology: '#AF2E68',
   biology: '#066A51',
 }
 
@@ -67,7 +68,6 @@ export const LIGHT_THEME: Theme = {
   colorScheme: 'light',
   statusBarStyle: 'dark',
   colors: LIGHT_COLORS,
-  tintAlpha: '1A',
   floatingShadow: '0 6px 18px #06443C2E',
 }
 
@@ -78,7 +78,7 @@ export const DARK_THEME: Theme = {
     ...FIXED_COLORS,
     backgroundStart: '#11271F',
     backgroundEnd: '#09110F',
-    primaryGlow: '#18B89238',
+    primaryGlow: '#18B89226',
     secondaryGlow: '#5A82FF1F',
     card: '#FFFFFF0F',
     cardBorder: '#FFFFFF1A',
@@ -94,6 +94,7 @@ export const DARK_THEME: Theme = {
     calendarFill: '#52DEB040',
     text: '#EAF3EF',
     textSecondary: '#B0C3BB',
+    placeholder: '#82978F',
     onAccent: '#05241B',
     onInverseSurface: '#10302A',
     accent: '#52DEB0',
@@ -105,12 +106,11 @@ export const DARK_THEME: Theme = {
     zoology: '#FFA3C8',
     biology: '#52DEB0',
   },
-  tintAlpha: '21',
   floatingShadow: '0 6px 18px #00000066',
 }
 
 export function getTint(theme: Theme, tone: Tone): string {
-  return theme.colors[tone] + theme.tintAlpha
+  return theme.colors[tone] + TINT_HEX_ALPHA
 }
 
 /** For content on an opaque surface, where a card's pale border would be invisible. */

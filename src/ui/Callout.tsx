@@ -14,12 +14,20 @@ export interface CalloutProps {
   message: string
   icon?: IconName
   tone?: 'accent' | 'warning' | 'danger'
+  /** Defaults to `true` for warnings and errors. */
+  isAnnounced?: boolean
   action?: ReactNode
 }
 
-export function Callout({ message, icon, tone = 'accent', action }: CalloutProps): ReactNode {
+export function Callout({
+  message,
+  icon,
+  tone = 'accent',
+  isAnnounced = tone !== 'accent',
+  action,
+}: CalloutProps): ReactNode {
   const backgroundColor = getTint(useTheme(), tone)
-  useAnnouncement(tone === 'accent' ? undefined : message)
+  useAnnouncement(isAnnounced ? message : undefined)
   return (
     <Row style={[styles.callout, { backgroundColor }]}>
       {icon && <Icon name={icon} color={tone} />}

@@ -39,5 +39,5 @@ export function Checkbox({
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', alignSelf: 'stretch', marginLeft: -11, marginRight: -8 },
+  target: { alignItems: 'center', alignSelf: 'stretch', marginLeft: -11, marginRight: -7 },
 })

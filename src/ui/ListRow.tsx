@@ -20,6 +20,8 @@ interface ListRowProps extends Pick<
 > {
   title: string
   titleColor?: ColorName
+  /** For a row that is the headline of its card. */
+  isEmphasized?: boolean
   isStruckThrough?: boolean
   detail?: ReactNode
   /** Decoration inside the row's touch target. */
@@ -36,6 +38,7 @@ interface ListRowProps extends Pick<
 export function ListRow({
   title,
   titleColor,
+  isEmphasized,
   isStruckThrough,
   detail,
   leading,
@@ -53,7 +56,7 @@ export function ListRow({
         {leading}
         <View style={styles.text}>
           <AppText
-            variant="rowTitle"
+            variant={isEmphasized ? 'rowTitleStrong' : 'rowTitle'}
             color={titleColor}
             style={isStruckThrough && styles.struckThrough}
           >
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE + SPACING.xs,
     paddingVertical: 10,
   },

@@ -48,6 +48,8 @@ export function ListScreen<Item>({
         ListFooterComponent={<BottomSpacer extraHeight={END_CLEARANCE} />}
         itemLayoutAnimation={MOVE}
         windowSize={7}
+        // Android would detach the header once it scrolls away, with its focused input or open sheet.
+        removeClippedSubviews={false}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -22,7 +22,7 @@ export function Pill({ label, icon, tone = 'accent' }: PillProps): ReactNode {
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="label" color={tone}>
+      <AppText variant="labelStrong" color={tone}>
         {label}
       </AppText>
     </Row>

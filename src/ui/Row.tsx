@@ -1,10 +1,9 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { ViewProps } from 'react-native'
 
 import { SPACING } from '../theme/scales'
 
-interface RowProps extends ViewProps {
+interface RowProps extends ComponentProps<typeof View> {
   gap?: keyof typeof SPACING
   justify?: 'center' | 'space-between'
   canWrap?: boolean

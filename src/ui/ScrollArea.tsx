@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SPACING } from '../theme/scales'
+import { createErrorScroller, ErrorScrollerContext } from './errorScroller'
 
 // Leaves room for a field's error message above the keyboard.
 const FIELD_CLEARANCE = 56
@@ -22,19 +23,26 @@ export function ScrollArea({
   footer,
   footerColor,
   avoidsKeyboard = true,
-  ...scrollProps
+  refreshControl,
+  children,
 }: ScrollAreaProps): ReactNode {
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
+  const [errorScroller] = useState(createErrorScroller)
+  const { setScrollView, setContentView } = errorScroller
   return (
-    <>
+    <ErrorScrollerContext value={errorScroller}>
       <KeyboardAwareScrollView
+        ref={setScrollView}
         enabled={avoidsKeyboard}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        {...scrollProps}
-      />
+        refreshControl={refreshControl}
+      >
+        <View ref={setContentView} style={styles.content}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView
           enabled={avoidsKeyboard}
@@ -49,7 +57,7 @@ export function ScrollArea({
           </View>
         </KeyboardStickyView>
       )}
-    </>
+    </ErrorScrollerContext>
   )
 }
 

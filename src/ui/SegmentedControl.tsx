@@ -29,7 +29,11 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected ? selectedSurface : surface]}>
-              <AppText variant="bodyMedium" color={isSelected ? 'onAccent' : 'text'} isCentered>
+              <AppText
+                variant={isSelected ? 'bodyStrong' : 'bodyMedium'}
+                color={isSelected ? 'onAccent' : 'text'}
+                isCentered
+              >
                 {option.label}
               </AppText>
             </View>

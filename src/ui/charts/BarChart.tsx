@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { G, Line, Rect } from 'react-native-svg'
+import { G, Line } from 'react-native-svg'
 
-import { RADII } from '../../theme/scales'
 import { useTheme } from '../../theme/useTheme'
 import { AxisLabel } from './AxisLabel'
+import { ChartBar } from './ChartBar'
 import { ChartFrame } from './ChartFrame'
 import type { ChartPoint } from './chartPoint'
 
@@ -11,6 +11,7 @@ const TOP_MARGIN = 18
 const AXIS_HEIGHT = 20
 const MIN_BAR_HEIGHT = 4
 const BAR_WIDTH_RATIO = 0.68
+const LABEL_CHARACTER_WIDTH = 5.5
 
 interface BarChartProps {
   label: string
@@ -29,30 +30,31 @@ export function BarChart({
   highlightedIndex,
 }: BarChartProps): ReactNode {
   const { colors } = useTheme()
+  const values = points.map((point) => point.value)
   const baselineY = height - AXIS_HEIGHT
-  const scale =
-    (baselineY - TOP_MARGIN) / Math.max(target.value, ...points.map((point) => point.value))
+  const scale = (baselineY - TOP_MARGIN) / Math.max(target.value, ...values)
   const targetY = baselineY - target.value * scale
 
   function renderPlot(width: number, touchedIndex: number | null): ReactNode {
     const columnWidth = width / points.length
     const barWidth = columnWidth * BAR_WIDTH_RATIO
+    // The target's label sits on its line, or above the bars that cross the line there.
+    const labelColumnCount = Math.ceil((target.label.length * LABEL_CHARACTER_WIDTH) / columnWidth)
+    const labelValue = Math.max(target.value, ...values.slice(-labelColumnCount))
     return (
       <>
         {points.map(({ value, axisLabel }, index) => {
           const centerX = columnWidth * (index + 0.5)
-          const barHeight = Math.max(MIN_BAR_HEIGHT, value * scale)
           const barColor =
             index === (touchedIndex ?? highlightedIndex) ? colors.accent : colors.chartBar
           return (
             <G key={index}>
-              <Rect
-                x={centerX - barWidth / 2}
-                y={baselineY - barHeight}
+              <ChartBar
+                centerX={centerX}
+                baselineY={baselineY}
                 width={barWidth}
-                height={barHeight}
-                rx={Math.min(RADII.small, barWidth / 2, barHeight / 2)}
-                fill={value > 0 ? barColor : colors.track}
+                height={Math.max(MIN_BAR_HEIGHT, value * scale)}
+                color={value > 0 ? barColor : colors.track}
               />
               <AxisLabel x={centerX} y={height - 4} anchor="middle" text={axisLabel} />
             </G>
@@ -66,7 +68,12 @@ export function BarChart({
           stroke={colors.textSecondary}
           strokeDasharray="3 4"
         />
-        <AxisLabel x={width} y={TOP_MARGIN - 6} anchor="end" text={target.label} />
+        <AxisLabel
+          x={width}
+          y={baselineY - labelValue * scale - 6}
+          anchor="end"
+          text={target.label}
+        />
       </>
     )
   }

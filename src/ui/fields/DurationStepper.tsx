@@ -10,6 +10,7 @@ import { ChipGroup } from '../ChipGroup'
 import { IconTile } from '../IconTile'
 import { Row } from '../Row'
 import { Touchable } from '../Touchable'
+import { useIsNarrow } from '../useIsNarrow'
 import { FieldError } from './FieldError'
 import type { FieldProps } from './fieldProps'
 import { Input } from './Input'
@@ -35,6 +36,7 @@ export function DurationStepper<Values extends FieldValues>({
     fieldState,
   } = useController({ control: form.control, name })
   const minutes = parseDuration(value) || 0
+  const { fontFamily, fontSize } = TEXT_STYLES[useIsNarrow() ? 'figure' : 'figureLarge']
 
   function setMinutes(nextMinutes: number): void {
     onChange(formatCompactDuration(clamp(nextMinutes, limits.min, limits.max)))
@@ -55,9 +57,9 @@ export function DurationStepper<Values extends FieldValues>({
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           selectTextOnFocus
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
           onChangeText={onChange}
-          style={styles.input}
+          style={[styles.input, { fontFamily, fontSize }]}
         />
         <Touchable aria-label={`${step} minutes more`} onPress={() => setMinutes(minutes + step)}>
           <IconTile icon="add" size="large" />
@@ -82,7 +84,11 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 56,
     textAlign: 'center',
-    fontFamily: TEXT_STYLES.figure.fontFamily,
-    fontSize: TEXT_STYLES.figure.fontSize,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    outlineWidth: 0,
+    backgroundColor: 'transparent',
   },
 })

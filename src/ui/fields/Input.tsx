@@ -17,7 +17,7 @@ export function Input({ hasError = false, style, ...props }: InputProps): ReactN
   return (
     <TextInput
       keyboardAppearance={colorScheme}
-      placeholderTextColor={colors.textSecondary}
+      placeholderTextColor={colors.placeholder}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={2}
       onFocus={() => setIsFocused(true)}

@@ -43,7 +43,7 @@ export function SelectBox({
       >
         <Row>
           <Icon name={icon} size={18} color="textSecondary" />
-          <AppText variant="paragraph" color={valueText ? 'text' : 'textSecondary'}>
+          <AppText variant="paragraph" color={valueText ? 'text' : 'placeholder'}>
             {valueText ?? placeholder}
           </AppText>
         </Row>

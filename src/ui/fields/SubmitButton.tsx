@@ -1,9 +1,10 @@
-import { useState } from 'react'
+import { use, useEffect, useState } from 'react'
 import type { ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
 import { Button } from '../Button'
+import { ErrorScrollerContext } from '../errorScroller'
 import { SaveFailure } from '../SaveFailure'
 
 interface SubmitButtonProps<Values extends FieldValues> {
@@ -18,9 +19,15 @@ export function SubmitButton<Values extends FieldValues>({
   label,
   onSubmit,
 }: SubmitButtonProps<Values>): ReactNode {
-  const { isSubmitting } = useFormState({ control: form.control })
+  const errorScroller = use(ErrorScrollerContext)
+  const { isSubmitting, submitCount } = useFormState({ control: form.control })
   const [hasFailed, setHasFailed] = useState(false)
   const submitForm = form.handleSubmit(async (values) => setHasFailed(!(await onSubmit(values))))
+
+  useEffect(() => {
+    void errorScroller?.scrollToFirstError()
+  }, [errorScroller, submitCount])
+
   return (
     <>
       {hasFailed && <SaveFailure />}

@@ -1,11 +1,13 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'
-import type { FieldValues, UseFormReturn } from 'react-hook-form'
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 
+import { DURATIONS_MS } from '../../theme/scales'
 import { Button } from '../Button'
 import { SubmitButton } from '../fields/SubmitButton'
+import { useTimeout } from '../useTimeout'
 import { DiscardPanel } from './DiscardPanel'
 import { Sheet } from './Sheet'
 import { useSheet } from './useSheet'
@@ -14,6 +16,8 @@ interface FormSheetProps<Values extends FieldValues> {
   title: string
   form: UseFormReturn<Values>
   submitLabel?: string
+  /** The field that takes the focus once the sheet is open. */
+  initialFocusName?: FieldPath<Values>
   isFullHeight?: boolean
   children: ReactNode
   /** Resolves to `false` when saving fails, which keeps the sheet open. */
@@ -27,6 +31,7 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   form,
   submitLabel = 'Save',
+  initialFocusName,
   children,
   onSubmit,
   onDelete,
@@ -36,6 +41,8 @@ export function FormSheet<Values extends FieldValues>({
   const sheet = useSheet(onClose)
   const { isDirty } = useFormState({ control: form.control })
   const [isConfirming, setIsConfirming] = useState(false)
+  // On Android, `autoFocus` runs before the modal's window can show the keyboard.
+  useTimeout(() => initialFocusName && form.setFocus(initialFocusName), DURATIONS_MS.move, null)
 
   function requestClose(): void {
     Keyboard.dismiss()

@@ -1,10 +1,12 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { getSurfaceTheme } from '../../theme/themes'
 import { ThemeContext, useTheme } from '../../theme/useTheme'
+import { BlurTargetContext } from '../blurTarget'
+import { modalCountStore } from './modalCount'
 
 interface ModalLayerProps {
   children: ReactNode
@@ -15,6 +17,12 @@ interface ModalLayerProps {
 export function ModalLayer({ children, onRequestClose }: ModalLayerProps): ReactNode {
   const theme = useTheme()
   const surfaceTheme = useMemo(() => getSurfaceTheme(theme), [theme])
+
+  useEffect(() => {
+    modalCountStore.setState((count) => count + 1)
+    return () => modalCountStore.setState((count) => count - 1)
+  }, [])
+
   return (
     <Modal
       transparent
@@ -23,7 +31,10 @@ export function ModalLayer({ children, onRequestClose }: ModalLayerProps): React
       onRequestClose={onRequestClose}
     >
       <GestureHandlerRootView>
-        <ThemeContext value={surfaceTheme}>{children}</ThemeContext>
+        {/* On Android a modal is a separate window from the screen's blur target. */}
+        <BlurTargetContext value={undefined}>
+          <ThemeContext value={surfaceTheme}>{children}</ThemeContext>
+        </BlurTargetContext>
       </GestureHandlerRootView>
     </Modal>
   )

@@ -49,7 +49,12 @@ export function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Blur intensity={12} fill="scrim" />
       </Animated.View>
-      <KeyboardAvoidingView enabled={!isFullHeight} behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        enabled={!isFullHeight}
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
         <Pressable
           aria-hidden
           focusable={false}
