@@ -1,8 +1,9 @@
 import { normalizeInput, parseDecimal } from './parseNumber'
 
-const MINUTES_PATTERN = /^(\d+)\s*(?:m|mins?|minutes?)?\.?$/
-const HOURS_PATTERN = /^([\d.,]+)\s*(?:hours?|hrs?|h)\.?\s*(.*)$/
-const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)$/
+const MINUTES_PATTERN = /^(\d+)(?:\.0)? ?(?:m|mins?|minutes?|मिनट)?\.?$/
+const HOURS_PATTERN = /^(\d+|\d*[.,]\d\d?) ?(?:hours?|hrs?|h|घंटा|घंटे)[., ]*(?:and )?(.*)$/
+const CLOCK_PATTERN = /^(\d{1,2}):([0-5]\d)(?::00)? ?(?:hours?|hrs?|h)?$/
+const AMBIGUOUS_PATTERN = /^\d+[.,](?!00|25)[0-5]\d(?!\d)/
 
 /** `45 min`, `6 h`, `1 h 25 min` */
 export function formatDuration(totalMinutes: number): string {
@@ -26,6 +27,7 @@ export function formatStopwatch(elapsedMs: number): string {
 
 /** Reads `90`, `90 min`, `1.5 h`, `1 h 30` and `1:30` as minutes. Returns `NaN` otherwise. */
 export function parseDuration(text: string): number {
+  if (isAmbiguousDuration(text)) return NaN
   const input = normalizeInput(text).toLowerCase()
 
   const [, clockHours, clockMinutes] = CLOCK_PATTERN.exec(input) ?? []
@@ -35,6 +37,11 @@ export function parseDuration(text: string): number {
   if (hours) return Math.round(parseDecimal(hours) * 60) + parseMinutes(remainder || '0')
 
   return parseMinutes(input)
+}
+
+/** `1.30 hrs` is 78 minutes as a decimal, but is also a common way to write 1 h 30 min. */
+export function isAmbiguousDuration(text: string): boolean {
+  return AMBIGUOUS_PATTERN.test(normalizeInput(text))
 }
 
 function parseMinutes(input: string): number {

@@ -2,7 +2,8 @@ import { string } from 'yup'
 import type { StringSchema } from 'yup'
 
 import type { LocalDate } from '../time/localDate'
-import { parseDuration } from './duration'
+import { cleanText } from './cleanText'
+import { formatDuration, isAmbiguousDuration, parseDuration } from './duration'
 import { formatNumber } from './formatNumber'
 import { parseInteger } from './parseNumber'
 
@@ -12,10 +13,10 @@ interface NumberLimits {
   isOptional?: boolean
 }
 
-/** A trimmed text field. `getError` returns the message for the student, or `null` when valid. */
+/** A one-line field. `getError` returns the message for the student, or `null` when valid. */
 export function createFieldSchema(getError: (text: string) => string | null): StringSchema<string> {
   return string()
-    .trim()
+    .transform(cleanText)
     .defined()
     .test((text, context) => {
       const message = getError(text)
@@ -23,12 +24,12 @@ export function createFieldSchema(getError: (text: string) => string | null): St
     })
 }
 
+/** `maxLength` is in UTF-16 code units, which the server also counts. */
 export function createNameSchema(maxLength: number, emptyMessage: string): StringSchema<string> {
   return createFieldSchema((text) => {
     if (text === '') return emptyMessage
-    if (text.length > maxLength)
-      return `Keep it to ${maxLength} characters. This has ${text.length}.`
-    return null
+    if (text.length <= maxLength) return null
+    return `Keep it to ${maxLength} characters. This has ${text.length}.`
   })
 }
 
@@ -41,19 +42,25 @@ export function createIntegerSchema({ min, max, isOptional }: NumberLimits): Str
   })
 }
 
-export function createDurationSchema({ min, max, isOptional }: NumberLimits): StringSchema<string> {
-  return createFieldSchema((text) => {
-    if (isOptional && text === '') return null
-    const minutes = parseDuration(text)
-    if (Number.isNaN(minutes)) return 'Enter a time like 45 min or 1 h 30 min.'
-    if (minutes >= min && minutes <= max) return null
-
-    const rangeMessage = `Enter between ${min} and ${max} minutes.`
-    const isValidAsHours = minutes * 60 >= min && minutes * 60 <= max
-    return isValidAsHours ? `${rangeMessage} For hours, type ${minutes} h.` : rangeMessage
-  })
+export function createDurationSchema(limits: NumberLimits): StringSchema<string> {
+  return createFieldSchema((text) =>
+    limits.isOptional && text === '' ? null : getDurationError(text, limits),
+  )
 }
 
 export function createPastDateSchema(today: LocalDate): StringSchema<string> {
   return createFieldSchema((date) => (date <= today ? null : 'Pick today or an earlier date.'))
+}
+
+function getDurationError(text: string, { min, max }: NumberLimits): string | null {
+  const isWithinLimits = (value: number): boolean => value >= min && value <= max
+  const minutes = parseDuration(text)
+  if (isWithinLimits(minutes)) return null
+  if (isAmbiguousDuration(text)) return 'That can be read in two ways. Type it like 1 h 30 min.'
+
+  const isUnreadable = Number.isNaN(minutes)
+  const message = isUnreadable ? 'Enter whole minutes.' : `Enter between ${min} and ${max} minutes.`
+  if (isWithinLimits(parseDuration(`${text} h`))) return `${message} For hours, type ${text} h.`
+  if (isUnreadable) return 'Enter a time like 45 min or 1 h 30 min.'
+  return text.includes(':') ? `${message} ${text} means ${formatDuration(minutes)}.` : message
 }

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit'
+
 const NUMBER_FORMAT = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 1 })
 
 export function formatNumber(value: number): string {
@@ -14,7 +16,8 @@ export function formatCount(count: number, noun: string): string {
 }
 
 export function formatPercent(ratio: number): string {
-  return `${Math.round(ratio * 100)}%`
+  // The inner rounding removes floating-point error: 23 / 40 * 100 is 57.49999999999999.
+  return `${Math.round(round(ratio * 100, 6))}%`
 }
 
 /** 0 when `total` is 0. */

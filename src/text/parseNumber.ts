@@ -1,24 +1,23 @@
+import { cleanText } from './cleanText'
+
 const DEVANAGARI_DIGITS = '०१२३४५६७८९'
 
 /** Removes differences that keyboards and pasting introduce: digit forms, dashes and spaces. */
 export function normalizeInput(text: string): string {
-  return text
-    .normalize('NFKC')
+  return cleanText(text.normalize('NFKC').replace(/\u200C|\u200D/g, ''))
     .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u200B-\u200F\uFEFF]/g, '')
-    .trim()
 }
 
 /** Accepts `1200`, `1,200` and `1200.0`. Returns `NaN` for anything else. */
 export function parseInteger(text: string): number {
   const input = normalizeInput(text)
-  const isInteger = /^[+-]?(\d+|\d{1,3}(,\d{3})+)(\.0{0,2})?$/.test(input)
+  const isInteger = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.0{0,2})?$/.test(input)
   return isInteger ? Number(input.replaceAll(',', '')) : NaN
 }
 
-/** Accepts `98.5`, `98,5` and `98.5%`. Returns `NaN` for anything else. */
+/** Accepts `98.5` and `98,5`. Returns `NaN` for anything else. */
 export function parseDecimal(text: string): number {
-  const input = normalizeInput(text).replace(/\s*%$/, '').replace(',', '.')
+  const input = normalizeInput(text).replace(',', '.')
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(input) ? Number(input) : NaN
 }
