@@ -44,7 +44,6 @@ export function listRevisionOutcomes({
     if (result !== 'done' || recordedOn > dueOn) continue
     // A revision done early belongs to the date on which it was done.
     if (isInRange(recordedOn, range)) setOutcome(topicId, dueOn, true)
-    else outcomesByKey.delete(`${topicId}:${dueOn}`)
   }
   return [...outcomesByKey.values()]
 }

@@ -28,9 +28,7 @@ export function summarizeStudyTime(
   const totalMinutes = sumMinutes(days)
   const subjects = SUBJECT_IDS.map((subjectId) => ({
     subjectId,
-    minutes: sumMinutes(
-      sessions.filter(({ topicId }) => findTopic(topicId)?.subjectId === subjectId),
-    ),
+    minutes: sumSubjectMinutes(sessions, subjectId),
   }))
   return {
     days,
@@ -41,6 +39,10 @@ export function summarizeStudyTime(
   }
 }
 
-function sumMinutes(items: { minutes: number }[]): number {
+export function sumSubjectMinutes(sessions: StudySessionDetails[], subjectId: SubjectId): number {
+  return sumMinutes(sessions.filter(({ topicId }) => findTopic(topicId)?.subjectId === subjectId))
+}
+
+export function sumMinutes(items: { minutes: number }[]): number {
   return sumBy(items, (item) => item.minutes)
 }

@@ -2,6 +2,7 @@ import { boolean, object } from 'yup'
 import type { ObjectSchema } from 'yup'
 
 import type { SubjectResult, TestSubjectId } from '../api/types'
+import { cleanText } from '../text/cleanText'
 import { createIntegerSchema } from '../text/fieldSchemas'
 import { parseInteger } from '../text/parseNumber'
 
@@ -59,7 +60,7 @@ export function toAnswerCountValues(results: SubjectResult[]): AnswerCountValues
 /** A blank row is left out. A blank count in a filled row is 0. */
 export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
   return listVisibleSubjectIds(values)
-    .filter((subjectId) => ANSWER_KINDS.some((kind) => values[subjectId][kind].trim() !== ''))
+    .filter((subjectId) => ANSWER_KINDS.some((kind) => cleanText(values[subjectId][kind]) !== ''))
     .map((subjectId) => ({
       subjectId,
       correct: parseCount(values[subjectId].correct),
@@ -69,5 +70,5 @@ export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
 }
 
 function parseCount(text: string): number {
-  return text.trim() === '' ? 0 : parseInteger(text)
+  return cleanText(text) === '' ? 0 : parseInteger(text)
 }

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit'
+
 import type { UpcomingTestDetails } from '../api/types'
 import type { MockTestInput } from '../mockTests/mockTest'
 import type { Account } from './account'
@@ -6,7 +8,9 @@ import { runAction } from './runAction'
 /** The caller supplies the id, so saving twice writes one test. */
 export function saveMockTest(account: Account, id: string, input: MockTestInput): Promise<boolean> {
   return runAction(account, ({ state, now }) => {
-    const createdAt = state.mockTests.find((test) => test.id === id)?.createdAt ?? now
+    const test = state.mockTests.find((candidate) => candidate.id === id)
+    if (isEqual(test, { ...test, ...input })) return null
+    const createdAt = test?.createdAt ?? now
     return {
       upserts: [{ type: 'mock_test', id, data: { ...input, createdAt } }],
       message: { title: input.name, detail: `Saved · ${input.score} of ${input.maxScore}` },
@@ -30,7 +34,10 @@ export function saveUpcomingTest(
   id: string,
   data: UpcomingTestDetails,
 ): Promise<boolean> {
-  return runAction(account, () => ({ upserts: [{ type: 'upcoming_test', id, data }] }))
+  return runAction(account, ({ state }) => {
+    const isUnchanged = state.upcomingTests.some((test) => isEqual(test, { id, ...data }))
+    return isUnchanged ? null : { upserts: [{ type: 'upcoming_test', id, data }] }
+  })
 }
 
 export function deleteUpcomingTest(account: Account, id: string): Promise<boolean> {
