@@ -1,4 +1,4 @@
-import { groupBy, mapValues, omit, sortBy } from 'es-toolkit'
+import { groupBy, mapValues, omit, sortBy, uniq } from 'es-toolkit'
 
 import type { RecordDraft, RecordOf } from '../api/types'
 import type { Timestamp } from '../time/localDate'
@@ -24,7 +24,7 @@ export function mergeNoteRecords(records: NoteRecord[]): Note {
   )
   const texts = visibleRecords.map(({ data }) => data.text).filter((text) => text !== '')
   return {
-    text: texts.join('\n\n'),
+    text: uniq(texts).join('\n\n'),
     sourceVersions: Object.fromEntries(visibleRecords.map(({ id, updatedAt }) => [id, updatedAt])),
   }
 }

@@ -48,35 +48,42 @@ export function getSuggestionMinutes({ kind, topic }: Suggestion): number {
 }
 
 export function createSuggestedTask(suggestion: Suggestion, today: LocalDate): TaskInput {
-  const isRevision = suggestion.kind === 'overdue_revision'
   return {
-    title: `${isRevision ? 'Revise' : 'Study'}: ${suggestion.topic.title}`,
+    title: getTaskTitle(suggestion),
     topicId: suggestion.topic.id,
     dueOn: today,
     dueTime: null,
-    priority: isRevision ? 'high' : 'medium',
+    priority: suggestion.kind === 'overdue_revision' ? 'high' : 'medium',
     estMinutes: getSuggestionMinutes(suggestion),
   }
+}
+
+function getTaskTitle({ kind, topic }: Suggestion): string {
+  return `${kind === 'overdue_revision' ? 'Revise' : 'Study'}: ${topic.title}`
 }
 
 function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Topic[]> {
   const { today, classLevel, progressByTopicId, weakestSubjectId, tasks, responses } = input
   const openTasks = tasks.filter((task) => task.status === 'open')
+  const openTitles = new Set(openTasks.map(({ title }) => title))
   const excludedIds = new Set([...openTasks, ...responses].map(({ topicId }) => topicId))
-  const isAvailable = (topic: Topic): boolean => !excludedIds.has(topic.id)
+  function filterAvailable(kind: SuggestionKind, topics: Topic[]): Topic[] {
+    return topics.filter(
+      (topic) => !excludedIds.has(topic.id) && !openTitles.has(getTaskTitle({ kind, topic })),
+    )
+  }
 
   const overdueTopics = listDueRevisions(listCompletedTopics(progressByTopicId), today)
     .filter(({ dueOn }) => dueOn < today)
     .map(({ topic }) => topic)
-  const nextTopics = listNextTopics(progressByTopicId).filter(isAvailable).slice(0, 1)
-  const weakestSubjectTopics = listTopics(listChaptersForClass(classLevel)).filter(
-    (topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic),
-  )
+  const nextTopics = filterAvailable('next_topic', listNextTopics(progressByTopicId)).slice(0, 1)
+  const weakestSubjectTopics = listRemainingTopics(
+    progressByTopicId,
+    listTopics(listChaptersForClass(classLevel)),
+  ).filter((topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic))
   return {
-    overdue_revision: overdueTopics.filter(isAvailable),
-    weakest_subject: listRemainingTopics(progressByTopicId, weakestSubjectTopics).filter(
-      isAvailable,
-    ),
+    overdue_revision: filterAvailable('overdue_revision', overdueTopics),
+    weakest_subject: filterAvailable('weakest_subject', weakestSubjectTopics),
     next_topic: nextTopics,
   }
 }

@@ -1,23 +1,29 @@
-import { sumBy } from 'es-toolkit'
+import { isEqual, sumBy } from 'es-toolkit'
 
 import { listRecords } from '../storage/recordQueries'
 import { createSessionRecords, listSessionKeys } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
 import { createTimer, isTimerCapped, pauseTimer, resumeTimer } from '../study/timer'
+import type { StudyTimer } from '../study/timer'
 import { listTimerSessions } from '../study/timerSessions'
 import { getStudyTitle } from '../study/studyTitle'
 import { formatDuration } from '../text/duration'
 import type { Account } from './account'
 import { runAction } from './runAction'
+import type { ActionContext, ActionResult } from './runAction'
 import { selectTimer } from './selectors'
 
-/** A timer that is running for another topic is saved first. */
+/** Saves a timer for another topic in the same transaction. A capped one is confirmed instead. */
 export async function startTimer(account: Account, topicId: string | null): Promise<void> {
-  const previousTimer = selectTimer(account.store.getState())
-  if (previousTimer && previousTimer.topicId !== topicId) await stopTimer(account)
-  await runAction(account, ({ state, now }) =>
-    selectTimer(state) ? null : { localState: { timer: createTimer(topicId, now) } },
-  )
+  if (hasCappedTimer(account)) return stopTimer(account)
+  await runAction(account, (context) => {
+    const previousTimer = selectTimer(context.state)
+    if (previousTimer?.topicId === topicId) return null
+    return {
+      ...(previousTimer && createStopResult(context, previousTimer)),
+      localState: { timer: createTimer(topicId, context.now) },
+    }
+  })
 }
 
 export function setTimerPaused(account: Account, isPaused: boolean): Promise<boolean> {
@@ -30,31 +36,14 @@ export function setTimerPaused(account: Account, isPaused: boolean): Promise<boo
 
 /** A timer that has reached its cap is saved only after the student confirms the time. */
 export async function stopTimer(account: Account): Promise<void> {
-  const timer = selectTimer(account.store.getState())
-  if (timer && isTimerCapped(timer, account.services.clock.now())) {
-    account.store.setState({ isConfirmingTimer: true })
-  } else {
-    await saveTimer(account)
-  }
+  if (hasCappedTimer(account)) account.store.setState({ isConfirmingTimer: true })
+  else await saveTimer(account)
 }
 
 export function saveTimer(account: Account, correctedMinutes?: number): Promise<boolean> {
-  return runAction(account, ({ state, now, createId }) => {
-    const timer = selectTimer(state)
-    if (!timer) return null
-
-    const { dayStartTime } = state.profile
-    const sessions = listTimerSessions(timer, { now, dayStartTime, correctedMinutes })
-    const minutes = sumBy(sessions, (session) => session.minutes)
-    return {
-      upserts: sessions.flatMap((session) => createSessionRecords({ id: createId(), ...session })),
-      localState: { timer: null },
-      message: {
-        title: getStudyTitle(timer.topicId),
-        detail:
-          minutes > 0 ? `${formatDuration(minutes)} saved` : 'Under a minute, so nothing was saved',
-      },
-    }
+  return runAction(account, (context) => {
+    const timer = selectTimer(context.state)
+    return timer && createStopResult(context, timer, correctedMinutes)
   })
 }
 
@@ -64,13 +53,18 @@ export function discardTimer(account: Account): Promise<boolean> {
 
 /** The caller supplies the id, so saving twice writes one study session. */
 export function saveStudySession(account: Account, session: StudySession): Promise<boolean> {
-  return runAction(account, () => ({
-    upserts: createSessionRecords(session),
-    message: {
-      title: getStudyTitle(session.topicId),
-      detail: `${formatDuration(session.minutes)} saved`,
-    },
-  }))
+  return runAction(account, async ({ queries }) => {
+    const { id, ...details } = session
+    const [record] = await listRecords(queries, 'study_session', { ids: [id] })
+    if (isEqual(record?.data, details)) return null
+    return {
+      upserts: createSessionRecords(session),
+      message: {
+        title: getStudyTitle(session.topicId),
+        detail: `${formatDuration(session.minutes)} saved`,
+      },
+    }
+  })
 }
 
 export function deleteStudySession(account: Account, id: string): Promise<boolean> {
@@ -83,4 +77,28 @@ export function deleteStudySession(account: Account, id: string): Promise<boolea
       message: { title: getStudyTitle(topicId), detail: `${formatDuration(minutes)} deleted` },
     }
   })
+}
+
+function hasCappedTimer({ services, store }: Account): boolean {
+  const timer = selectTimer(store.getState())
+  return timer !== null && isTimerCapped(timer, services.clock.now())
+}
+
+function createStopResult(
+  { state, now, createId }: ActionContext,
+  timer: StudyTimer,
+  correctedMinutes?: number,
+): ActionResult {
+  const { dayStartTime } = state.profile
+  const sessions = listTimerSessions(timer, { now, dayStartTime, correctedMinutes })
+  const minutes = sumBy(sessions, (session) => session.minutes)
+  return {
+    upserts: sessions.flatMap((session) => createSessionRecords({ id: createId(), ...session })),
+    localState: { timer: null },
+    message: {
+      title: getStudyTitle(timer.topicId),
+      detail:
+        minutes > 0 ? `${formatDuration(minutes)} saved` : 'Under a minute, so nothing was saved',
+    },
+  }
 }

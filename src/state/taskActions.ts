@@ -1,8 +1,11 @@
+import { isEqual } from 'es-toolkit'
+
 import type { RecordDraft, SuggestionResponse } from '../api/types'
 import { createSuggestedTask } from '../planner/suggestions'
 import type { Suggestion } from '../planner/suggestions'
 import { hasOpenTask } from '../planner/task'
 import type { TaskInput } from '../planner/task'
+import { listRecords } from '../storage/recordQueries'
 import type { Account } from './account'
 import { runAction } from './runAction'
 import type { ActionContext, ActionResult } from './runAction'
@@ -11,7 +14,9 @@ import { selectActiveTasks } from './selectors'
 /** The caller supplies the id, so saving twice writes one task. */
 export function saveTask(account: Account, id: string, input: TaskInput): Promise<boolean> {
   return runAction(account, ({ state, now }) => {
-    const { suggested = false, createdAt = now } = state.tasksById.get(id) ?? {}
+    const task = state.tasksById.get(id)
+    if (isEqual(task, { ...task, ...input })) return null
+    const { suggested = false, createdAt = now } = task ?? {}
     return { upserts: [{ type: 'task', id, data: { ...input, suggested, createdAt } }] }
   })
 }
@@ -59,10 +64,15 @@ export function acceptSuggestion(account: Account, suggestion: Suggestion): Prom
 }
 
 export function dismissSuggestion(account: Account, suggestion: Suggestion): Promise<boolean> {
-  return runAction(account, (context) => ({
-    upserts: [createResponseRecord(context, suggestion, 'dismissed')],
-    message: { title: suggestion.topic.title, detail: 'Hidden for today' },
-  }))
+  return runAction(account, async (context) => {
+    const record = createResponseRecord(context, suggestion, 'dismissed')
+    const [response] = await listRecords(context.queries, record.type, { ids: [record.id] })
+    if (response) return null
+    return {
+      upserts: [record],
+      message: { title: suggestion.topic.title, detail: 'Hidden for today' },
+    }
+  })
 }
 
 function addSuggestedTask(
