@@ -9,8 +9,8 @@ import type { ExportData } from './exportData'
 
 // Without a byte order mark, spreadsheets read the file in a legacy encoding and garble Hindi.
 const BYTE_ORDER_MARK = '\uFEFF'
-// Papa Parse's default pattern misses text that spans several lines.
-const FORMULA_PATTERN = /^[=+\-@\t\r]/
+// Papa Parse's default pattern misses multi-line text, and spaces that an import would trim.
+const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/
 
 const COLUMNS = [
   'Type',
@@ -46,7 +46,12 @@ export function buildCsv(data: ExportData): string {
     ...listTestRows(data),
     ...listTaskRows(data),
   ]
-  const csv = Papa.unparse(rows, { columns: [...COLUMNS], escapeFormulae: FORMULA_PATTERN })
+  const csv = Papa.unparse(rows, {
+    columns: [...COLUMNS],
+    escapeFormulae: FORMULA_PATTERN,
+    // Unquoted text would be split by an import that also separates on semicolons or tabs.
+    quotes: (value) => typeof value === 'string',
+  })
   return `${BYTE_ORDER_MARK}${csv}\r\n`
 }
 
