@@ -19,7 +19,7 @@ import {
   getScoreError,
   parsePercentile,
   parseScore,
-} from './scoreFields'
+} from './scoreText'
 
 const NEET_MAX_SCORE = 720
 const HIGHEST_MAX_SCORE = 2000

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { readRecords, startDevice, undoLastAction } from '../../tests/support/syncDevices'
 import type { TestDevice } from '../../tests/support/testDevice'
@@ -79,6 +79,17 @@ describe('a saved task', () => {
     await undoLastAction(device)
 
     expect(listTasks()).toMatchObject([{ status: 'open' }])
+  })
+
+  it('has its reminder again when its deletion is undone', async () => {
+    await deleteTask(device.account, id)
+    await device.account.jobs.reminders.runNow()
+    const schedule = vi.spyOn(device.services.notifier, 'schedule')
+
+    await undoLastAction(device)
+    await device.account.jobs.reminders.runNow()
+
+    expect(schedule.mock.calls.map(([reminderId]) => reminderId)).toEqual(['task:task-1'])
   })
 
   it('leaves the list when it is deleted', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { getPercentileError, getScoreError, parsePercentile, parseScore } from './scoreFields'
+import { getPercentileError, getScoreError, parsePercentile, parseScore } from './scoreText'
 
 describe('the score', () => {
   it.each(['548', '548.0', '548/720', '548\u00A0/ 720', '548 out of 720', '548 Marks', '५४८/७२०'])(
