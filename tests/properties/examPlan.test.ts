@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { planBacklog } from '../../src/examPlan/backlog'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import type { RecordOf, TopicEvent } from '../../src/api/types'
 import type { PlanInput } from '../../src/examPlan/planInput'
