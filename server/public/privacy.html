@@ -45,8 +45,8 @@
             tests and mock test results.
           </li>
           <li>
-            <b>Your purchase:</b> the store, its reference for your subscription and the expiry
-            date. We never see your card or UPI details.
+            <b>Your purchase:</b> the store, its reference for your subscription, the expiry
+            date and when we last checked it. We never see your card or UPI details.
           </li>
         </ul>
         <p>
@@ -69,9 +69,11 @@
           topics. A new phone needs them to show the same progress, XP and streak.
         </p>
         <p>
-          When you delete a single item, such as a task, we keep it marked as deleted so that your
-          other phones remove it too. It is erased with your account. The image of a deleted photo
-          is erased as soon as your phone syncs.
+          When you delete a single item, such as a task or a study session, we keep it and its
+          content, marked as deleted, so that your other phones remove it too. We also keep the last
+          version of a note from each of your phones, even after you change it on another. On both
+          plans, these are erased with your account. The image of a deleted photo is erased as soon
+          as your phone syncs.
         </p>
       </section>
       <section>
@@ -83,14 +85,14 @@
         </p>
         <p>
           Some details are stored without that encryption so that the server can look them up: your
-          Google ID, email address and purchase; each item’s kind, time of last change and ID, which
-          can name a topic and a date; and the dates of study sessions and revision logs.
+          Google ID, email address and purchase; each item’s kind, time of last change, whether it is deleted, and its ID, which
+          can name a topic, a date and a random ID for your phone; the dates of study sessions and revision logs; and when each photo was uploaded.
         </p>
       </section>
       <section>
         <h2>Who else is involved</h2>
         <ul>
-          <li><b>Google</b> signs you in, and gives us your name and email address.</li>
+          <li><b>Google</b> signs you in, and gives us your name, your email address and a link to your profile picture. We do not keep that link.</li>
           <li>
             <b>Google Play or the App Store</b> takes your payment. We ask it whether your
             subscription is active.
