@@ -20,7 +20,7 @@ pub struct Config {
     pub listen_address: SocketAddr,
 
     /// Origin at which phones and browsers reach this server
-    #[arg(long, env)]
+    #[arg(long, env, value_parser = parse_origin)]
     pub public_url: Url,
 
     /// Directory of the privacy, terms and account deletion pages
@@ -62,4 +62,13 @@ pub struct Config {
     /// Model name sent to the chat-completions server
     #[arg(long, env, default_value = "default")]
     pub ai_model: String,
+}
+
+fn parse_origin(value: &str) -> anyhow::Result<Url> {
+    let url = Url::parse(value)?;
+    anyhow::ensure!(
+        matches!(url.scheme(), "http" | "https") && url.path() == "/",
+        "must be an HTTP or HTTPS URL without a path"
+    );
+    Ok(url)
 }

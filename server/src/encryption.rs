@@ -4,8 +4,11 @@ use chacha20poly1305::{
     XChaCha20Poly1305,
     aead::{Aead, KeyInit, Payload},
 };
+use sea_orm::{DatabaseConnection, EntityTrait};
 use secrecy::{ExposeSecret, SecretString};
 use uuid::Uuid;
+
+use crate::entities::sync_record;
 
 const NONCE_LENGTH: usize = 24;
 
@@ -64,4 +67,22 @@ impl PayloadCipher {
             .decrypt(nonce.into(), input)
             .with_context(|| format!("cannot decrypt a {} payload", row_key.row_type))
     }
+}
+
+/// Fails when `cipher` cannot read stored records, before it can write any under a second key.
+pub async fn verify_encryption_key(
+    database: &DatabaseConnection,
+    cipher: &PayloadCipher,
+) -> anyhow::Result<()> {
+    if let Some(row) = sync_record::Entity::find().one(database).await? {
+        let row_key = RowKey {
+            account_id: row.account_id,
+            row_type: &row.record_type,
+            id: &row.id,
+        };
+        cipher
+            .decrypt(row_key, &row.payload)
+            .context("ENCRYPTION_KEY is not the key that encrypted this database")?;
+    }
+    Ok(())
 }

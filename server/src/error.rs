@@ -25,7 +25,7 @@ pub enum ApiError {
     MethodNotAllowed,
     #[error("purchaseToken belongs to another account")]
     PurchaseAlreadyClaimed,
-    #[error("a free account can store at most {0} photos")]
+    #[error("this account can store at most {0} photos")]
     PhotoQuotaExceeded(u64),
     #[error("account {0} was deleted")]
     AccountDeleted(Uuid),

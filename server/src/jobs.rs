@@ -16,7 +16,7 @@ pub enum Job {
 }
 
 /// Cron fields, in UTC: second, minute, hour, day, month, weekday. 21:30 UTC is 03:00 in India.
-const SCHEDULES: [(Job, &str); 4] = [
+pub(crate) const SCHEDULES: [(Job, &str); 4] = [
     (Job::TrimHistory, "0 30 21 * * *"),
     (Job::DeleteExpiredTokens, "0 45 21 * * *"),
     (Job::DeleteOrphanedPhotos, "0 0 22 * * *"),
@@ -43,9 +43,13 @@ pub async fn run_job(state: &AppState, job: Job) -> ApiResult<()> {
     Ok(())
 }
 
-pub(crate) async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
+/// Runs each job of `schedules` at its cron expression.
+pub async fn start_scheduler(
+    state: &AppState,
+    schedules: &[(Job, &str)],
+) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;
-    for (job, schedule) in SCHEDULES {
+    for &(job, schedule) in schedules {
         scheduler
             .add(create_cron_job(state.clone(), job, schedule)?)
             .await?;

@@ -17,6 +17,7 @@ mod premium;
 mod rate_limit;
 mod records;
 mod rephrase;
+mod request_limits;
 pub mod router;
 mod routes;
 pub mod server;

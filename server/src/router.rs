@@ -1,11 +1,8 @@
-use std::time::Duration;
-
 use axum::{
     Router,
-    extract::Request,
+    extract::{DefaultBodyLimit, Request},
     http::header,
-    middleware::{self, Next},
-    response::Response,
+    middleware,
 };
 use tower_http::{
     CompressionLevel,
@@ -20,8 +17,9 @@ use utoipa::{
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    error::{ApiError, ApiResult},
+    error::ApiError,
     rate_limit::limit_by_address,
+    request_limits::{MAX_BODY_BYTES, buffer_body, enforce_timeout},
     routes::{self, set_default_header},
     state::AppState,
     sync::socket::{LiveAuthentication, LiveMessage},
@@ -30,7 +28,6 @@ use crate::{
 /// Compresses a page of records almost as well as the default level, in less time.
 const GZIP_LEVEL: CompressionLevel = CompressionLevel::Precise(4);
 const MIN_COMPRESSED_BYTES: u64 = 1024;
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(30);
 
 #[derive(OpenApi)]
 #[openapi(
@@ -78,6 +75,8 @@ pub fn build_router(state: &AppState) -> anyhow::Result<Router> {
         .merge(routes::health::build_routes())
         .fallback_service(pages)
         .method_not_allowed_fallback(reject_method)
+        .layer(middleware::map_request(buffer_body))
+        .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
         .layer(middleware::from_fn(enforce_timeout))
         .layer(set_default_header(header::CACHE_CONTROL, "no-store"))
         .layer(set_default_header(
@@ -113,12 +112,6 @@ fn create_request_span(request: &Request) -> Span {
         path = request.uri().path(),
         account_id = tracing::field::Empty,
     )
-}
-
-async fn enforce_timeout(request: Request, next: Next) -> ApiResult<Response> {
-    tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
-        .await
-        .map_err(|error| ApiError::Unavailable("the server", error.into()))
 }
 
 async fn reject_method() -> ApiError {

@@ -24,7 +24,7 @@ pub async fn serve(
     shutdown_signal: impl Future<Output = ()> + Send + 'static,
 ) -> anyhow::Result<()> {
     notifications::start_listener(&state).await?;
-    let mut scheduler = jobs::start_scheduler(&state).await?;
+    let mut scheduler = jobs::start_scheduler(&state, &jobs::SCHEDULES).await?;
 
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {

@@ -8,12 +8,12 @@ use crate::{
     auth::access_tokens::AccessTokens,
     config::Config,
     database,
-    encryption::PayloadCipher,
+    encryption::{PayloadCipher, verify_encryption_key},
     error::ApiResult,
     rate_limit::RateLimiter,
     rephrase::RephraseClient,
     services::Services,
-    sync::{pull, subscriptions::Subscriptions},
+    sync::subscriptions::Subscriptions,
 };
 
 /// A shared handle to the resources of one server instance.
@@ -41,7 +41,7 @@ impl AppState {
         let access_tokens = AccessTokens::new(&config)?;
         let cipher = PayloadCipher::new(&config.encryption_key)?;
         let database = database::connect_and_migrate(&config).await?;
-        pull::verify_encryption_key(&database, &cipher).await?;
+        verify_encryption_key(&database, &cipher).await?;
         Ok(Self(Arc::new(Resources {
             database,
             services,

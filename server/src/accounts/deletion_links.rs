@@ -21,6 +21,10 @@ const MAX_UNEXPIRED_TOKEN_COUNT: u64 = 3;
 /// Mails a link for each account that has the address `email`.
 pub async fn send_deletion_links(state: AppState, email: String) -> ApiResult<()> {
     let email = normalize_email(&email);
+    // PostgreSQL refuses U+0000 in a parameter, so no stored address has one.
+    if email.contains('\0') {
+        return Ok(());
+    }
     let accounts = account::Entity::find()
         .filter(account::COLUMN.email.eq(email.as_str()))
         .all(&state.database)

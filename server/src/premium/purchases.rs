@@ -34,10 +34,7 @@ pub async fn save_purchase(
         return Err(ApiError::PurchaseNotConfirmed);
     }
 
-    let mut purchase = purchase.into_active_model();
-    purchase.expires_at = Set(subscription.expires_at);
-    purchase.checked_at = Set(Utc::now());
-    purchase.update(&transaction).await?;
+    update_expiry(&transaction, purchase, subscription.expires_at).await?;
     update_entitlement(&transaction, account).await?;
     Ok(transaction.commit().await?)
 }
@@ -64,10 +61,7 @@ pub async fn end_purchase(
     let transaction = database.begin().await?;
     let account = lock_account(&transaction, purchase.account_id).await?;
     let expires_at = purchase.expires_at.min(Utc::now());
-    let mut purchase = purchase.into_active_model();
-    purchase.expires_at = Set(expires_at);
-    purchase.checked_at = Set(Utc::now());
-    purchase.update(&transaction).await?;
+    update_expiry(&transaction, purchase, expires_at).await?;
     update_entitlement(&transaction, account).await?;
     Ok(transaction.commit().await?)
 }
@@ -94,6 +88,18 @@ async fn find_or_insert_purchase(
         .one(connection)
         .await?
         .ok_or_else(|| anyhow::anyhow!("purchase was deleted concurrently").into())
+}
+
+async fn update_expiry(
+    transaction: &DatabaseTransaction,
+    purchase: purchase::Model,
+    expires_at: DateTimeUtc,
+) -> Result<(), DbErr> {
+    let mut purchase = purchase.into_active_model();
+    purchase.expires_at = Set(expires_at);
+    purchase.checked_at = Set(Utc::now());
+    purchase.update(transaction).await?;
+    Ok(())
 }
 
 /// Sets the account's premium expiry to that of its longest purchase.

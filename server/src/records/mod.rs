@@ -69,6 +69,10 @@ impl SyncRecord {
         (&self.data).into()
     }
 
+    pub fn is_photo_tombstone(&self) -> bool {
+        self.deleted && matches!(self.data, RecordData::TopicPhoto(_))
+    }
+
     /// Returns `recordedOn` for the types that the free tier's trim deletes.
     pub fn get_trim_date(&self) -> Option<&str> {
         match &self.data {

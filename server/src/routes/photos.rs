@@ -1,6 +1,6 @@
 use axum::{
     body::Bytes,
-    extract::{DefaultBodyLimit, Multipart, State, multipart::MultipartRejection},
+    extract::{Multipart, State, multipart::MultipartRejection},
     http::{StatusCode, header},
     response::IntoResponse,
 };
@@ -20,14 +20,9 @@ use crate::{
 };
 
 const MAX_PHOTO_BYTES: usize = 1024 * 1024;
-const MULTIPART_OVERHEAD_BYTES: usize = 16 * 1024;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-        .routes(routes!(upload_photo, download_photo))
-        .layer(DefaultBodyLimit::max(
-            MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
-        ))
+    OpenApiRouter::new().routes(routes!(upload_photo, download_photo))
 }
 
 #[derive(Deserialize, IntoParams, Validate)]
@@ -56,9 +51,9 @@ struct PhotoUpload {
     params(PhotoPath),
     request_body(content = PhotoUpload, content_type = "multipart/form-data"),
     responses(
-        (status = 204, description = "Stored"),
+        (status = 204, description = "Stored, unless its record is a tombstone"),
         (status = 400, description = "The body has no photo field", body = ErrorBody),
-        (status = 409, description = "The free photo quota is used up", body = ErrorBody),
+        (status = 409, description = "The account's photo quota is used up", body = ErrorBody),
         (status = 413, description = "The photo is over 1 MiB", body = ErrorBody),
         (status = 415, description = "The content is not a JPEG image", body = ErrorBody),
         AccountErrors,
@@ -70,10 +65,7 @@ async fn upload_photo(
     ValidPath(path): ValidPath<PhotoPath>,
     multipart: Result<Multipart, MultipartRejection>,
 ) -> ApiResult<StatusCode> {
-    let upload = read_upload(multipart?).await.map_err(|error| match error {
-        ApiError::PayloadTooLarge(_) => create_size_error(),
-        other => other,
-    })?;
+    let upload = read_upload(multipart?).await?;
     photos::store_photo(&state, account.id, &path.id.0, &upload.photo.0).await?;
     Ok(StatusCode::NO_CONTENT)
 }
@@ -112,8 +104,11 @@ async fn read_upload(mut multipart: Multipart) -> ApiResult<PhotoUpload> {
 }
 
 fn validate_jpeg(content: Bytes) -> ApiResult<Jpeg> {
-    if content.len() > MAX_PHOTO_BYTES {
-        return Err(create_size_error());
+    let byte_count = content.len();
+    if byte_count > MAX_PHOTO_BYTES {
+        return Err(ApiError::PayloadTooLarge(format!(
+            "photo must be at most {MAX_PHOTO_BYTES} bytes, got {byte_count}"
+        )));
     }
     match (
         imagesize::image_type(&content),
@@ -124,8 +119,4 @@ fn validate_jpeg(content: Bytes) -> ApiResult<Jpeg> {
             "photo must be a JPEG image".to_owned(),
         )),
     }
-}
-
-fn create_size_error() -> ApiError {
-    ApiError::PayloadTooLarge(format!("photo must be at most {MAX_PHOTO_BYTES} bytes"))
 }

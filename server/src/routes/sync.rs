@@ -1,7 +1,4 @@
-use axum::{
-    Json,
-    extract::{DefaultBodyLimit, State},
-};
+use axum::{Json, extract::State};
 use garde::Validate;
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
@@ -21,13 +18,11 @@ use crate::{
 
 const MAX_PAGE_RECORD_COUNT: i64 = 2000;
 const MAX_PUSH_RECORD_COUNT: usize = 2000;
-const MAX_PUSH_BYTES: usize = 2 * 1024 * 1024;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(push_records))
         .routes(routes!(pull_records))
-        .layer(DefaultBodyLimit::max(MAX_PUSH_BYTES))
 }
 
 #[derive(Deserialize, ToSchema, Validate)]

@@ -1,12 +1,11 @@
-use anyhow::Context;
-use sea_orm::{DatabaseConnection, EntityTrait, FromQueryResult};
+use sea_orm::FromQueryResult;
 use serde_json::value::RawValue;
 use uuid::Uuid;
 
 use crate::{
     database::build_statement,
     encryption::{PayloadCipher, RowKey},
-    entities::{account, sync_record},
+    entities::account,
     error::ApiResult,
     state::AppState,
 };
@@ -63,24 +62,6 @@ pub async fn load_page(
         page.has_more = row.has_successor;
     }
     Ok(page)
-}
-
-/// Fails when `cipher` cannot read stored records, before it can write any under a second key.
-pub async fn verify_encryption_key(
-    database: &DatabaseConnection,
-    cipher: &PayloadCipher,
-) -> anyhow::Result<()> {
-    if let Some(row) = sync_record::Entity::find().one(database).await? {
-        let row_key = RowKey {
-            account_id: row.account_id,
-            row_type: &row.record_type,
-            id: &row.id,
-        };
-        cipher
-            .decrypt(row_key, &row.payload)
-            .context("ENCRYPTION_KEY is not the key that encrypted this database")?;
-    }
-    Ok(())
 }
 
 fn decrypt_record(

@@ -10,6 +10,7 @@ use crate::{
     encryption::{PayloadCipher, RowKey},
     entities::account,
     error::ApiResult,
+    photos::delete_tombstoned_photos,
     records::SyncRecord,
     state::AppState,
 };
@@ -46,6 +47,11 @@ pub async fn store_records(
     let statement = build_statement(include_str!("push.sql"), values);
     if state.database.query_all_raw(statement).await?.is_empty() {
         return Err(get_missing_account_error(&state.database, account.id).await);
+    }
+
+    // A separate statement also sees an upload that committed while the push waited for its lock.
+    if records.iter().any(SyncRecord::is_photo_tombstone) {
+        delete_tombstoned_photos(&state.database, account.id).await?;
     }
 
     // A transaction that notifies holds a database-wide lock while its commit is flushed, so this

@@ -7,7 +7,7 @@ WITH account AS (
     WHERE id = $1
     RETURNING version - cardinality($2::text[]) AS previous_version
 ),
-accepted AS (
+upsert AS (
     INSERT INTO sync_records AS stored
         (account_id, record_type, id, updated_at, deleted, recorded_on, payload, version)
     SELECT $1, record_type, id, updated_at, deleted, nullif(recorded_on, '')::date, payload,
@@ -22,11 +22,5 @@ accepted AS (
         payload = excluded.payload,
         version = excluded.version
     WHERE excluded.updated_at > stored.updated_at
-    RETURNING record_type, id, deleted
-),
-deleted_photos AS (
-    DELETE FROM photos
-    WHERE account_id = $1
-        AND id IN (SELECT id FROM accepted WHERE record_type = 'topic_photo' AND deleted)
 )
 SELECT previous_version FROM account

@@ -6,7 +6,7 @@ use crate::support::{
     TestApp,
     google::{NONCE, build_claims},
     keys::GOOGLE_KEY,
-    records::build_notes,
+    records::{build_jpeg, build_notes},
 };
 
 #[tokio::test]
@@ -65,6 +65,35 @@ async fn authenticated_route_names_the_deleted_account() {
         (response.status, response.get_string("accountId")),
         (410, user.account_id)
     );
+}
+
+#[tokio::test]
+async fn push_during_the_deletion_answers_410() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+    let records = build_notes("note", 1);
+    let push = user.push_records(&records);
+
+    let response = app
+        .database
+        .overlap_writes(user.delete_account(), push)
+        .await;
+
+    assert_eq!(response.get_error(), (410, "account_deleted"));
+}
+
+#[tokio::test]
+async fn upload_during_the_deletion_answers_410() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+    let upload = user.upload_photo("photo", build_jpeg(b""));
+
+    let response = app
+        .database
+        .overlap_writes(user.delete_account(), upload)
+        .await;
+
+    assert_eq!(response.get_error(), (410, "account_deleted"));
 }
 
 #[tokio::test]

@@ -1,5 +1,9 @@
 use reqwest::Method;
 use serde_json::json;
+use tokio::{
+    io::{AsyncReadExt, AsyncWriteExt},
+    net::TcpStream,
+};
 
 use crate::support::{TestApp, send_request};
 
@@ -70,4 +74,22 @@ async fn socket_route_without_an_upgrade_answers_400() {
     let response = app.client.get("/sync/live").await;
 
     assert_eq!(response.get_error(), (400, "invalid_request"));
+}
+
+#[tokio::test]
+async fn refusing_a_large_request_keeps_the_connection_open() {
+    let app = TestApp::start().await;
+    let mut connection = TcpStream::connect(app.client.address).await.unwrap();
+    let requests = [
+        "PUT /photos/1 HTTP/1.1\r\nHost: localhost\r\nContent-Length: 1000000\r\n\r\n",
+        &"x".repeat(1_000_000),
+        "GET /health HTTP/1.1\r\nHost: localhost\r\nConnection: close\r\n\r\n",
+    ]
+    .concat();
+
+    connection.write_all(requests.as_bytes()).await.unwrap();
+
+    let mut responses = String::new();
+    connection.read_to_string(&mut responses).await.unwrap();
+    assert!(responses.contains("HTTP/1.1 200 OK"), "{responses}");
 }

@@ -73,6 +73,29 @@ async fn page_holds_at_most_2000_records() {
 }
 
 #[tokio::test]
+async fn page_holds_at_most_limit_records() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+    user.save_records(&build_notes("note", 3)).await;
+
+    let response = user.get("/sync/pull?since=0&limit=2").await;
+
+    assert_eq!(response.json["records"].as_array().unwrap().len(), 2);
+}
+
+#[tokio::test]
+async fn limit_outside_1_to_2000_is_refused() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+
+    for limit in [0, 2001] {
+        let response = user.get(&format!("/sync/pull?since=0&limit={limit}")).await;
+
+        assert_eq!(response.get_error(), (400, "invalid_request"), "{limit}");
+    }
+}
+
+#[tokio::test]
 async fn paging_inside_a_batch_misses_no_record() {
     let app = TestApp::start().await;
     let user = app.sign_in("student").await;

@@ -149,3 +149,13 @@ async fn job_deletes_only_expired_tokens() {
 
     assert_eq!(app.database.count_rows("refresh_tokens").await, 1);
 }
+
+#[tokio::test]
+async fn refresh_answers_503_without_the_database() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+
+    app.state.database.close_by_ref().await.unwrap();
+
+    assert_eq!(user.exchange_token(&user.refresh_token).await.status, 503);
+}

@@ -18,9 +18,9 @@ async fn sign_in_with_claim(name: &str, value: Value) -> TestResponse {
 
 #[tokio::test]
 async fn returns_the_google_name() {
-    let response = sign_in_with_claim("name", json!("आशा")).await;
+    let response = sign_in_with_claim("name", json!("विद्यार्थी")).await;
 
-    assert_eq!(response.json["displayName"], "आशा");
+    assert_eq!(response.json["displayName"], "विद्यार्थी");
 }
 
 #[tokio::test]

@@ -61,6 +61,15 @@ async fn short_secret_stops_the_server() {
 }
 
 #[tokio::test]
+async fn public_url_that_is_not_an_origin_stops_the_server() {
+    let environment = TestEnvironment::create().await;
+
+    for url in ["smaran.example:443", "https://smaran.example/api"] {
+        assert_startup_fails(&environment, "PUBLIC_URL", url).await;
+    }
+}
+
+#[tokio::test]
 async fn changed_encryption_key_stops_the_server() {
     let app = TestApp::start().await;
     let user = app.sign_in("student").await;

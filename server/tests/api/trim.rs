@@ -1,9 +1,10 @@
 use serde_json::Value;
-use smaran_server::jobs::Job;
+use smaran_server::jobs::{Job, start_scheduler};
 
 use crate::support::{
     TestApp,
-    records::{build_past_record, build_tombstone},
+    records::{build_notes, build_past_record, build_tombstone},
+    wait_until,
 };
 
 async fn trim_free_account(records: &[Value]) -> Vec<Value> {
@@ -83,4 +84,33 @@ async fn runs_on_two_instances_at_once() {
     );
 
     assert_eq!(user.pull_records().await.len(), 0);
+}
+
+#[tokio::test]
+async fn cursor_of_a_trimmed_record_still_returns_later_changes() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+    user.save_records(&[build_past_record("study_session", 31)])
+        .await;
+    let mut cursor = 0;
+    user.pull_records_after(&mut cursor).await;
+    let changes = build_notes("note", 1);
+
+    app.run_job(Job::TrimHistory).await;
+    user.save_records(&changes).await;
+
+    assert_eq!(user.pull_records_after(&mut cursor).await, changes);
+}
+
+#[tokio::test]
+async fn runs_when_its_schedule_is_due() {
+    let app = TestApp::start().await;
+    let user = app.sign_in("student").await;
+    user.save_records(&[build_past_record("study_session", 31)])
+        .await;
+    let every_second = [(Job::TrimHistory, "* * * * * *")];
+
+    let _scheduler = start_scheduler(&app.state, &every_second).await.unwrap();
+
+    wait_until(async || app.database.count_rows("sync_records").await == 0).await;
 }

@@ -60,7 +60,7 @@ impl TestDatabase {
         dump.contains(text) || dump.contains(&hex)
     }
 
-    pub async fn count_blocked_connections(&self) -> i64 {
+    pub(super) async fn count_blocked_connections(&self) -> i64 {
         self.query_server_connections("count(*)", "wait_event_type = 'Lock'")
             .await
     }

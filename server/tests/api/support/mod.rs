@@ -3,6 +3,7 @@ mod client;
 mod database;
 pub mod google;
 pub mod keys;
+mod locks;
 mod mock_services;
 pub mod play;
 pub mod process;

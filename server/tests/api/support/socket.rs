@@ -32,6 +32,14 @@ impl TestSocket {
         socket
     }
 
+    pub async fn receive_close_code(&mut self) -> u16 {
+        loop {
+            if let SocketEvent::Closed(code) = self.receive_event().await {
+                return code;
+            }
+        }
+    }
+
     pub async fn receive_event(&mut self) -> SocketEvent {
         wait_for(async {
             loop {
