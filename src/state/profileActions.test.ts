@@ -26,6 +26,12 @@ describe('saving settings', () => {
     expect(device.getState().profile).toMatchObject({ ...answers, displayName: 'Aspirant' })
   })
 
+  it('truncates an account name to 120 characters', async () => {
+    const { getState } = await startDevice({ accountName: 'a'.repeat(121) })
+
+    expect(getState().profile.displayName).toHaveLength(120)
+  })
+
   it('writes no record for an unchanged default', async () => {
     await saveSetting(device.account, { name: 'reminderTime', value: '20:00' })
 

@@ -6,6 +6,9 @@ import type { LocalDate } from '../time/localDate'
 import type { Account } from './account'
 import { runAction } from './runAction'
 
+// The server's limit, in UTF-16 code units. A Google account name can be longer.
+const MAX_DISPLAY_NAME_LENGTH = 120
+
 interface OnboardingAnswers {
   classLevel: ClassLevel
   examDate: LocalDate
@@ -19,7 +22,9 @@ export function completeOnboarding(account: Account, answers: OnboardingAnswers)
     { name: 'examDate', value: answers.examDate },
     { name: 'dailyGoalMin', value: answers.dailyGoalMin },
   ]
-  if (displayName) settings.push({ name: 'displayName', value: displayName })
+  if (displayName) {
+    settings.push({ name: 'displayName', value: displayName.slice(0, MAX_DISPLAY_NAME_LENGTH) })
+  }
   return runAction(account, () => ({ upserts: settings.map(createSettingRecord) }))
 }
 
