@@ -4,7 +4,7 @@ import type { Database } from 'sql.js'
 import type { DatabaseFiles } from '../../src/services/databaseFiles'
 
 export interface SqlJsDatabaseFiles extends DatabaseFiles {
-  filesByName: Map<string, { key: string; database: Database }>
+  filesByName: Map<string, { key: string; database: Database; connectionCount: number }>
   /** Makes every commit fail, as a full disk does. */
   isDiskFull: boolean
 }
@@ -17,9 +17,14 @@ export function createSqlJsDatabaseFiles(): SqlJsDatabaseFiles {
 
     async open(fileName, key) {
       const { Database } = await initSqlJs()
-      const file = files.filesByName.get(fileName) ?? { key, database: new Database() }
+      const file = files.filesByName.get(fileName) ?? {
+        key,
+        database: new Database(),
+        connectionCount: 0,
+      }
       if (file.key !== key) throw new Error(`file is not a database: ${fileName}`)
       files.filesByName.set(fileName, file)
+      file.connectionCount += 1
 
       let isOpen = true
       return {
@@ -30,12 +35,15 @@ export function createSqlJsDatabaseFiles(): SqlJsDatabaseFiles {
         },
         async close() {
           isOpen = false
+          file.connectionCount -= 1
         },
       }
     },
 
     async delete(fileName) {
-      files.filesByName.get(fileName)?.database.close()
+      const file = files.filesByName.get(fileName)
+      if (file?.connectionCount) throw new Error(`cannot delete the open database ${fileName}`)
+      file?.database.close()
       files.filesByName.delete(fileName)
     },
   }

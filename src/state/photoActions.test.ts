@@ -1,0 +1,63 @@
+import { range } from 'es-toolkit'
+import { beforeEach, expect, it, vi } from 'vitest'
+
+import {
+  muteConsole,
+  pickPhoto,
+  readPhotos,
+  restartDevice,
+  startDevice,
+} from '../../tests/support/syncDevices'
+import { SAMPLE_JPEG_BASE64 } from '../../tests/support/testServices'
+import { IMPULSE } from '../../tests/support/topics'
+import { addPhoto, deletePhoto } from './photoActions'
+
+let device
+
+beforeEach(async () => {
+  device = await startDevice()
+  device.services.network.setOnline(false)
+})
+
+it('keeps a photo that is added offline across a restart', async () => {
+  await pickPhoto(device)
+
+  expect(await readPhotos(await restartDevice(device))).toMatchObject([
+    { uploadStatus: 'pending', jpegBase64: SAMPLE_JPEG_BASE64 },
+  ])
+})
+
+it('refuses a seventh photo on a topic', async () => {
+  await Promise.all(range(7).map(() => pickPhoto(device)))
+
+  expect(await readPhotos(device)).toHaveLength(6)
+  expect(device.getState().snackbar.title).toBe('A topic holds 6 photos')
+})
+
+it('deletes a photo offline', async () => {
+  await pickPhoto(device)
+  const [photo] = await readPhotos(device)
+
+  await deletePhoto(device.account, photo.id)
+
+  expect(await readPhotos(device)).toEqual([])
+})
+
+it('explains a denied camera permission', async () => {
+  vi.spyOn(device.services.photoPicker, 'pickPhoto').mockResolvedValue({
+    status: 'permission_denied',
+  })
+
+  await addPhoto(device.account, IMPULSE.id, 'camera')
+
+  expect(device.getState().snackbar.title).toBe('The camera is turned off')
+})
+
+it('explains an unreadable image', async () => {
+  muteConsole('warn')
+  vi.spyOn(device.services.photoPicker, 'pickPhoto').mockRejectedValue(new Error('cannot decode'))
+
+  await addPhoto(device.account, IMPULSE.id, 'gallery')
+
+  expect(device.getState().snackbar.title).toBe('That photo could not be read')
+})

@@ -1,0 +1,118 @@
+import { beforeEach, expect, it, vi } from 'vitest'
+
+import { delayNextResponse, recordRequests } from '../../tests/support/networkFaults'
+import {
+  createServer,
+  flushPromises,
+  getPhase,
+  getXp,
+  launchApp,
+  launchDevice,
+  muteConsole,
+  startDevice,
+} from '../../tests/support/syncDevices'
+import { IMPULSE } from '../../tests/support/topics'
+import { signOut } from './authActions'
+import { completeTopics } from './topicActions'
+
+let server, app, account, services
+
+beforeEach(async () => {
+  server = createServer()
+  ;({ app, account, services } = await startDevice({ server }))
+})
+
+it('removes the tokens, also offline', async () => {
+  services.network.setOnline(false)
+
+  await signOut(app, account)
+
+  expect(getPhase(await launchApp(services))).toEqual({ name: 'signed_out', reason: null })
+})
+
+it('revokes the refresh token', async () => {
+  const { refreshToken } = account.authenticator.getCredentials()
+  const requests = recordRequests(services)
+
+  await signOut(app, account)
+
+  expect(requests).toMatchObject([{ route: 'POST /auth/sign-out', body: { refreshToken } }])
+})
+
+it('cancels reminders, including those that are being scheduled', async () => {
+  await completeTopics(account, [IMPULSE])
+  void account.jobs.reminders.runNow()
+
+  await signOut(app, account)
+  await flushPromises()
+
+  expect(await services.notifier.listScheduled()).toEqual([])
+})
+
+it('deletes exported files', async () => {
+  await services.fileExporter.shareCsv('export.csv', 'notes')
+
+  await signOut(app, account)
+
+  expect(services.fileExporter.contentByFileName.size).toBe(0)
+})
+
+it('succeeds when reminders cannot be cancelled', async () => {
+  muteConsole('error')
+  vi.spyOn(services.notifier, 'listScheduled').mockRejectedValue(
+    new Error('notifier is unavailable'),
+  )
+
+  await signOut(app, account)
+
+  expect(getPhase(app)).toEqual({ name: 'signed_out', reason: null })
+})
+
+it('ends a sync in progress without an error or another request', async () => {
+  const logError = muteConsole('error')
+  const barrier = delayNextResponse(services, 'POST /sync/push')
+  await completeTopics(account, [IMPULSE])
+  await barrier.reached
+
+  await signOut(app, account)
+  const requests = recordRequests(services)
+  barrier.release()
+  await flushPromises()
+
+  expect(requests).toEqual([])
+  expect(logError).not.toHaveBeenCalled()
+})
+
+it('is not reversed by a refresh in progress', async () => {
+  server.expireAccessTokens()
+  const barrier = delayNextResponse(services, 'POST /auth/refresh')
+  await completeTopics(account, [IMPULSE])
+  await barrier.reached
+
+  await signOut(app, account)
+  barrier.release()
+  await flushPromises()
+
+  expect(getPhase(await launchApp(services)).name).toBe('signed_out')
+})
+
+it('follows a refused refresh', async () => {
+  server.expireAccessTokens()
+  server.revokeRefreshTokens()
+
+  await account.jobs.sync.runNow()
+  await flushPromises()
+
+  expect(getPhase(app)).toEqual({ name: 'signed_out', reason: 'refresh_refused' })
+})
+
+it('keeps the changes behind a refused refresh, and pushes them at the next sign-in', async () => {
+  server.expireAccessTokens()
+  server.revokeRefreshTokens()
+  await completeTopics(account, [IMPULSE])
+  await flushPromises()
+
+  await launchDevice(services)
+
+  expect(getXp(await startDevice({ server }))).toBe(10)
+})
