@@ -10,7 +10,6 @@ const STATUS_BY_CODE = {
   payload_too_large: 413,
   unsupported_media_type: 415,
   purchase_not_confirmed: 422,
-  service_unavailable: 503,
 }
 
 export function createErrorResponse(

@@ -20,7 +20,7 @@ const ACCOUNT_DELETED_CLOSE_CODE = 4410
 
 export interface InMemoryServer extends Transport {
   apiUrl: string
-  /** What `POST /suggest/rephrase` answers. `null` turns the route off. */
+  /** What `POST /suggest/rephrase` answers. `null` means that rephrasing is off. */
   suggestionNote: string | null
   expireAccessTokens(): void
   revokeRefreshTokens(): void
@@ -49,9 +49,7 @@ export function createInMemoryServer(clock: Clock): InMemoryServer {
           now: clock.now(),
         })
       case 'POST /suggest/rephrase':
-        return server.suggestionNote
-          ? Response.json({ note: server.suggestionNote })
-          : createErrorResponse('service_unavailable', 'suggestionNote is null')
+        return Response.json({ note: server.suggestionNote })
       case 'DELETE /account':
         account.isDeleted = true
         account.purchaseTokens.clear()
