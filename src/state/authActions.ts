@@ -44,7 +44,8 @@ export async function signIn(app: AppInstance): Promise<void> {
     const reason = error instanceof NetworkError ? 'server_unreachable' : 'sign_in_failed'
     return setPhase(app, { name: 'signed_out', reason })
   }
-  await restoreSignIn(app)
+  // Android can destroy the activity, which closes this instance, while Google's page is open.
+  if (app.store.getState().phase.name === 'switching') await restoreSignIn(app)
 }
 
 /** Keeps the database: it holds pending changes, and history that the free backup has trimmed. */

@@ -44,6 +44,8 @@ const SAVE_FAILED_MESSAGE = {
 export function runAction(account: Account, action: Action): Promise<boolean> {
   const { database, jobs, mutex, store } = account
   return mutex.runExclusive(async () => {
+    // An upload or a verification can end after sign-out. The next sign-in repeats it.
+    if (database.isClosed()) return false
     try {
       store.setState(await database.write((queries) => applyAction(account, queries, action)))
     } catch (error) {

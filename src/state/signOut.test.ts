@@ -13,6 +13,7 @@ import {
 } from '../../tests/support/syncDevices'
 import { IMPULSE } from '../../tests/support/topics'
 import { signOut } from './authActions'
+import { addPhoto } from './photoActions'
 import { completeTopics } from './topicActions'
 
 let server, app, account, services
@@ -80,6 +81,19 @@ it('ends a sync in progress without an error or another request', async () => {
   await flushPromises()
 
   expect(requests).toEqual([])
+  expect(logError).not.toHaveBeenCalled()
+})
+
+it('ends an upload in progress without an error', async () => {
+  const logError = muteConsole('error')
+  const barrier = delayNextResponse(services, 'PUT /photos')
+  await addPhoto(account, IMPULSE.id, 'gallery')
+  await barrier.reached
+
+  await signOut(app, account)
+  barrier.release()
+  await flushPromises()
+
   expect(logError).not.toHaveBeenCalled()
 })
 

@@ -44,6 +44,14 @@ describe('signing in', () => {
     expect(await attemptSignIn()).toEqual({ name: 'signed_out', reason: 'sign_in_failed' })
   })
 
+  it('opens no database when the app has closed meanwhile', async () => {
+    const app = await launchApp(services)
+
+    await Promise.all([signIn(app), closeApp(app)])
+
+    expect(services.databaseFiles.filesByName.size).toBe(0)
+  })
+
   it('sends one request for a double tap', async () => {
     const app = await launchApp(services)
     const requests = recordRequests(services, 'POST /auth/google')

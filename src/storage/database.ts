@@ -15,10 +15,12 @@ export interface Database {
   read<Result>(operation: (queries: Queries) => Promise<Result>): Promise<Result>
   write<Result>(operation: (queries: Queries) => Promise<Result>): Promise<Result>
   close(): Promise<void>
+  isClosed(): boolean
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   const mutex = new Mutex()
+  let isClosed = false
   const orm = drizzle(async (sql, parameters) => ({
     rows: await connection.execute(sql, parameters),
   }))
@@ -33,6 +35,10 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     read: (operation) => mutex.runExclusive(() => operation(orm)),
     write: (operation) => mutex.runExclusive(() => orm.transaction(operation)),
-    close: () => mutex.runExclusive(() => connection.close()),
+    close() {
+      isClosed = true
+      return mutex.runExclusive(() => connection.close())
+    },
+    isClosed: () => isClosed,
   }
 }
