@@ -15,7 +15,7 @@ export function uploadPhoto(
   const body = Buffer.from(multipartBody)
   const startIndex = body.indexOf(HEADER_TERMINATOR) + HEADER_TERMINATOR.length
   const photo = body.subarray(startIndex, body.lastIndexOf('\r\n--'))
-  const { photosById, premiumExpiresAt } = account
+  const { photosById, premiumExpiresAt, rowsByKey } = account
 
   if (photo.length > MAX_PHOTO_BYTES) {
     return createErrorResponse(
@@ -30,7 +30,7 @@ export function uploadPhoto(
     const message = `a free account can store at most ${FREE_PHOTO_QUOTA} photos`
     return createErrorResponse('photo_quota_exceeded', message)
   }
-  photosById.set(id, photo)
+  if (!rowsByKey.get(`topic_photo/${id}`)?.record.deleted) photosById.set(id, photo)
   return new Response(null, { status: 204 })
 }
 

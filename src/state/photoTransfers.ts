@@ -46,10 +46,8 @@ async function uploadPhoto(account: Account, id: string): Promise<void> {
 
   await runAction(account, async ({ queries }) => {
     const draft = createPhotoRecord(photo)
+    // A tombstone, written during the upload, must not be replaced.
     const [record] = await findRecordsByKey(queries, [draft])
-    // The first tombstone may have overtaken the upload. A newer one deletes the server's copy.
-    if (record?.deleted) return { deletions: [draft] }
-
     await setUploadStatus(queries, id, uploadStatus)
     return { upserts: uploadStatus === 'uploaded' && !record ? [draft] : [] }
   })

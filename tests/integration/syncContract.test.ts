@@ -144,6 +144,9 @@ describe.each(await startContractServers())('%s', (_name, server) => {
   })
 
   describe('photos', () => {
+    const data = { topicId: 'topic', createdAt: 1 }
+    const tombstone = { type: 'topic_photo', id: 'photo', updatedAt: 1, deleted: true, data }
+
     beforeEach(() => client.photoApi.uploadPhoto('photo', SAMPLE_JPEG_BASE64))
 
     it('returns an uploaded photo', async () => {
@@ -161,15 +164,15 @@ describe.each(await startContractServers())('%s', (_name, server) => {
     })
 
     it('deletes a photo on its tombstone', async () => {
-      const data = { topicId: 'topic', createdAt: 1 }
+      await client.pushRecords(tombstone)
 
-      await client.pushRecords({
-        type: 'topic_photo',
-        id: 'photo',
-        updatedAt: 1,
-        deleted: true,
-        data,
-      })
+      expect(await client.photoApi.hasPhoto('photo')).toBe(false)
+    })
+
+    it('discards an upload that arrives after its tombstone', async () => {
+      await client.pushRecords(tombstone)
+
+      await client.photoApi.uploadPhoto('photo', SAMPLE_JPEG_BASE64)
 
       expect(await client.photoApi.hasPhoto('photo')).toBe(false)
     })
