@@ -24,7 +24,7 @@ export function AdherenceCard({
         }
         title="Revisions on time"
         detail={
-          hasData ? `${onTimeCount} of ${dueCount} in this period` : 'None to count in this period'
+          hasData ? `${onTimeCount} of ${dueCount} in this period` : 'No revisions in this period'
         }
       />
     </ListCard>

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { RADII, SPACING } from '../theme/scales'
 import { useTheme } from '../theme/useTheme'
 import { formatDate } from '../time/formatDate'
-import { isInRange } from '../time/localDate'
+import { isInRange, listDates } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { listCalendarWeeks } from './calendarWeeks'
-
-const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S']
 
 interface StreakCalendarProps {
   activeDates: ReadonlySet<LocalDate>
@@ -20,7 +18,8 @@ interface StreakCalendarProps {
 /** Consecutive active days merge into one pill. */
 export function StreakCalendar({ activeDates, range, today }: StreakCalendarProps): ReactNode {
   const { colors } = useTheme()
-  const weeks = listCalendarWeeks(range)
+  const dates = listDates(range)
+  const weeks = dates.length === 7 ? [dates] : listCalendarWeeks(range)
   const activeDateLabels = weeks
     .flat()
     .filter(isActive)
@@ -55,15 +54,15 @@ export function StreakCalendar({ activeDates, range, today }: StreakCalendarProp
       style={styles.calendar}
     >
       <View style={styles.week}>
-        {WEEKDAY_INITIALS.map((initial, index) => (
+        {weeks[0]?.map((date) => (
           <AppText
-            key={index}
+            key={date}
             variant="caption"
             color="textSecondary"
             isCentered
             style={styles.weekday}
           >
-            {initial}
+            {formatDate(date, 'weekday').charAt(0)}
           </AppText>
         ))}
       </View>

@@ -45,7 +45,7 @@ export function StudyTimeCard({
           highlightedIndex={days.findIndex(({ date }) => date === today)}
         />
       ) : (
-        <Callout icon="stats-chart-outline" message="This chart needs study time on 2 days." />
+        <Callout icon="stats-chart-outline" message="Your chart appears after two days of study." />
       )}
     </GlassCard>
   )

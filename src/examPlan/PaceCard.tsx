@@ -33,7 +33,7 @@ export function PaceCard({
       <AppText variant="label" color="onHero">
         {describePaceBasis(pace)}
       </AppText>
-      <AppText role="heading" variant="figure" color="onHero">
+      <AppText role="heading" variant="title" color="onHero">
         {describePace(pace, today)}
       </AppText>
       <Row gap="xs">

@@ -30,7 +30,7 @@ export function RevisionGroupCard({
   return (
     <ListCard>
       <Row justify="space-between" style={styles.header}>
-        <Row canWrap style={styles.heading}>
+        <Row justify="space-between" canWrap style={styles.heading}>
           <DotLabel tone={chapter.subjectId} label={chapter.title} />
           {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
         </Row>
@@ -60,6 +60,6 @@ export function RevisionGroupCard({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 40, paddingVertical: SPACING.xs },
-  heading: { flex: 1, rowGap: SPACING.xs },
+  header: { minHeight: 40, paddingVertical: SPACING.sm },
+  heading: { flex: 1 },
 })

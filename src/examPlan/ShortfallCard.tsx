@@ -20,8 +20,8 @@ export function ShortfallCard({ shortfall, onChangeLimit }: ShortfallCardProps):
         {requiredLimitMinutes ? 'See every topic once more' : 'Your oldest topics come first'}
       </AppText>
       <AppText color="textSecondary">
-        At your limit, the final round needs {formatCount(requiredDayCount, 'day')} and has{' '}
-        {availableDayCount}.
+        The final round needs {formatCount(requiredDayCount, 'day')} at your daily limit, and you
+        have {availableDayCount}.
       </AppText>
       {requiredLimitMinutes && (
         <Button

@@ -14,6 +14,9 @@ import { HeroCard } from '../ui/HeroCard'
 import { ProgressRing } from '../ui/ProgressRing'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
+import { useIsNarrow } from '../ui/useIsNarrow'
+
+const MIN_INLINE_WIDTH = 384
 
 interface CountdownCardProps {
   today: LocalDate
@@ -36,72 +39,80 @@ export function CountdownCard({
 }: CountdownCardProps): ReactNode {
   const dayCount = countDaysBetween(today, examDate)
   const hasPassed = dayCount < 0
+  const isNarrow = useIsNarrow(MIN_INLINE_WIDTH)
+
+  const nextStep = (
+    <Row>
+      {dayCount > 0 && (
+        <Chip
+          variant="onHero"
+          label={describePace(pace, today)}
+          hasChevron
+          onPress={onOpenExamPlan}
+        />
+      )}
+      {hasPassed && (
+        <Chip
+          variant="onHero"
+          icon="calendar-outline"
+          label="Pick a new date"
+          onPress={onChangeExamDate}
+        />
+      )}
+    </Row>
+  )
   return (
     <HeroCard style={styles.card}>
-      <View style={styles.countdown}>
-        <Touchable onPress={hasPassed ? onChangeExamDate : onOpenExamPlan}>
-          <AppText variant="label" color="onHero">
-            NEET · {formatRelativeDate(examDate, today)}
-          </AppText>
-          {dayCount > 0 ? (
-            <Row canWrap style={styles.figure}>
-              <AppText variant="display" color="onHero">
-                {dayCount}
-              </AppText>
-              <AppText variant="rowTitle" color="onHero">
-                {pluralize(dayCount, 'day')} to go
-              </AppText>
-            </Row>
-          ) : (
-            <AppText variant="title" color="onHero">
-              {hasPassed ? 'Exam day passed — update date' : 'It’s exam day. All the best!'}
+      <Row>
+        <View style={styles.countdown}>
+          <Touchable onPress={hasPassed ? onChangeExamDate : onOpenExamPlan}>
+            <AppText variant="label" color="onHero">
+              NEET · {formatRelativeDate(examDate, today)}
             </AppText>
-          )}
-        </Touchable>
-        <Row>
-          {dayCount > 0 && (
-            <Chip
-              variant="onHero"
-              label={describePace(pace, today)}
-              hasChevron
-              onPress={onOpenExamPlan}
-            />
-          )}
-          {hasPassed && (
-            <Chip
-              variant="onHero"
-              icon="calendar-outline"
-              label="Pick a new date"
-              onPress={onChangeExamDate}
-            />
-          )}
-        </Row>
-      </View>
-      <Touchable
-        aria-label={`${formatPercent(completionRatio)} of the syllabus completed`}
-        onPress={onOpenSyllabus}
-      >
-        <ProgressRing
-          label="Syllabus"
-          ratio={completionRatio}
-          size={92}
-          color="onHero"
-          trackColor="heroTrack"
+            {dayCount > 0 ? (
+              <Row canWrap style={styles.figure}>
+                <AppText variant="display" color="onHero">
+                  {dayCount}
+                </AppText>
+                <AppText variant="rowTitle" color="onHero">
+                  {pluralize(dayCount, 'day')} to go
+                </AppText>
+              </Row>
+            ) : (
+              <AppText variant="title" color="onHero">
+                {hasPassed ? 'Exam day passed — update date' : 'It’s exam day.\nAll the best!'}
+              </AppText>
+            )}
+          </Touchable>
+          {!isNarrow && nextStep}
+        </View>
+        <Touchable
+          aria-label={`${formatPercent(completionRatio)} of the syllabus completed`}
+          onPress={onOpenSyllabus}
         >
-          <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.1}>
-            {formatPercent(completionRatio)}
-          </AppText>
-          <AppText variant="caption" color="onHero" maxFontSizeMultiplier={1.1}>
-            syllabus
-          </AppText>
-        </ProgressRing>
-      </Touchable>
+          <ProgressRing
+            label="Syllabus"
+            ratio={completionRatio}
+            size={92}
+            color="onHero"
+            trackColor="heroTrack"
+          >
+            <AppText variant="title" color="onHero" maxFontSizeMultiplier={1.1}>
+              {formatPercent(completionRatio)}
+            </AppText>
+            <AppText variant="caption" color="onHero" maxFontSizeMultiplier={1.1}>
+              syllabus
+            </AppText>
+          </ProgressRing>
+        </Touchable>
+      </Row>
+      {isNarrow && nextStep}
     </HeroCard>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingBottom: SPACING.md },
+  card: { gap: SPACING.xs, paddingBottom: SPACING.md },
   countdown: { flex: 1, gap: SPACING.xs },
   figure: { alignItems: 'baseline' },
 })

@@ -18,7 +18,7 @@ export function RevisionSummaryCard({
 }): ReactNode {
   const { remainingCount, remainingMinutes, overdueCount, revisedMinutes } = plan
   if (remainingCount === 0) {
-    const detail = revisedMinutes > 0 ? 'You finished today’s list' : 'A good day for a new topic'
+    const detail = revisedMinutes > 0 ? 'You finished today’s list' : 'Your list is clear for today'
     return (
       <ListCard>
         <ListRow
@@ -41,7 +41,7 @@ export function RevisionSummaryCard({
           <AppText variant="detail" color="textSecondary">
             About {formatDuration(remainingMinutes)}
             {overdueCount > 0 && (
-              <AppText variant="detail" color="danger">{` · ${overdueCount} overdue`}</AppText>
+              <AppText variant="detail" color="danger">{` · ${overdueCount}\u00A0overdue`}</AppText>
             )}
           </AppText>
         }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
-import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 
@@ -28,8 +27,11 @@ export function StatCard({ label, value, unit, ratio, action, onPress }: StatCar
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
-        <Figure value={value} unit={unit} />
+        <AppText variant="figure">{value}</AppText>
         <ProgressBar ratio={ratio} />
+        <AppText variant="detail" color="textSecondary">
+          {unit}
+        </AppText>
       </GlassCard>
       {action && <View style={styles.action}>{action}</View>}
     </>
@@ -37,6 +39,6 @@ export function StatCard({ label, value, unit, ratio, action, onPress }: StatCar
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, paddingBottom: 10 },
   action: { position: 'absolute', top: 0, right: 0, padding: SPACING.sm + 2 },
 })

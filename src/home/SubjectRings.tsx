@@ -6,13 +6,13 @@ import type { ProgressByTopicId } from '../progress/topicProgress'
 import { SUBJECT_NAMES, TOPICS_BY_SUBJECT_ID } from '../syllabus/syllabus'
 import type { SubjectId } from '../syllabus/syllabus'
 import { formatPercent } from '../text/formatNumber'
-import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressRing } from '../ui/ProgressRing'
 import { Touchable } from '../ui/Touchable'
 import { useIsNarrow } from '../ui/useIsNarrow'
 
+const MIN_INLINE_WIDTH = 384
 const { physics, chemistry, botany, zoology } = TOPICS_BY_SUBJECT_ID
 const RINGS = [
   { id: 'physics', subjectId: 'physics', topics: physics },
@@ -26,7 +26,7 @@ interface SubjectRingsProps {
 }
 
 export function SubjectRings({ progressByTopicId, onOpenSubject }: SubjectRingsProps): ReactNode {
-  const flexDirection = useIsNarrow() ? 'column' : 'row'
+  const flexDirection = useIsNarrow(MIN_INLINE_WIDTH) ? 'column' : 'row'
   return (
     <GlassCard style={styles.card}>
       {RINGS.map(({ id, subjectId, topics }) => {
@@ -38,7 +38,7 @@ export function SubjectRings({ progressByTopicId, onOpenSubject }: SubjectRingsP
             onPress={() => onOpenSubject(subjectId)}
             style={[styles.ring, { flexDirection }]}
           >
-            <ProgressRing label={SUBJECT_NAMES[id]} ratio={ratio} size={48} color={id} />
+            <ProgressRing label={SUBJECT_NAMES[id]} ratio={ratio} size={46} color={id} />
             <AppText variant="label">{SUBJECT_NAMES[id]}</AppText>
           </Touchable>
         )
@@ -51,10 +51,10 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'space-evenly',
     columnGap: 0,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 0,
     paddingVertical: 10,
   },
-  ring: { alignItems: 'center', gap: SPACING.sm },
+  ring: { alignItems: 'center', gap: 7 },
 })

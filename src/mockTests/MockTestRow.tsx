@@ -24,7 +24,7 @@ export function MockTestRow({ test, today, onPress }: MockTestRowProps): ReactNo
         formatShortDate(takenOn, today),
         percentile !== null && `${percentile} percentile`,
       ])}
-      trailing={
+      value={
         <Row gap="xs" style={styles.score}>
           <AppText variant="heading">{score}</AppText>
           <AppText variant="detail" color="textSecondary">

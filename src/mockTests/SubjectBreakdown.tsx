@@ -19,10 +19,10 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
       <SectionHeader title="Marks lost" />
       <Columns>
         <GlassCard>
-          <Figure label="Wrong answers" value={String(incorrect)} unit="at 5 each" />
+          <Figure label="Wrong answers" value={String(incorrect)} unit="marks, 5 each" />
         </GlassCard>
         <GlassCard>
-          <Figure label="Unattempted" value={String(unattempted)} unit="at 4 each" />
+          <Figure label="Unattempted" value={String(unattempted)} unit="marks, 4 each" />
         </GlassCard>
       </Columns>
       <SectionHeader title="By subject" />

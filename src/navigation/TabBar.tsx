@@ -36,7 +36,13 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
             style={[styles.tab, isSelected && { backgroundColor: colors.accent }]}
           >
             <Icon name={icon} size={22} color={color} />
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15} numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color={color}
+              maxFontSizeMultiplier={1.15}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {screen}
             </AppText>
           </Touchable>
@@ -47,6 +53,14 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', padding: 6, borderWidth: 1, borderRadius: RADII.sheet + 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm - 1, borderRadius: 16 },
+  bar: { flexDirection: 'row', padding: 5, borderWidth: 1, borderRadius: RADII.sheet + 1 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 2,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm - 1,
+    borderRadius: 16,
+  },
 })

@@ -13,6 +13,7 @@ import type { TabScreenName } from '../screens/routes'
 import { SPACING } from '../theme/scales'
 import { BlurScope } from '../ui/BlurScope'
 import { BottomOverlayContext } from '../ui/bottomOverlay'
+import { BottomFade } from './BottomFade'
 import { TabBar } from './TabBar'
 
 interface TabLayoutProps {
@@ -28,7 +29,10 @@ export function TabLayout({ state, navigation, children }: TabLayoutProps): Reac
 
   function selectTab(screen: TabScreenName, index: number): void {
     // Selecting the current tab again returns to its first screen.
-    navigation.navigate(`${screen}Tab`, index === state.index ? { screen, pop: true } : undefined)
+    navigation.navigate(
+      `${screen}Tab`,
+      index === state.index ? { screen, pop: true, merge: true } : undefined,
+    )
   }
 
   function openInCurrentTab({ name, params }: RouteTarget): void {
@@ -38,6 +42,7 @@ export function TabLayout({ state, navigation, children }: TabLayoutProps): Reac
 
   const overlay = (
     <>
+      <BottomFade gapHeight={paddingBottom} />
       <View
         style={[styles.bottomOverlay, { paddingBottom }]}
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}

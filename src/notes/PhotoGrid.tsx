@@ -27,7 +27,10 @@ export function PhotoGrid({
             <Touchable
               aria-label={joinDetails([`Photo ${index + 1}`, backupLabel])}
               onPress={() => onOpen(photo)}
-              style={[styles.thumbnail, { backgroundColor: colors.track }]}
+              style={[
+                styles.thumbnail,
+                { backgroundColor: colors.track, borderColor: colors.track },
+              ]}
             >
               {photo.jpegBase64 ? (
                 <Image
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%', padding: SPACING.xs },
   thumbnail: {
     aspectRatio: 1,
+    borderWidth: 1,
     alignItems: 'center',
     borderRadius: RADII.medium,
     overflow: 'hidden',

@@ -59,7 +59,7 @@ export const TaskRow = memo(function TaskRow({
         leadingControl={
           <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
         }
-        trailing={!isDone && task.priority === 'high' && <Pill tone="danger" label="High" />}
+        value={!isDone && task.priority === 'high' && <Pill tone="danger" label="High" />}
         accessibilityActions={[
           { name: 'toggle', label: toggleAction.label },
           { name: 'delete', label: deleteAction.label },

@@ -22,7 +22,7 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
       <BlurScope
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.preview]}
-        overlay={<Blur intensity={40} fill="frost" />}
+        overlay={<Blur intensity={24} fill="frost" />}
       >
         {children}
       </BlurScope>
@@ -42,9 +42,9 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
 
 const styles = StyleSheet.create({
   lock: {
-    minHeight: 340,
-    justifyContent: 'center',
-    padding: SPACING.xl,
+    minHeight: 380,
+    justifyContent: 'flex-end',
+    padding: SPACING.edge,
     borderWidth: 1,
     borderRadius: RADII.card,
     overflow: 'hidden',

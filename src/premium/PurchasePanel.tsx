@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Callout } from '../ui/Callout'
 import type { CalloutProps } from '../ui/Callout'
+import { useExclusiveTask } from '../ui/useExclusiveTask'
 import type { PurchaseOutcome } from './purchaseOutcome'
 
 const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
@@ -66,17 +67,16 @@ export function PurchasePanel({
   onRestore,
 }: PurchasePanelProps): ReactNode {
   const [offer, setOffer] = useState<Offer | 'loading' | null>('loading')
-  const [activeRequest, setActiveRequest] = useState<'buy' | 'restore' | null>(null)
+  const [activeRequest, runTask] = useExclusiveTask<'buy' | 'restore'>()
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null)
 
   useEffect(() => {
     if (isOnline) billing.getOffer().then(setOffer, () => setOffer(null))
   }, [billing, isOnline])
 
-  async function runRequest(request: 'buy' | 'restore'): Promise<void> {
-    setActiveRequest(request)
-    setOutcome(await (request === 'buy' ? onBuy() : onRestore()))
-    setActiveRequest(null)
+  function runRequest(request: 'buy' | 'restore'): Promise<void> {
+    const sendRequest = request === 'buy' ? onBuy : onRestore
+    return runTask(request, () => sendRequest().then(setOutcome))
   }
 
   const isIdle = activeRequest === null
@@ -97,6 +97,7 @@ export function PurchasePanel({
       />
       <Button
         variant="tonal"
+        size="small"
         label="Restore purchase"
         isBusy={activeRequest === 'restore'}
         isDisabled={!isIdle}

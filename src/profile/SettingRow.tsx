@@ -5,7 +5,8 @@ import { AppText } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
 import type { IconName } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
-import { useIsNarrow } from '../ui/useIsNarrow'
+
+const MIN_INLINE_WIDTH = 350
 
 interface SettingRowProps {
   icon: IconName
@@ -24,20 +25,15 @@ export function SettingRow({
   isDestructive,
   onPress,
 }: SettingRowProps): ReactNode {
-  const isNarrow = useIsNarrow()
   return (
     <ListRow
       aria-label={joinDetails([title, value, isLocked && 'Premium'])}
       leading={<Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       title={title}
       titleColor={isDestructive ? 'danger' : 'text'}
-      detail={isNarrow && value}
-      trailing={
-        <>
-          {isLocked && <Icon name="lock-closed" size={14} color="textSecondary" />}
-          {value && !isNarrow && <AppText color="textSecondary">{value}</AppText>}
-        </>
-      }
+      trailing={isLocked && <Icon name="lock-closed" size={14} color="textSecondary" />}
+      value={value !== undefined && <AppText color="textSecondary">{value}</AppText>}
+      minInlineWidth={MIN_INLINE_WIDTH}
       hasChevron={!isDestructive}
       onPress={onPress}
     />

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native'
 
 import type { Topic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
-import { SPACING } from '../theme/scales'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
@@ -12,7 +11,6 @@ import { Checkbox } from '../ui/Checkbox'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
-import { useIsNarrow } from '../ui/useIsNarrow'
 import { describeDelay } from './topicLabels'
 import { getDueDate, isCompleted, isMastered, isPriorStudy } from './topicProgress'
 import type { TopicProgress } from './topicProgress'
@@ -32,7 +30,6 @@ export const TopicRow = memo(function TopicRow({
   onToggle,
   onOpen,
 }: TopicRowProps): ReactNode {
-  const isNarrow = useIsNarrow()
   const dueOn = progress && getDueDate(progress, today)
   const detail = joinDetails([
     `${topic.estMinutes} min`,
@@ -40,13 +37,6 @@ export const TopicRow = memo(function TopicRow({
     progress && isPriorStudy(progress) && 'Studied earlier',
   ])
   const openTopic = (): void => onOpen(topic)
-  const status = (
-    <>
-      {dueOn === today && <Pill tone="warning" label="Due today" />}
-      {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
-      {progress && isMastered(progress) && <Pill icon="ribbon-outline" label="Mastered" />}
-    </>
-  )
 
   return (
     <ListRow
@@ -56,7 +46,9 @@ export const TopicRow = memo(function TopicRow({
           <AppText variant="detail" color="textSecondary">
             {detail}
           </AppText>
-          {isNarrow && status}
+          {dueOn === today && <Pill tone="warning" label="Due today" />}
+          {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
+          {progress && isMastered(progress) && <Pill icon="ribbon-outline" label="Mastered" />}
         </Row>
       }
       leadingControl={
@@ -68,7 +60,6 @@ export const TopicRow = memo(function TopicRow({
           onLongPress={openTopic}
         />
       }
-      trailing={!isNarrow && status}
       hasChevron
       onPress={openTopic}
       onLongPress={openTopic}
@@ -77,5 +68,5 @@ export const TopicRow = memo(function TopicRow({
 })
 
 const styles = StyleSheet.create({
-  detail: { marginTop: 2, rowGap: SPACING.xs },
+  detail: { marginTop: 2 },
 })

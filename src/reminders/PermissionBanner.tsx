@@ -5,6 +5,8 @@ import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 
+const MIN_INLINE_WIDTH = 384
+
 interface PermissionBannerProps {
   permission: 'undetermined' | 'denied'
   onEnable(): void
@@ -22,6 +24,7 @@ export function PermissionBanner({ permission, onEnable }: PermissionBannerProps
             ? 'Allow notifications for Smaran in your phone’s settings.'
             : 'Allow notifications to hear when revisions are due.'
         }
+        minInlineWidth={MIN_INLINE_WIDTH}
         trailingControl={
           <Button
             variant="tonal"

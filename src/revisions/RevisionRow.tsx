@@ -1,17 +1,17 @@
 import { memo } from 'react'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import type { Topic } from '../syllabus/syllabus'
-import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Icon } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
-import { useIsNarrow } from '../ui/useIsNarrow'
 import { getRevisionMinutes } from './dueRevisions'
+
+const TWO_ACTION_MIN_WIDTH = 350
 
 export interface RevisionHandlers {
   onOpen(topic: Topic): void
@@ -32,9 +32,8 @@ export const RevisionRow = memo(function RevisionRow({
   canSnooze,
   handlers,
 }: RevisionRowProps): ReactNode {
-  const isNarrow = useIsNarrow()
   const actions = (
-    <Row style={isNarrow && styles.stackedActions}>
+    <Row>
       {canSnooze && (
         <Touchable
           aria-label={`Snooze 1 day: ${topic.title}`}
@@ -58,19 +57,16 @@ export const RevisionRow = memo(function RevisionRow({
     </Row>
   )
   return (
-    <View>
-      <ListRow
-        title={topic.title}
-        detail={`${status} · ${getRevisionMinutes(topic)} min`}
-        trailingControl={!isNarrow && actions}
-        onPress={() => handlers.onOpen(topic)}
-      />
-      {isNarrow && actions}
-    </View>
+    <ListRow
+      title={topic.title}
+      detail={`${status} · ${getRevisionMinutes(topic)} min`}
+      trailingControl={actions}
+      minInlineWidth={canSnooze ? TWO_ACTION_MIN_WIDTH : undefined}
+      onPress={() => handlers.onOpen(topic)}
+    />
   )
 })
 
 const styles = StyleSheet.create({
   snooze: { alignItems: 'center' },
-  stackedActions: { alignSelf: 'flex-end', marginTop: -SPACING.sm, marginBottom: SPACING.xs },
 })

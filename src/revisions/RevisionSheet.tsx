@@ -17,6 +17,7 @@ import { SectionHeader } from '../ui/SectionHeader'
 import { Sheet } from '../ui/sheets/Sheet'
 import { useSheet } from '../ui/sheets/useSheet'
 import { TextButton } from '../ui/TextButton'
+import { useIsNarrow } from '../ui/useIsNarrow'
 
 interface RevisionSheetProps {
   topic: Topic
@@ -42,6 +43,7 @@ export function RevisionSheet({
   onClose,
 }: RevisionSheetProps): ReactNode {
   const sheet = useSheet(onClose)
+  const isNarrow = useIsNarrow()
   const restartDate = describeDueDate(addDays(today, Math.min(...intervals)), today)
 
   function runAndClose(action: () => void): void {
@@ -54,7 +56,7 @@ export function RevisionSheet({
       <Columns>
         <Button
           variant="tonal"
-          icon="refresh"
+          icon={isNarrow ? undefined : 'refresh'}
           label="I forgot this"
           onPress={() => runAndClose(onReset)}
         />

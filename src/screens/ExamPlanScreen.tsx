@@ -52,7 +52,7 @@ export function ExamPlanScreen(): ReactNode {
     >
       {pace.status === 'exam_reached' ? (
         <EmptyState
-          illustration="revisions"
+          illustration="calendar"
           title={
             today === examDate ? 'It’s exam day. All the best!' : 'Exam day passed — update date'
           }

@@ -1,9 +1,11 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { shareExport } from '../state/exportActions'
 import type { ExportFormat } from '../state/exportActions'
 import { useAccount } from '../state/hooks'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Callout } from '../ui/Callout'
@@ -11,6 +13,7 @@ import { GlassCard } from '../ui/GlassCard'
 import { IconTile } from '../ui/IconTile'
 import { Row } from '../ui/Row'
 import { Screen } from '../ui/Screen'
+import { useExclusiveTask } from '../ui/useExclusiveTask'
 import { useRouter } from './useRouter'
 
 const FORMATS = [
@@ -35,14 +38,12 @@ const FORMATS = [
 export function ExportScreen(): ReactNode {
   const account = useAccount()
   const router = useRouter()
-  const [activeFormat, setActiveFormat] = useState<ExportFormat | null>(null)
+  const [activeFormat, runTask] = useExclusiveTask<ExportFormat>()
   const [hasFailed, setHasFailed] = useState(false)
 
   async function exportFile(format: ExportFormat): Promise<void> {
-    setActiveFormat(format)
     setHasFailed(false)
     await shareExport(account, format).catch(() => setHasFailed(true))
-    setActiveFormat(null)
   }
 
   return (
@@ -55,7 +56,7 @@ export function ExportScreen(): ReactNode {
         />
       )}
       {FORMATS.map(({ format, icon, title, description, buttonLabel }) => (
-        <GlassCard key={format}>
+        <GlassCard key={format} style={styles.card}>
           <Row gap="md">
             <IconTile icon={icon} />
             <AppText role="heading" variant="heading">
@@ -69,7 +70,7 @@ export function ExportScreen(): ReactNode {
             label={activeFormat === format ? 'Preparing your file' : buttonLabel}
             isBusy={activeFormat === format}
             isDisabled={activeFormat !== null}
-            onPress={() => exportFile(format)}
+            onPress={() => runTask(format, () => exportFile(format))}
           />
         </GlassCard>
       ))}
@@ -79,3 +80,7 @@ export function ExportScreen(): ReactNode {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+})

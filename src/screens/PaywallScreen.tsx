@@ -18,12 +18,14 @@ import { IconButton } from '../ui/IconButton'
 import { Logo } from '../ui/Logo'
 import { Row } from '../ui/Row'
 import { Screen } from '../ui/Screen'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import { LegalLink } from './containers/LegalLink'
 import { useRouter } from './useRouter'
 
 export function PaywallScreen(): ReactNode {
   const account = useAccount()
   const router = useRouter()
+  const isNarrow = useIsNarrow()
   const isPremium = useAccountState(selectIsPremium)
   const isOnline = useAccountState((state) => state.isOnline)
   const { premiumExpiresAt, unverifiedReceipt } = useAccountState((state) => state.localState)
@@ -61,7 +63,7 @@ export function PaywallScreen(): ReactNode {
       footer={footer}
     >
       <HeroCard style={styles.hero}>
-        <Logo size={52} />
+        {!isNarrow && <Logo size={52} />}
         <AppText role="heading" variant="figure" color="onHero" isCentered>
           {isPremium ? premiumTitle : 'Smaran Premium'}
         </AppText>

@@ -48,7 +48,9 @@ export function PlannerScreen(): ReactNode {
         </>
       }
     >
-      <WorkloadCard workload={getDayWorkload(todayTasks)} goalMinutes={dailyGoalMin} />
+      {todayTasks.length > 0 && (
+        <WorkloadCard workload={getDayWorkload(todayTasks)} goalMinutes={dailyGoalMin} />
+      )}
       <SuggestionStrip />
       {sections.length === 0 && (
         <EmptyState

@@ -13,11 +13,11 @@ export function RestoreScreen(): ReactNode {
   const app = useApp()
   const account = useAccount()
   const pulledRecordCount = useAccountState((state) => state.pulledRecordCount)
-  const isStalled = useAccountState(
-    (state) => !state.isSyncing && (state.hasSyncFailed || !state.isOnline),
-  )
+  const isSyncing = useAccountState((state) => state.isSyncing)
+  const isDisconnected = useAccountState((state) => state.hasSyncFailed || !state.isOnline)
+  const isReceiving = isSyncing && pulledRecordCount > 0
 
-  if (isStalled) {
+  if (isDisconnected && !isReceiving) {
     return (
       <StatusScreen
         illustration="warning"
@@ -25,7 +25,12 @@ export function RestoreScreen(): ReactNode {
         message="Check your connection. We will carry on from where we stopped."
         action={
           <>
-            <Button icon="refresh" label="Retry" onPress={account.jobs.sync.runNow} />
+            <Button
+              icon="refresh"
+              label="Retry"
+              isBusy={isSyncing}
+              onPress={account.jobs.sync.runNow}
+            />
             <TextButton label="Sign out" onPress={() => signOut(app, account)} />
           </>
         }

@@ -87,9 +87,8 @@ export function RevisionsScreen(): ReactNode {
         </>
       }
     >
-      {plan.hasBacklog ? (
-        <BacklogCard plan={plan} onOpen={() => setIsBacklogOpen(true)} />
-      ) : (
+      {plan.hasBacklog && <BacklogCard plan={plan} onOpen={() => setIsBacklogOpen(true)} />}
+      {!plan.hasBacklog && input.completedTopics.length > 0 && (
         <ForecastCard
           input={input}
           plan={plan}

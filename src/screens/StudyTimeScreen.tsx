@@ -16,7 +16,7 @@ import { StudySessionList } from '../study/StudySessionList'
 import { getStudyTitle } from '../study/studyTitle'
 import { formatCompactDuration, formatDuration } from '../text/duration'
 import { formatRelativeDate } from '../time/formatDate'
-import { Callout } from '../ui/Callout'
+import { EmptyState } from '../ui/EmptyState'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ListScreen } from '../ui/ListScreen'
@@ -74,8 +74,9 @@ export function StudyTimeScreen(): ReactNode {
       </GlassCard>
       <StudyTimerPanel topicId={timer?.topicId ?? null} target={HOURLY_TARGET} />
       {sessions?.length === 0 && (
-        <Callout
-          icon="stopwatch-outline"
+        <EmptyState
+          illustration="stopwatch"
+          title="No study time yet"
           message="Your study sessions will be listed here. Coaching and school hours count too."
         />
       )}

@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react'
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { ChapterRow } from '../progress/ChapterRow'
 import { getCompletion } from '../progress/completion'
@@ -14,6 +15,7 @@ import {
   SUBJECT_NAMES,
   SYLLABUS_EDITION,
 } from '../syllabus/syllabus'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { ChipGroup } from '../ui/ChipGroup'
 import { IconButton } from '../ui/IconButton'
@@ -65,7 +67,7 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
         subjectId={subjectId}
         completion={getCompletion(progressByTopicId, topics)}
       />
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" canWrap style={styles.filters}>
         <ChipGroup
           label="Class"
           options={FILTER_OPTIONS}
@@ -97,3 +99,7 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  filters: { rowGap: SPACING.md },
+})

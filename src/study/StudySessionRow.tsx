@@ -29,7 +29,7 @@ export function StudySessionRow({ session, title, onPress }: StudySessionRowProp
       detail={
         isTimed ? `Timer from ${formatTime(toLocalTime(session.startedAt))}` : 'Logged by you'
       }
-      trailing={<AppText variant="bodyStrong">{formatDuration(session.minutes)}</AppText>}
+      value={<AppText variant="bodyStrong">{formatDuration(session.minutes)}</AppText>}
       hasChevron
       onPress={onPress}
     />

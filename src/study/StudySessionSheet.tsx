@@ -1,16 +1,20 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useWatch } from 'react-hook-form'
 
 import { TopicField } from '../syllabus/TopicField'
+import { formatDuration, parseDuration } from '../text/duration'
 import { formatRelativeDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
+import { ChipGroup } from '../ui/ChipGroup'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { FormSheet } from '../ui/sheets/FormSheet'
 import type { StudySession } from './studySession'
 import { createStudySessionSchema } from './studySessionForm'
 import type { StudySessionValues } from './studySessionForm'
+
+const PRESET_OPTIONS = [30, 45, 60, 120].map((value) => ({ value, label: formatDuration(value) }))
 
 interface StudySessionSheetProps {
   session: StudySession | undefined
@@ -40,6 +44,7 @@ export function StudySessionSheet({
       : { minutes: '', recordedOn: today, topicId },
     resolver: yupResolver(createStudySessionSchema(today)),
   })
+  const minutes = useWatch({ control: form.control, name: 'minutes' })
   return (
     <FormSheet
       title={session ? 'Edit study time' : 'Log study time'}
@@ -56,6 +61,15 @@ export function StudySessionSheet({
         label="Minutes"
         placeholder="e.g. 45"
         keyboardType="number-pad"
+      />
+      <ChipGroup
+        label="Presets"
+        variant="tonal"
+        options={PRESET_OPTIONS}
+        value={parseDuration(minutes)}
+        onChange={(value) =>
+          form.setValue('minutes', String(value), { shouldDirty: true, shouldValidate: true })
+        }
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />
       <PickerField

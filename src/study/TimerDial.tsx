@@ -17,13 +17,16 @@ export interface TimerDialProps {
 
 export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
   const elapsedMs = useElapsedMs(timer, clock)
+  const hasHours = elapsedMs >= 60 * MS_PER_MINUTE
   const ratio = Math.min(1, elapsedMs / (target.minutes * MS_PER_MINUTE))
   return (
     <Row justify="center">
       <ProgressRing label={`Timer, ${formatStopwatch(elapsedMs)}`} ratio={ratio} size={196}>
-        <AppText variant="display">{formatStopwatch(elapsedMs)}</AppText>
+        <AppText variant={hasHours ? 'figureLarge' : 'display'}>
+          {formatStopwatch(elapsedMs)}
+        </AppText>
         <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {timer?.runningSince === null ? 'Paused' : target.label}
+          {timer.runningSince === null ? 'Paused' : target.label}
         </AppText>
       </ProgressRing>
     </Row>

@@ -2,12 +2,15 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import type { FieldValues } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 
 import { Callout } from '../ui/Callout'
 import { DividedList } from '../ui/DividedList'
 import { Field } from '../ui/fields/Field'
 import type { FieldProps } from '../ui/fields/fieldProps'
 import { SelectBox } from '../ui/fields/SelectBox'
+import { Row } from '../ui/Row'
+import { TextButton } from '../ui/TextButton'
 import { searchTopics } from './searchTopics'
 import { findTopic } from './syllabus'
 import type { Topic } from './syllabus'
@@ -34,18 +37,28 @@ export function TopicField<Values extends FieldValues>({
 
   return (
     <Field label={label}>
-      <SelectBox
-        label={label}
-        icon="search-outline"
-        valueText={findTopic(value)?.title ?? null}
-        placeholder="Choose a topic"
-        isOpen={query !== null}
-        onPress={() => setQuery(query === null ? '' : null)}
-        onClear={() => onChange(null)}
-      />
-      {query !== null && (
+      {query === null ? (
+        <SelectBox
+          label={label}
+          icon="search-outline"
+          valueText={findTopic(value)?.title ?? null}
+          placeholder="Choose a topic"
+          isOpen={false}
+          onPress={() => setQuery('')}
+          onClear={() => onChange(null)}
+        />
+      ) : (
         <>
-          <TopicSearchInput query={query} onChange={setQuery} />
+          <Row gap="md">
+            <View style={styles.input}>
+              <TopicSearchInput query={query} onChange={setQuery} />
+            </View>
+            <TextButton
+              label="Cancel"
+              accessibilityLabel="Cancel topic search"
+              onPress={() => setQuery(null)}
+            />
+          </Row>
           {query.trim() !== '' && matches.length === 0 && (
             <Callout message="No topic matches. Try a shorter word." />
           )}
@@ -63,3 +76,7 @@ export function TopicField<Values extends FieldValues>({
     </Field>
   )
 }
+
+const styles = StyleSheet.create({
+  input: { flex: 1 },
+})

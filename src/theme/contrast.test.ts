@@ -59,6 +59,11 @@ function listSurfaces(theme: Theme): [string, Rgb[], ColorName[]][] {
     ['the backdrop', backdrop, ['text', 'textSecondary', 'accent', 'danger']],
     ['a card', card, ['text', 'textSecondary', ...TONES]],
     ['a sheet or input', sheet, ['text', 'textSecondary', 'placeholder', ...STATUS_TONES]],
+    [
+      'a tonal button in a footer',
+      compositeOver(getOpaque('backgroundEnd'), getTint(theme, 'accent')),
+      ['accent'],
+    ],
     ['the hero', hero, ['onHero']],
     ['a hero panel', compositeOver(hero, colors.heroFill), ['onHero']],
     ['a hero button', getOpaque('onHero'), ['heroEnd']],
@@ -77,11 +82,6 @@ function listSurfaces(theme: Theme): [string, Rgb[], ColorName[]][] {
         `the ${tone} tint`,
         compositeOver([...card, ...sheet], getTint(theme, tone)),
         [tone, 'text'],
-      ],
-      [
-        `the ${tone} tint over the backdrop`,
-        compositeOver(backdrop, getTint(theme, tone)),
-        ['text'],
       ],
     ]),
   ]

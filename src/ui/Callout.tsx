@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { RADII, SPACING } from '../theme/scales'
 import { getTint } from '../theme/themes'
@@ -26,10 +26,11 @@ export function Callout({
   isAnnounced = tone !== 'accent',
   action,
 }: CalloutProps): ReactNode {
-  const backgroundColor = getTint(useTheme(), tone)
+  const theme = useTheme()
   useAnnouncement(isAnnounced ? message : undefined)
   return (
-    <Row style={[styles.callout, { backgroundColor }]}>
+    <Row style={[styles.callout, { backgroundColor: theme.colors.surface }]}>
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(theme, tone) }]} />
       {icon && <Icon name={icon} color={tone} />}
       <AppText style={styles.message}>{message}</AppText>
       {action}
@@ -38,6 +39,6 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  callout: { padding: SPACING.md, borderRadius: RADII.medium },
+  callout: { padding: SPACING.md, borderRadius: RADII.medium, overflow: 'hidden' },
   message: { flex: 1 },
 })

@@ -46,7 +46,7 @@ export function Chip({
   }
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
-      <Row gap="xs" justify="center" style={[styles.chip, surfaces[variant]]}>
+      <Row justify="center" style={[styles.chip, surfaces[variant]]}>
         {icon && <Icon name={icon} size={15} color={iconColor ?? color} />}
         <AppText variant="label" color={color}>
           {label}
@@ -60,6 +60,7 @@ export function Chip({
 const styles = StyleSheet.create({
   target: { flexShrink: 1, marginVertical: -SPACING.xs },
   chip: {
+    columnGap: 6,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderWidth: 1,

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
+import { SPACING } from '../theme/scales'
 import { Chip } from './Chip'
 import { Row } from './Row'
 import type { SelectionProps } from './selection'
@@ -16,7 +18,7 @@ export function ChipGroup<Value>({
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={label} gap="xs" justify="center" canWrap>
+    <Row role="radiogroup" aria-label={label} justify="center" canWrap style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -30,3 +32,7 @@ export function ChipGroup<Value>({
     </Row>
   )
 }
+
+const styles = StyleSheet.create({
+  group: { flexShrink: 1, columnGap: 6, rowGap: SPACING.sm },
+})

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SPACING } from '../theme/scales'
 
-const MIN_COLUMN_WIDTH = 130
+const MIN_COLUMN_WIDTH = 120
 
 /** Equal columns, which stack when large text no longer fits side by side. */
 export function Columns({ children }: { children: ReactNode }): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../theme/scales'
 import { AppText } from './AppText'
@@ -24,12 +24,13 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       <AppText color="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </GlassCard>
   )
 }
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.md, padding: SPACING.xl },
+  action: { minWidth: 200, maxWidth: '100%', gap: SPACING.md, marginTop: SPACING.xs },
   message: { maxWidth: 280, marginTop: -SPACING.xs },
 })

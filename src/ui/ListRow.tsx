@@ -8,6 +8,7 @@ import { Icon } from './Icon'
 import { Row } from './Row'
 import { Touchable } from './Touchable'
 import type { TouchableProps } from './Touchable'
+import { LARGE_TEXT_WIDTH, useIsNarrow } from './useIsNarrow'
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -27,9 +28,13 @@ interface ListRowProps extends Pick<
   /** Decoration inside the row's touch target. */
   leading?: ReactNode
   trailing?: ReactNode
+  /** A figure or status at the end of the row. */
+  value?: ReactNode
   /** Controls with their own touch targets. */
   leadingControl?: ReactNode
   trailingControl?: ReactNode
+  /** In a narrower window, `value` and `trailingControl` move below the text. */
+  minInlineWidth?: number
   hasChevron?: boolean
   onPress?(): void
   onLongPress?(): void
@@ -43,38 +48,46 @@ export function ListRow({
   detail,
   leading,
   trailing,
+  value,
   leadingControl,
   trailingControl,
+  minInlineWidth = LARGE_TEXT_WIDTH,
   hasChevron,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsNarrow(minInlineWidth)
   const Content = touchableProps.onPress ? Touchable : View
   return (
-    <Row>
-      {leadingControl}
-      <Content style={styles.content} {...touchableProps}>
-        {leading}
-        <View style={styles.text}>
-          <AppText
-            variant={isEmphasized ? 'rowTitleStrong' : 'rowTitle'}
-            color={titleColor}
-            style={isStruckThrough && styles.struckThrough}
-          >
-            {title}
-          </AppText>
-          {typeof detail === 'string' ? (
-            <AppText variant="detail" color="textSecondary">
-              {detail}
+    <View>
+      <Row>
+        {leadingControl}
+        <Content style={styles.content} {...touchableProps}>
+          {leading}
+          <View style={styles.text}>
+            <AppText
+              variant={isEmphasized ? 'rowTitleStrong' : 'rowTitle'}
+              color={titleColor}
+              style={isStruckThrough && styles.struckThrough}
+            >
+              {title}
             </AppText>
-          ) : (
-            detail
-          )}
-        </View>
-        {trailing}
-        {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
-      </Content>
-      {trailingControl}
-    </Row>
+            {typeof detail === 'string' ? (
+              <AppText variant="detail" color="textSecondary">
+                {detail}
+              </AppText>
+            ) : (
+              detail
+            )}
+            {isStacked && value && <Row>{value}</Row>}
+          </View>
+          {trailing}
+          {!isStacked && value}
+          {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        </Content>
+        {!isStacked && trailingControl}
+      </Row>
+      {isStacked && trailingControl && <Row style={styles.stackedControl}>{trailingControl}</Row>}
+    </View>
   )
 }
 
@@ -89,4 +102,10 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   struckThrough: { textDecorationLine: 'line-through' },
+  stackedControl: {
+    alignSelf: 'flex-end',
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -SPACING.sm,
+    marginBottom: SPACING.xs,
+  },
 })

@@ -33,7 +33,7 @@ export function ProgressRing({
         animated={!useReducedMotion()}
         progress={ratio}
         size={size}
-        thickness={Math.min(12, Math.round(size / 10))}
+        thickness={Math.min(12, Math.round(size / 11))}
         color={colors[color]}
         unfilledColor={colors[trackColor]}
         borderWidth={0}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { useTheme } from '../theme/useTheme'
 import { BottomSpacer } from './BottomSpacer'
 import { ScreenFrame } from './ScreenFrame'
 import type { ScreenHeaderProps } from './ScreenFrame'
@@ -21,10 +22,15 @@ export function Screen({
   onRefresh,
   ...headerProps
 }: ScreenProps): ReactNode {
+  const { colors } = useTheme()
   const refreshControl = useRefreshControl(onRefresh)
   return (
     <ScreenFrame {...headerProps}>
-      <ScrollArea footer={footer} refreshControl={refreshControl}>
+      <ScrollArea
+        footer={footer}
+        footerColor={colors.backgroundEnd}
+        refreshControl={refreshControl}
+      >
         {children}
         <BottomSpacer />
       </ScrollArea>

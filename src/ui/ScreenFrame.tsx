@@ -9,6 +9,9 @@ import { Icon } from './Icon'
 import type { IconName } from './Icon'
 import { IconButton } from './IconButton'
 import { Row } from './Row'
+import { useIsNarrow } from './useIsNarrow'
+
+const MAX_LARGE_TITLE_LENGTH = 28
 
 export interface ScreenHeaderProps {
   title?: string
@@ -25,16 +28,22 @@ export function ScreenFrame({
   onBack,
   children,
 }: ScreenHeaderProps & { children: ReactNode }): ReactNode {
+  const isNarrow = useIsNarrow()
   const insets = useSafeAreaInsets()
   return (
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <Backdrop />
       <Row gap="md" style={styles.header}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-        {icon && <Icon name={icon} size={22} />}
+        {icon && !isNarrow && <Icon name={icon} size={22} />}
         <View style={styles.title}>
           {title && (
-            <AppText role="heading" variant="title" numberOfLines={3}>
+            <AppText
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={icon ? 1 : 3}
+            >
               {title}
             </AppText>
           )}

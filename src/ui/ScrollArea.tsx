@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SPACING } from '../theme/scales'
+import { useTheme } from '../theme/useTheme'
 import { createErrorScroller, ErrorScrollerContext } from './errorScroller'
 
 // Leaves room for a field's error message above the keyboard.
@@ -13,7 +14,7 @@ const FIELD_CLEARANCE = 56
 
 interface ScrollAreaProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
   footer?: ReactNode
-  footerColor?: string
+  footerColor: string
   /** Off when an ancestor already moves clear of the keyboard. */
   avoidsKeyboard?: boolean
 }
@@ -26,6 +27,7 @@ export function ScrollArea({
   refreshControl,
   children,
 }: ScrollAreaProps): ReactNode {
+  const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
   const [errorScroller] = useState(createErrorScroller)
@@ -47,7 +49,12 @@ export function ScrollArea({
         <KeyboardStickyView
           enabled={avoidsKeyboard}
           offset={{ opened: insets.bottom }}
-          style={{ paddingBottom: insets.bottom, backgroundColor: footerColor }}
+          style={{
+            paddingBottom: insets.bottom,
+            backgroundColor: footerColor,
+            borderColor: colors.divider,
+            borderTopWidth: avoidsKeyboard ? 1 : 0,
+          }}
         >
           <View
             style={styles.footer}
@@ -62,6 +69,11 @@ export function ScrollArea({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.edge, paddingVertical: SPACING.xs },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.edge,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.edge, paddingVertical: SPACING.md },
 })

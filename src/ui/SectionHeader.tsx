@@ -6,7 +6,7 @@ import { Row } from './Row'
 
 export function SectionHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row justify="space-between" canWrap style={styles.header}>
       <AppText role="heading" variant="label" color="textSecondary">
         {title}
       </AppText>
@@ -16,5 +16,5 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 24, marginBottom: -2, paddingHorizontal: 2 },
+  header: { minHeight: 24, marginBottom: -2 },
 })

@@ -1,7 +1,10 @@
 import { useWindowDimensions } from 'react-native'
 
-/** True on a small phone or with large text, where content side by side has to stack. */
-export function useIsNarrow(): boolean {
+/** Only large text brings a phone below this width. */
+export const LARGE_TEXT_WIDTH = 280
+
+/** True when the window, divided by the text scale, is too narrow for content side by side. */
+export function useIsNarrow(minWidth = 350): boolean {
   const { width, fontScale } = useWindowDimensions()
-  return width / fontScale < 350
+  return width / fontScale < minWidth
 }

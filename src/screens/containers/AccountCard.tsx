@@ -4,7 +4,6 @@ import { useShallow } from 'zustand/react/shallow'
 import { describeSyncStatus } from '../../profile/syncStatus'
 import { useAccount, useAccountState } from '../../state/hooks'
 import { selectIsPremium, selectProfile } from '../../state/selectors'
-import { joinDetails } from '../../text/joinDetails'
 import { Button } from '../../ui/Button'
 import { IconTile } from '../../ui/IconTile'
 import { ListCard } from '../../ui/ListCard'
@@ -27,10 +26,11 @@ export function AccountCard(): ReactNode {
       <ListRow
         leading={<IconTile icon="person-outline" />}
         title={displayName ?? 'Your account'}
-        detail={joinDetails([
-          isPremium ? 'Premium plan' : 'Free plan',
-          authenticator.getCredentials().email,
-        ])}
+        detail={authenticator.getCredentials().email}
+      />
+      <ListRow
+        leading={<IconTile icon="ribbon-outline" />}
+        title={isPremium ? 'Premium plan' : 'Free plan'}
         trailingControl={
           <Button
             size="small"

@@ -39,7 +39,11 @@ export function OptionSheet<Value>({
             aria-checked={option.value === value}
             title={option.label}
             trailing={
-              option.value === value && <Icon name="checkmark-circle" size={24} color="accent" />
+              option.value === value ? (
+                <Icon name="checkmark-circle" size={24} color="accent" />
+              ) : (
+                <Icon name="ellipse-outline" size={24} color="inputBorder" />
+              )
             }
             onPress={() => selectValue(option.value)}
           />
