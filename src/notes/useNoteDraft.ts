@@ -1,17 +1,17 @@
-import { debounce } from 'es-toolkit'
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import type { AppLifecycle } from '../services/device'
 import type { Note } from './topicNote'
 
-const AUTOSAVE_DELAY_MS = 600
-
 export type DraftStatus = 'saved' | 'saving' | 'failed'
+
+/** The idle time before a draft is saved, is saved again, or gives way to the stored note. */
+const IDLE_DELAYS_MS: Record<DraftStatus, number> = { saving: 600, failed: 10_000, saved: 3000 }
 
 export interface NoteDraftOptions {
   note: Note
   lifecycle: AppLifecycle
-  /** Must be memoized. Resolves to `false` when saving fails. */
+  /** Resolves to `false` when saving fails. */
   onSave(note: Note): Promise<boolean>
 }
 
@@ -22,29 +22,35 @@ interface NoteDraft {
 }
 
 /**
- * Saves after a pause in typing, on leaving the screen and on leaving the app. A draft keeps the
- * `sourceVersions` that it started from, so it never supersedes a note that arrives meanwhile.
+ * Saves after a pause in typing, on leaving the screen, and on leaving or resuming the app. A draft
+ * keeps the `sourceVersions` that it started from, so it never supersedes a note that arrives
+ * meanwhile. That note appears once typing has stopped.
  */
 export function useNoteDraft({ note, lifecycle, onSave }: NoteDraftOptions): NoteDraft {
-  const [draft, setDraft] = useState<Note | null>(null)
-  const [status, setStatus] = useState<DraftStatus>('saved')
-  const saveSoon = useMemo(
-    () =>
-      debounce(async (pendingDraft: Note) => {
-        setStatus((await onSave(pendingDraft)) ? 'saved' : 'failed')
-      }, AUTOSAVE_DELAY_MS),
-    [onSave],
-  )
+  const [draft, setDraft] = useState<{ note: Note; status: DraftStatus } | null>(null)
+  const visibleNote = draft?.note ?? note
 
-  useEffect(() => lifecycle.subscribe(saveSoon.flush), [lifecycle, saveSoon])
-  useEffect(() => saveSoon.flush, [saveSoon])
+  const saveDraft = useEffectEvent(async () => {
+    if (draft === null || draft.status === 'saved') return
+    const status = (await onSave(draft.note)) ? 'saved' : 'failed'
+    // Text typed during the save is a newer draft, which is still unsaved.
+    setDraft((currentDraft) => (currentDraft === draft ? { ...draft, status } : currentDraft))
+  })
 
-  function setText(text: string): void {
-    const nextDraft = { ...(draft ?? note), text }
-    setDraft(nextDraft)
-    setStatus('saving')
-    saveSoon(nextDraft)
+  useEffect(() => {
+    if (draft === null) return
+    const timer = setTimeout(() => {
+      if (draft.status === 'saved') setDraft(null)
+      else void saveDraft()
+    }, IDLE_DELAYS_MS[draft.status])
+    return () => clearTimeout(timer)
+  }, [draft])
+  useEffect(() => lifecycle.subscribe(() => void saveDraft()), [lifecycle])
+  useEffect(() => () => void saveDraft(), [])
+
+  return {
+    text: visibleNote.text,
+    status: draft?.status ?? 'saved',
+    setText: (text) => setDraft({ note: { ...visibleNote, text }, status: 'saving' }),
   }
-
-  return { text: (draft ?? note).text, status, setText }
 }
