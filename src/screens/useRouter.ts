@@ -32,7 +32,7 @@ export function useRouter(): Router {
       openTab: (target) =>
         navigate(
           'Tabs',
-          { screen: `${target.screen}Tab`, params: { ...target, pop: true } },
+          { screen: `${target.screen}Tab`, params: { ...target, pop: true, merge: true } },
           { pop: true },
         ),
       openChapter: (chapter) => navigate('Chapter', { chapterId: chapter.id }, { pop: true }),

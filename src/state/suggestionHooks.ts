@@ -46,7 +46,7 @@ export function useSuggestionNote({ kind, topic }: Suggestion): string | null {
   return note
 }
 
-async function fetchNote(api: ApiClient, { kind, topic }: Suggestion): Promise<string> {
+async function fetchNote(api: ApiClient, { kind, topic }: Suggestion): Promise<string | null> {
   const body = { kind, topicTitle: topic.title, chapterTitle: getChapter(topic.chapterId).title }
   return readData(await api.POST('/suggest/rephrase', { body })).note
 }

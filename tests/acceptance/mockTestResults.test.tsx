@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
 import { addMockTest } from '../support/arrangeAccount'
-import { getHeading, pressButton, pressControl, typeText } from '../support/interactions'
+import { getHeading, pressButton, typeText } from '../support/interactions'
+import { openMockTests } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 
 it('refuses a score of 720 with a maximum of 700, with an inline error', async () => {
   await renderSignedInApp()
-  await pressControl('tab', 'Progress')
-  await pressControl('radio', 'Mock tests')
+  await openMockTests()
   await pressButton('Add test')
   await typeText('Name', 'Full test 1')
   await typeText('Total score', '720')
@@ -29,8 +29,7 @@ it('lists Chemistry in Weak areas after three tests at 50% accuracy', async () =
     },
   })
 
-  await pressControl('tab', 'Progress')
-  await pressControl('radio', 'Mock tests')
+  await openMockTests()
 
   expect(getHeading('Weak areas')).toBeOnTheScreen()
   expect(screen.getByText('Chemistry')).toBeOnTheScreen()

@@ -8,6 +8,7 @@ import {
   setOnline,
   typeText,
 } from '../support/interactions'
+import { openImpulseTopic } from '../support/openScreens'
 import { createServer, renderApp, renderSignedInApp } from '../support/renderApp'
 import { createTestServices } from '../support/testServices'
 import type { TestServices } from '../support/testServices'
@@ -26,9 +27,7 @@ describe('adding a task, logging 30 minutes and ticking a topic in flight mode',
     await typeText('Title', 'Solve 40 questions')
     await pressButton('Save task')
 
-    await pressControl('tab', 'Syllabus')
-    await pressButton(/^Laws of Motion/)
-    await pressButton(/^Impulse/)
+    await openImpulseTopic()
     await pressButton(/^Log minutes/)
     await typeText('Minutes', '30')
     await pressButton('Save')

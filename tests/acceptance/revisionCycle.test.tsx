@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native'
 
 import { completeTopicsOn } from '../support/arrangeAccount'
 import { getButton, getCheckbox, pressButton, pressControl } from '../support/interactions'
+import { openImpulseTopic, openLawsOfMotionChapter } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import { IMPULSE } from '../support/topics'
 
 describe('ticking a Physics topic on 1 March', () => {
   beforeEach(async () => {
     await renderSignedInApp({ date: '2027-03-01' })
-    await pressControl('tab', 'Syllabus')
-    await pressButton(/^Laws of Motion/)
+    await openLawsOfMotionChapter()
     await pressControl('checkbox', 'Impulse')
   })
 
@@ -34,9 +34,7 @@ it('moves a stage 0 topic to stage 1, due 7 days later, when Done is tapped', as
 
   await pressButton('Done: Impulse')
 
-  await pressControl('tab', 'Syllabus')
-  await pressButton(/^Laws of Motion/)
-  await pressButton(/^Impulse/)
+  await openImpulseTopic()
   expect(screen.getByText('Revision 2 of 3')).toBeOnTheScreen()
   expect(screen.getByText('Due 9 Mar')).toBeOnTheScreen()
 })

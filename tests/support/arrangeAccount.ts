@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import type { MockTestInput } from '../../src/mockTests/mockTest'
 import type { TaskInput } from '../../src/planner/task'
 import { saveMockTest, saveUpcomingTest } from '../../src/state/mockTestActions'
+import { addPhoto } from '../../src/state/photoActions'
 import { buyPremium } from '../../src/state/premiumActions'
 import { saveStudySession } from '../../src/state/studyActions'
 import { saveTask } from '../../src/state/taskActions'
@@ -75,6 +76,12 @@ export function addUpcomingTest({ account }: TestDevice, scheduledOn: string) {
     scheduledOn,
     chapterIds: ['physics-laws-of-motion'],
   })
+}
+
+/** Resolves once the photo is backed up. */
+export async function addTopicPhoto({ account }: TestDevice, topic: Topic) {
+  await addPhoto(account, topic.id, 'camera')
+  await account.jobs.photos.runNow()
 }
 
 export function upgradeToPremium({ account }: TestDevice) {

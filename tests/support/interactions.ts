@@ -30,7 +30,7 @@ export async function pressButton(name: Name) {
 }
 
 export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: Name) {
-  await fireEvent.press(screen.getByRole(role, { name }))
+  await userEvent.press(screen.getByRole(role, { name }))
   await advanceTimers(SETTLE_MS)
 }
 
@@ -85,11 +85,4 @@ export async function resumeApp(services: TestServices, date: string, time?: str
 
 export async function advanceTimers(milliseconds: number) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds))
-}
-
-/** Opens the topic Impulse through Syllabus and its chapter. */
-export async function openImpulseTopic() {
-  await pressControl('tab', 'Syllabus')
-  await pressButton(/^Laws of Motion/)
-  await pressButton(/^Impulse/)
 }

@@ -17,6 +17,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
 
+// Screen readers skip the hidden glyph of an icon, but Testing Library would add it to names.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons')
+
 // Gesture Handler calls this on import, and Jest has no UI runtime.
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),

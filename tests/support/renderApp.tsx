@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
+import initSqlJs from 'sql.js'
 
 import { App } from '../../App'
 import { createFakeClock } from '../../dev/fakes/fakeClock'
@@ -23,6 +24,8 @@ export function createServer() {
 }
 
 export async function renderApp(services: TestServices) {
+  // SQLite loads in real time, which fake timers cannot advance.
+  await initSqlJs()
   await render(<App services={{ ...services, DateTimePicker: FakeDateTimePicker }} />)
   await advanceTimers(0)
   return services

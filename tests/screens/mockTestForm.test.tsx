@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native'
+import { noop } from 'es-toolkit'
+
+import { createMockTestValues } from '../../src/mockTests/mockTestForm'
+import { MockTestSheet } from '../../src/mockTests/MockTestSheet'
+import { getButton, pressButton, pressControl, typeText } from '../support/interactions'
+import { renderComponent } from '../support/renderApp'
+
+const onSave = jest.fn()
+
+beforeEach(async () => {
+  onSave.mockReset().mockResolvedValue(true)
+  await renderComponent(
+    <MockTestSheet
+      title="Add mock test"
+      initialValues={{ ...createMockTestValues('2027-01-09'), name: 'Full test 1', score: '480' }}
+      today="2027-01-09"
+      onSave={onSave}
+      onClose={noop}
+    />,
+  )
+})
+
+it.each([
+  ['Name', '', 'Give the test a name.'],
+  ['Total score', '-4', 'Enter a whole number between 0 and 720.'],
+  ['Percentile (optional)', '100.1', 'Enter a percentile between 0 and 100, like 94.2.'],
+  ['Physics correct', '-1', 'Enter a whole number between 0 and 500.'],
+])('refuses the %s "%s" and keeps what was typed', async (label, text, message) => {
+  await typeText(label, text)
+
+  await pressButton('Save test')
+
+  expect(screen.getByText(message)).toBeOnTheScreen()
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text)
+  expect(onSave).not.toHaveBeenCalled()
+})
+
+it('clears the error on the score when the maximum is corrected', async () => {
+  await typeText('Maximum score', '72')
+  await pressButton('Save test')
+
+  await typeText('Maximum score', '720')
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
+})
+
+it('reads a percentile with a decimal comma', async () => {
+  await typeText('Percentile (optional)', '98,5')
+
+  await pressButton('Save test')
+
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ percentile: 98.5 }))
+})
+
+it('offers the +4/−1 total of the counts', async () => {
+  await typeText('Physics correct', '30')
+  await typeText('Physics incorrect', '10')
+
+  await pressButton('Use 110')
+
+  expect(screen.getByLabelText('Total score')).toHaveDisplayValue('110')
+})
+
+it('accepts a score that differs from the counts', async () => {
+  await typeText('Physics correct', '30')
+
+  await pressButton('Save test')
+
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 480 }))
+})
+
+it('offers 0, and says why, when the counts total below zero', async () => {
+  await typeText('Physics incorrect', '10')
+
+  expect(getButton('Use 0')).toBeOnTheScreen()
+  expect(screen.getByText(/Scores here start at 0/)).toBeOnTheScreen()
+})
+
+it('saves Biology as one section', async () => {
+  await pressButton('My test has one Biology section')
+  await typeText('Biology correct', '70')
+
+  await pressButton('Save test')
+
+  const subjects = [{ subjectId: 'biology', correct: 70, incorrect: 0, unattempted: 0 }]
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ subjects }))
+})
+
+it('saves the chapters that cost marks', async () => {
+  await pressButton('Add weak chapters')
+  await pressButton(/^Chemistry/)
+  await pressControl('checkbox', 'Equilibrium')
+
+  await pressButton('Save test')
+
+  const weakChapterIds = ['chemistry-equilibrium']
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ weakChapterIds }))
+})

@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native'
+import { range } from 'es-toolkit'
+
+import { addMockTest } from '../support/arrangeAccount'
+import {
+  doubleTapButton,
+  getButton,
+  getCheckbox,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/interactions'
+import { openMockTests } from '../support/openScreens'
+import { renderSignedInApp } from '../support/renderApp'
+import type { RenderOptions } from '../support/renderApp'
+
+async function renderMockTests(arrange?: RenderOptions['arrange']) {
+  await renderSignedInApp({ arrange })
+  await openMockTests()
+}
+
+it('invites the first test when there is none', async () => {
+  await renderMockTests()
+
+  expect(screen.getByText('Add your first mock test')).toBeOnTheScreen()
+})
+
+it('saves one test on a double tap', async () => {
+  await renderMockTests()
+  await pressButton('Add test')
+  await typeText('Name', 'Full test 1')
+  await typeText('Total score', '480')
+
+  await doubleTapButton('Save test')
+
+  expect(screen.getAllByRole('button', { name: /^Full test 1/ })).toHaveLength(1)
+})
+
+it('explains that the trend needs a second test', async () => {
+  await renderMockTests((device) => addMockTest(device))
+
+  expect(screen.getByText('Your score trend appears after your second test.')).toBeOnTheScreen()
+  expect(screen.queryByRole('img', { name: /^Score trend/ })).not.toBeOnTheScreen()
+})
+
+it('reaches the oldest test of a long list', async () => {
+  await renderMockTests(async (device) => {
+    for (const day of range(1, 9)) {
+      await addMockTest(device, { name: `Full test ${day}`, takenOn: `2027-01-0${day}` })
+    }
+  })
+
+  await pressButton('Show earlier tests')
+
+  expect(getButton(/^Full test 1/)).toBeOnTheScreen()
+})
+
+describe('with two tests', () => {
+  beforeEach(() =>
+    renderMockTests(async (device) => {
+      await addMockTest(device, { name: 'Full test 1', takenOn: '2027-01-01', score: 480 })
+      await addMockTest(device, {
+        name: 'Full test 2',
+        takenOn: '2027-01-08',
+        score: 512,
+        subjects: [{ subjectId: 'chemistry', correct: 20, incorrect: 18, unattempted: 7 }],
+        weakChapterIds: ['chemistry-equilibrium'],
+      })
+    }),
+  )
+
+  it('gives the trend a text alternative', () => {
+    const name = 'Score trend. Full test 1: 480 of 720. Full test 2: 512 of 720'
+
+    expect(screen.getByRole('img', { name })).toBeOnTheScreen()
+  })
+
+  it('shows the change since the last test', () => {
+    expect(screen.getByText('Up 32 marks')).toBeOnTheScreen()
+  })
+
+  it('turns a weak area into a task with one tap', async () => {
+    await pressButton('Plan Chemistry')
+
+    await pressControl('tab', 'Home')
+    expect(getCheckbox('Practise Chemistry questions')).toBeOnTheScreen()
+  })
+
+  describe('the detail of a test', () => {
+    beforeEach(() => pressButton(/^Full test 2/))
+
+    it('shows the marks lost to wrong and to unattempted questions', () => {
+      expect(screen.getByLabelText(/^90 .*5 each$/)).toBeOnTheScreen()
+      expect(screen.getByLabelText(/^28 .*4 each$/)).toBeOnTheScreen()
+    })
+
+    it('offers a task for each weak chapter', () => {
+      expect(getButton('Plan Equilibrium')).toBeOnTheScreen()
+    })
+
+    it('passes an edit on to the list', async () => {
+      await pressButton('Edit test')
+      await typeText('Total score', '470')
+      await pressButton('Save test')
+
+      await pressButton('Back')
+
+      expect(screen.getByText('Down 10 marks')).toBeOnTheScreen()
+    })
+
+    it('returns to the list once the test is deleted', async () => {
+      await pressButton('Delete test')
+
+      expect(getButton(/^Full test/)).toHaveAccessibleName(/^Full test 1/)
+    })
+  })
+})

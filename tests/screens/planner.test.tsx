@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native'
+
+import { setTaskDone } from '../../src/state/taskActions'
+import { addTask, runOnDate } from '../support/arrangeAccount'
+import { allowConsoleMessage } from '../support/consoleGuard'
+import {
+  doubleTapButton,
+  getCheckbox,
+  pressButton,
+  pressControl,
+  triggerAccessibilityAction,
+  typeText,
+} from '../support/interactions'
+import { renderSignedInApp } from '../support/renderApp'
+import type { RenderOptions } from '../support/renderApp'
+import type { TestServices } from '../support/testServices'
+
+async function renderPlanner(arrange?: RenderOptions['arrange']) {
+  const services = await renderSignedInApp({ arrange })
+  await pressControl('tab', 'Planner')
+  return services
+}
+
+it('says what to do when there are no tasks', async () => {
+  await renderPlanner()
+
+  expect(screen.getByText('No tasks — add one or take a suggestion')).toBeOnTheScreen()
+})
+
+it('groups tasks as overdue, today, upcoming, undated and done', async () => {
+  await renderPlanner(async (device) => {
+    for (const dueOn of [null, '2027-01-10', '2027-01-09', '2027-01-07']) {
+      await addTask(device, { dueOn })
+    }
+    const doneTaskId = await addTask(device)
+    await runOnDate(device, '2027-01-08', () => setTaskDone(device.account, doneTaskId, true))
+  })
+
+  const titles = screen.getAllByRole('heading').map(({ children }) => children.join(''))
+
+  expect(titles.slice(-5)).toEqual([
+    'Overdue',
+    'Today · Sat 9 Jan',
+    'Tomorrow',
+    'No date',
+    'Done · Yesterday',
+  ])
+})
+
+it('warns when the planned time exceeds the daily goal', async () => {
+  await renderPlanner((device) => addTask(device, { estMinutes: 390 }))
+
+  expect(screen.getByText('30 min more than your daily goal')).toBeOnTheScreen()
+})
+
+describe('adding a task', () => {
+  let services: TestServices
+
+  beforeEach(async () => {
+    services = await renderPlanner()
+    await pressButton('Add task')
+    await typeText('Title', 'Read NCERT')
+  })
+
+  it('saves one task on a double tap', async () => {
+    await doubleTapButton('Save task')
+
+    expect(screen.getAllByRole('checkbox', { name: 'Read NCERT' })).toHaveLength(1)
+  })
+
+  it('keeps the form open and lists nothing when the write fails', async () => {
+    allowConsoleMessage(/disk is full/)
+    services.databaseFiles.isDiskFull = true
+
+    await pressButton('Save task')
+
+    expect(screen.getByText(/^That could not be saved\. /)).toBeOnTheScreen()
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Read NCERT')
+    expect(screen.queryByRole('checkbox', { name: 'Read NCERT' })).not.toBeOnTheScreen()
+  })
+})
+
+describe('an open task', () => {
+  beforeEach(() => renderPlanner((device) => addTask(device, { title: 'Read NCERT' })))
+
+  it('is completed by its swipe action', async () => {
+    await triggerAccessibilityAction('Read NCERT', 'toggle')
+
+    expect(getCheckbox('Read NCERT')).toBeChecked()
+  })
+
+  it('is deleted by its swipe action', async () => {
+    await triggerAccessibilityAction('Read NCERT', 'delete')
+
+    expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen()
+  })
+
+  it('comes back when its deletion is undone', async () => {
+    await triggerAccessibilityAction('Read NCERT', 'delete')
+
+    await pressButton('Undo')
+
+    expect(getCheckbox('Read NCERT')).not.toBeChecked()
+  })
+
+  it('is edited in place', async () => {
+    await pressButton('Read NCERT')
+
+    await typeText('Title', 'Read NCERT twice')
+    await pressButton('Save task')
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('Read NCERT twice')
+  })
+})

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native'
+import { noop } from 'es-toolkit'
+
+import { allowConsoleMessage } from '../support/consoleGuard'
+import { getHeading, pressButton, pressControl } from '../support/interactions'
+import { interceptRoute, makeRouteUnreachable } from '../support/interceptRoute'
+import { createServer, renderApp, renderSignedInApp } from '../support/renderApp'
+import { createDevice, openDevice } from '../support/testDevice'
+import { createTestServices } from '../support/testServices'
+import type { TestServices } from '../support/testServices'
+
+describe('restoring on a new phone', () => {
+  let services: TestServices
+
+  beforeEach(async () => {
+    const server = createServer()
+    await (await createDevice({ server })).close()
+    services = await renderApp(createTestServices({ server }))
+  })
+
+  it('counts the items restored while it waits for the next page', async () => {
+    const respond = jest
+      .fn(() => new Promise<Response>(noop))
+      .mockImplementationOnce(async (forward) => {
+        const page = await (await forward()).json()
+        return Response.json({ ...page, hasMore: true })
+      })
+    interceptRoute(services, '/sync/pull', respond)
+
+    await pressButton('Continue with Google')
+
+    expect(screen.getByText('4 items restored so far')).toBeOnTheScreen()
+  })
+
+  it('explains a failed download instead of starting Onboarding', async () => {
+    makeRouteUnreachable(services, '/sync/pull')
+
+    await pressButton('Continue with Google')
+
+    expect(getHeading('Your backup has not arrived yet')).toBeOnTheScreen()
+  })
+
+  it('finishes on Retry', async () => {
+    const endInterception = makeRouteUnreachable(services, '/sync/pull')
+    await pressButton('Continue with Google')
+    endInterception()
+
+    await pressButton('Retry')
+
+    expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+  })
+})
+
+describe('a secure store that fails at launch', () => {
+  beforeEach(async () => {
+    allowConsoleMessage(/keychain is locked/)
+    const services = createTestServices()
+    await (await openDevice(services)).close()
+    jest
+      .spyOn(services.secureStorage, 'getItem')
+      .mockRejectedValueOnce(new Error('keychain is locked'))
+    await renderApp(services)
+  })
+
+  it('shows an error instead of signing out', () => {
+    expect(getHeading('Your data could not be opened')).toBeOnTheScreen()
+  })
+
+  it('opens the same account on Retry', async () => {
+    await pressButton('Retry')
+
+    expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+  })
+})
+
+describe('a screen that throws', () => {
+  beforeEach(async () => {
+    allowConsoleMessage(/ad slot crashed/)
+    const { adSlot } = await renderSignedInApp()
+    adSlot.loadAd = () => {
+      throw new Error('ad slot crashed')
+    }
+    await pressControl('tab', 'Syllabus')
+  })
+
+  it('gives way to the error screen', () => {
+    expect(getHeading('Something went wrong')).toBeOnTheScreen()
+  })
+
+  it('returns to Home on Retry', async () => {
+    await pressButton('Retry')
+
+    expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,57 @@
+import { screen, userEvent, isHiddenFromAccessibility } from '@testing-library/react-native'
+
+import { addTask } from '../support/arrangeAccount'
+import {
+  advanceTimers,
+  getButton,
+  getCheckbox,
+  pressControl,
+  runAndSettle,
+} from '../support/interactions'
+import { interceptRoute } from '../support/interceptRoute'
+import { createServer, renderSignedInApp } from '../support/renderApp'
+import { createDevice } from '../support/testDevice'
+
+it.each(['Syllabus', 'Revisions', 'Home', 'Planner', 'Progress'])(
+  'syncs when %s is pulled down',
+  async (tabName) => {
+    const services = await renderSignedInApp()
+    await pressControl('tab', tabName)
+    const handlePull = jest.fn((forward) => forward())
+    interceptRoute(services, '/sync/pull', handlePull)
+
+    await pullToRefresh()
+
+    expect(handlePull).toHaveBeenCalledTimes(1)
+  },
+)
+
+it('shows a change from another phone without being asked', async () => {
+  const server = createServer()
+  const otherDevice = await createDevice({ server })
+  await renderSignedInApp({ server })
+
+  await runAndSettle(() => addTask(otherDevice, { title: 'Read NCERT' }))
+
+  expect(getCheckbox('Read NCERT')).toBeOnTheScreen()
+  await otherDevice.close()
+})
+
+it('shows the pending badge while the server fails', async () => {
+  const services = await renderSignedInApp({
+    arrange: (device) => addTask(device, { title: 'Read NCERT' }),
+  })
+  interceptRoute(services, '/sync/push', async () => new Response('', { status: 503 }))
+
+  await pressControl('checkbox', 'Read NCERT')
+
+  expect(getButton('1 pending change')).toBeOnTheScreen()
+})
+
+async function pullToRefresh() {
+  const [scrollView] = screen.container.queryAll(
+    (element) => element.props.refreshControl && !isHiddenFromAccessibility(element),
+  )
+  await userEvent.pullToRefresh(scrollView)
+  await advanceTimers(300)
+}

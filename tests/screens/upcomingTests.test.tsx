@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native'
+
+import { completeTopics } from '../../src/state/topicActions'
+import { addUpcomingTest } from '../support/arrangeAccount'
+import {
+  getButton,
+  getHeading,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/interactions'
+import { renderSignedInApp } from '../support/renderApp'
+import { IMPULSE } from '../support/topics'
+
+describe('adding an upcoming test', () => {
+  beforeEach(async () => {
+    await renderSignedInApp()
+    await pressButton(/days to go/)
+    await pressButton('Add upcoming test')
+    await typeText('Name', 'Part test 2')
+  })
+
+  it('lists it with its date and chapters', async () => {
+    await pickDateTime('Date', '2027-01-31T12:00')
+    await pressControl('checkbox', 'All of Physics')
+
+    await pressButton('Save test')
+
+    expect(getButton(/Part test 2 in 22 days Sun 31 Jan · 15 chapters/)).toBeOnTheScreen()
+  })
+
+  it('needs a chapter', async () => {
+    await pressButton('Save test')
+
+    expect(screen.getByRole('alert', { name: /Pick at least one chapter/ })).toBeOnTheScreen()
+  })
+})
+
+describe('a test in 6 days', () => {
+  beforeEach(() =>
+    renderSignedInApp({
+      async arrange(device) {
+        await addUpcomingTest(device, '2027-01-15')
+        await completeTopics(device.account, [IMPULSE])
+      },
+    }),
+  )
+
+  it('shows its readiness on Home', () => {
+    expect(getButton(/Part test 1 in 6 days.*1 of 10 topics ready/)).toBeOnTheScreen()
+  })
+
+  it('opens its readiness by chapter', async () => {
+    await pressButton(/Part test 1/)
+
+    expect(getButton(/Laws of Motion 1 of 10 ready/)).toBeOnTheScreen()
+  })
+
+  it('can be moved', async () => {
+    await pressButton(/Part test 1/)
+    await pressButton('Edit test')
+
+    await pickDateTime('Date', '2027-01-17T12:00')
+    await pressButton('Save test')
+
+    expect(screen.getByText('Sunday 17 January 2027')).toBeOnTheScreen()
+  })
+
+  it('returns to Home once it is deleted', async () => {
+    await pressButton(/Part test 1/)
+
+    await pressButton('Delete test')
+
+    expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /Part test 1/ })).not.toBeOnTheScreen()
+  })
+})
+
+it('asks on Home for the score of a past test until it is entered', async () => {
+  await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-08') })
+
+  await pressButton('Add score')
+  await typeText('Total score', '512')
+  await pressButton('Save test')
+
+  expect(screen.getByRole('alert', { name: /^Part test 1.*512 of 720/ })).toBeOnTheScreen()
+  expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
+})
