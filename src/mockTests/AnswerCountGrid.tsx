@@ -86,7 +86,7 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.sm },
+  grid: { gap: 10 },
   label: { width: 88 },
   stackedLabel: { width: '100%', marginBottom: SPACING.xs },
   cell: { flex: 1, minWidth: 0, paddingHorizontal: 0, textAlign: 'center' },

@@ -55,9 +55,7 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', padding: 5, borderWidth: 1, borderRadius: RADII.sheet + 1 },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingHorizontal: 2,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: SPACING.sm - 1,

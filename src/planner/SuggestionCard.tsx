@@ -20,6 +20,8 @@ const KIND_LABELS: Record<SuggestionKind, string> = {
 
 interface SuggestionCardProps {
   suggestion: Suggestion
+  /** Without a completed topic, no subject is the weakest. */
+  hasProgress: boolean
   note: string | null
   onAdd(): void
   onDismiss(): void
@@ -27,6 +29,7 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({
   suggestion,
+  hasProgress,
   note,
   onAdd,
   onDismiss,
@@ -36,7 +39,10 @@ export function SuggestionCard({
   return (
     <GlassCard style={{ width: Math.min(CARD_WIDTH * fontScale, width * 0.85) }}>
       <Row justify="space-between">
-        <DotLabel tone={topic.subjectId} label={KIND_LABELS[kind]} />
+        <DotLabel
+          tone={topic.subjectId}
+          label={hasProgress ? KIND_LABELS[kind] : 'A good place to start'}
+        />
         <IconButton
           icon="close"
           size={18}

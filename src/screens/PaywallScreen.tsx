@@ -51,7 +51,7 @@ export function PaywallScreen(): ReactNode {
           onRestore={() => restorePremium(account)}
         />
       )}
-      <Row justify="center">
+      <Row gap="lg" justify="center">
         <LegalLink page="terms" />
         <LegalLink page="privacy" />
       </Row>

@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   large: { minHeight: MIN_TOUCH_SIZE + SPACING.xs, padding: SPACING.md, borderRadius: RADII.card },
   small: {
     minHeight: 38,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     columnGap: SPACING.xs,
     borderRadius: RADII.medium,

@@ -58,7 +58,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { flexShrink: 1, marginVertical: -SPACING.xs },
+  target: { flexShrink: 1, marginVertical: -SPACING.xs, paddingVertical: SPACING.xs + 2 },
   chip: {
     columnGap: 6,
     paddingHorizontal: SPACING.md,

@@ -6,6 +6,7 @@ import type { Tone } from '../theme/themes'
 import { AppText } from './AppText'
 import { ProgressBar } from './ProgressBar'
 import { Row } from './Row'
+import { LARGE_TEXT_WIDTH, useIsNarrow } from './useIsNarrow'
 
 const LABEL_WIDTH = 76
 const PERCENT_WIDTH = 40
@@ -21,23 +22,27 @@ interface MeterRowProps {
 export function MeterRow({ label, ratio, value, tone }: MeterRowProps): ReactNode {
   const { fontScale } = useWindowDimensions()
   const valueText = value ?? formatPercent(ratio)
+  const isStacked = useIsNarrow(LARGE_TEXT_WIDTH)
+  const columnScale = isStacked ? 0 : fontScale
+  const bar = <ProgressBar ratio={ratio} tone={tone} />
   return (
-    <Row accessible aria-label={`${label}, ${valueText}`} canWrap>
-      <AppText style={{ minWidth: LABEL_WIDTH * fontScale }}>{label}</AppText>
-      <View style={styles.bar}>
-        <ProgressBar ratio={ratio} tone={tone} />
-      </View>
-      <AppText
-        variant="bodyStrong"
-        style={[styles.value, { minWidth: (value ? LABEL_WIDTH : PERCENT_WIDTH) * fontScale }]}
-      >
-        {valueText}
-      </AppText>
-    </Row>
+    <View accessible aria-label={`${label}, ${valueText}`}>
+      <Row>
+        <AppText style={{ minWidth: LABEL_WIDTH * columnScale }}>{label}</AppText>
+        <View style={styles.bar}>{!isStacked && bar}</View>
+        <AppText
+          variant="bodyStrong"
+          style={[styles.value, { minWidth: (value ? LABEL_WIDTH : PERCENT_WIDTH) * columnScale }]}
+        >
+          {valueText}
+        </AppText>
+      </Row>
+      {isStacked && bar}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, flexBasis: 40 },
+  bar: { flex: 1 },
   value: { textAlign: 'right' },
 })

@@ -46,7 +46,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -2 },
-  target: { flexGrow: 1 },
+  target: { flexGrow: 1, paddingVertical: 3 },
   segment: {
     paddingVertical: 10,
     paddingHorizontal: SPACING.xs,

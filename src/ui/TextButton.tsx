@@ -30,5 +30,5 @@ export function TextButton({
 
 const styles = StyleSheet.create({
   // The touch target extends past the text without making its row taller.
-  button: { marginVertical: -SPACING.md },
+  button: { marginVertical: -SPACING.md, paddingVertical: SPACING.md },
 })

@@ -28,7 +28,7 @@ export function DiscardGuard({
     <ModalLayer onRequestClose={keepEditing}>
       <DiscardPanel
         controller={{ isClosing: false, close: keepEditing }}
-        onDiscard={() => navigation.dispatch(blockedAction)}
+        onDiscard={() => navigation.isFocused() && navigation.dispatch(blockedAction)}
       />
     </ModalLayer>
   )

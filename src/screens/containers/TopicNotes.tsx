@@ -6,6 +6,7 @@ import { MAX_PHOTOS_PER_TOPIC } from '../../notes/photo'
 import { PhotoGrid } from '../../notes/PhotoGrid'
 import { PhotoViewer } from '../../notes/PhotoViewer'
 import type { Note } from '../../notes/topicNote'
+import type { PhotoSource } from '../../services/photoPicker'
 import { useAccount } from '../../state/hooks'
 import { saveNote } from '../../state/noteActions'
 import { addPhoto, deletePhoto } from '../../state/photoActions'
@@ -15,26 +16,32 @@ import { Row } from '../../ui/Row'
 import { SectionHeader } from '../../ui/SectionHeader'
 import { Spinner } from '../../ui/Spinner'
 import { TextButton } from '../../ui/TextButton'
+import { useExclusiveTask } from '../../ui/useExclusiveTask'
 
 export function TopicNotes({ topicId }: { topicId: string }): ReactNode {
   const account = useAccount()
   const note = useNote(topicId)
   const photos = usePhotos(topicId) ?? []
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null)
+  const [, runTask] = useExclusiveTask<PhotoSource>()
   const viewedPhoto = photos.find((photo) => photo.id === viewedPhotoId)
   const handleSave = useCallback(
     (draft: Note) => saveNote(account, topicId, draft),
     [account, topicId],
   )
 
+  function pickPhoto(source: PhotoSource): Promise<void> {
+    return runTask(source, () => addPhoto(account, topicId, source))
+  }
+
   const photoActions =
     photos.length < MAX_PHOTOS_PER_TOPIC ? (
       <Row gap="lg">
-        <TextButton label="Take photo" onPress={() => addPhoto(account, topicId, 'camera')} />
+        <TextButton label="Take photo" onPress={() => pickPhoto('camera')} />
         <TextButton
           label="Add photo"
           accessibilityLabel="Add photo from gallery"
-          onPress={() => addPhoto(account, topicId, 'gallery')}
+          onPress={() => pickPhoto('gallery')}
         />
       </Row>
     ) : (
