@@ -9,6 +9,7 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   ios: { ...releaseConfig.ios, bundleIdentifier: 'app.smaran.dev' },
   android: { ...releaseConfig.android, package: 'app.smaran.dev' },
+  web: { favicon: require.resolve(releaseConfig.icon) },
   // That plugin forbids plain HTTP, which the local server uses.
   plugins: releaseConfig.plugins.filter(([name]) => name !== 'expo-build-properties'),
 }

@@ -2,7 +2,7 @@ import type { AppLifecycle, Clock } from '../src/services/device'
 import { MS_PER_MINUTE } from '../src/time/localDate'
 import { createEmitter } from './fakes/emitter'
 
-interface MovableClock extends Clock {
+export interface MovableClock extends Clock {
   advanceMinutes(minutes: number): void
   advanceDays(dayCount: number): void
 }

@@ -8,6 +8,8 @@ import { browserDatabaseFiles, browserSecureStorage } from './browserStorage'
 
 /** Replaces what has no browser version. Nothing stored in the preview is encrypted. */
 export function createBrowserServices(apiUrl: string): Services {
+  // A multiline input grows with its text on a phone, but not in a browser.
+  document.styleSheets[0]?.insertRule('textarea { field-sizing: content }')
   return {
     ...createNativeServices(apiUrl),
     appearance: {

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit'
+import { groupBy, sortBy } from 'es-toolkit'
 
 import { estimateExamDate } from '../../src/profile/examDate'
 import type { Account } from '../../src/state/account'
@@ -6,20 +6,23 @@ import { saveNote } from '../../src/state/noteActions'
 import { completeOnboarding } from '../../src/state/profileActions'
 import { completeRevisions } from '../../src/state/revisionActions'
 import { selectDailyPlan } from '../../src/state/selectors'
-import { startTimer, stopTimer } from '../../src/state/studyActions'
 import { completeTopics, recordPriorStudy } from '../../src/state/topicActions'
 import { CHAPTERS, listTopics } from '../../src/syllabus/syllabus'
 import type { Topic } from '../../src/syllabus/syllabus'
 import { addDays } from '../../src/time/localDate'
 import type { LocalDate } from '../../src/time/localDate'
 import type { FakeClock } from '../fakes/fakeClock'
+import { recordSampleSessions } from './sampleSessions'
+import type { SampleDay } from './sampleSessions'
 import { recordSampleTasks } from './sampleTasks'
 import { recordSampleTests } from './sampleTests'
 
 const HISTORY_DAYS = 90
-const PRIOR_CHAPTER_COUNT = 12
+const PRIOR_CHAPTER_COUNT = 8
 const REST_DAY_OFFSETS = [13, 37, 38, 61, 76]
-const TOPICS_PER_DAY = [2, 3, 2, 4, 3, 3, 4, 2, 3]
+const TOPICS_PER_DAY = [4, 4, 3, 5, 2, 4, 5, 3, 3]
+const RELATIVE_RATES = { physics: 0.9, chemistry: 0.75, botany: 1.15, zoology: 1.1 }
+const TESTED_DAY_COUNT = 4
 
 /** A steady student's last three months, recorded through the app's own actions. */
 export async function recordSampleHistory(
@@ -28,7 +31,8 @@ export async function recordSampleHistory(
   today: LocalDate,
 ): Promise<void> {
   const chapters = sortBy(CHAPTERS, ['order'])
-  const remainingTopics = listTopics(chapters.slice(PRIOR_CHAPTER_COUNT))
+  const remainingTopics = interleaveSubjects(listTopics(chapters.slice(PRIOR_CHAPTER_COUNT)))
+  const days: SampleDay[] = []
 
   clock.setTime(addDays(today, -HISTORY_DAYS))
   await completeOnboarding(account, {
@@ -40,16 +44,18 @@ export async function recordSampleHistory(
 
   for (let dayOffset = HISTORY_DAYS; dayOffset >= 0; dayOffset -= 1) {
     if (REST_DAY_OFFSETS.includes(dayOffset)) continue
-    clock.setTime(addDays(today, -dayOffset), '06:30')
-    await studyTopics(
-      account,
-      clock,
-      remainingTopics.splice(0, TOPICS_PER_DAY[dayOffset % TOPICS_PER_DAY.length]),
-    )
-    if (dayOffset > 0) await reviseTopics(account, clock, dayOffset % 3 === 1 ? 2 : 0)
+    const date = addDays(today, -dayOffset)
+    clock.setTime(date)
+    const newTopics = remainingTopics.splice(0, TOPICS_PER_DAY[dayOffset % TOPICS_PER_DAY.length])
+    await completeTopics(account, newTopics)
+    const revisedTopics = listTopicsToRevise(account, dayOffset)
+    await completeRevisions(account, revisedTopics)
+    days.push({ date, newTopics, revisedTopics })
   }
 
-  await recordSampleTests(account, today)
+  const recentTopics = days.slice(-TESTED_DAY_COUNT).flatMap((day) => day.newTopics)
+  await recordSampleSessions(account, days)
+  await recordSampleTests(account, today, recentTopics)
   await recordSampleTasks(account, today)
   await saveNote(account, 'botany-molecular-basis-dna-replication', {
     text: 'Helicase unwinds, primase lays an RNA primer, and polymerase extends it 5′→3′. Ligase seals the Okazaki fragments.',
@@ -57,35 +63,22 @@ export async function recordSampleHistory(
   })
 }
 
-async function studyTopics(account: Account, clock: FakeClock, topics: Topic[]): Promise<void> {
-  for (const topic of topics) await runTimer(account, clock, topic.id, topic.estMinutes + 10)
-  await completeTopics(account, topics)
+/** Keeps each subject's order, and advances all four together at `RELATIVE_RATES`. */
+function interleaveSubjects(topics: Topic[]): Topic[] {
+  const topicsBySubjectId = groupBy(topics, (topic) => topic.subjectId)
+  return sortBy(topics, [
+    (topic) => {
+      const subjectTopics = topicsBySubjectId[topic.subjectId]
+      return subjectTopics.indexOf(topic) / subjectTopics.length / RELATIVE_RATES[topic.subjectId]
+    },
+  ])
 }
 
-async function reviseTopics(
-  account: Account,
-  clock: FakeClock,
-  skippedCount: number,
-): Promise<void> {
-  const { dueRevisions, extraRevisions, remainingMinutes } = selectDailyPlan(
-    account.store.getState(),
+function listTopicsToRevise(account: Account, dayOffset: number): Topic[] {
+  if (dayOffset === 0) return []
+  const { dueRevisions, extraRevisions } = selectDailyPlan(account.store.getState())
+  const skippedCount = dayOffset % 3 === 1 ? 2 : 0
+  return [...dueRevisions.slice(skippedCount), ...extraRevisions.slice(0, 1)].map(
+    ({ topic }) => topic,
   )
-  const revisions = [...dueRevisions.slice(skippedCount), ...extraRevisions]
-  await runTimer(account, clock, null, remainingMinutes)
-  await completeRevisions(
-    account,
-    revisions.map(({ topic }) => topic),
-  )
-}
-
-async function runTimer(
-  account: Account,
-  clock: FakeClock,
-  topicId: string | null,
-  minutes: number,
-): Promise<void> {
-  await startTimer(account, topicId)
-  clock.advanceMinutes(minutes)
-  await stopTimer(account)
-  clock.advanceMinutes(20)
 }

@@ -1,8 +1,11 @@
+import { uniq } from 'es-toolkit'
+
 import type { SubjectResult } from '../../src/api/types'
 import { sumMarks } from '../../src/mockTests/mockTest'
 import type { Account } from '../../src/state/account'
 import { saveMockTest, saveUpcomingTest } from '../../src/state/mockTestActions'
-import { CHAPTERS, SUBJECT_IDS } from '../../src/syllabus/syllabus'
+import { SUBJECT_IDS } from '../../src/syllabus/syllabus'
+import type { Topic } from '../../src/syllabus/syllabus'
 import { addDays } from '../../src/time/localDate'
 import type { LocalDate } from '../../src/time/localDate'
 
@@ -10,7 +13,12 @@ const QUESTIONS_PER_SUBJECT = 45
 const FIRST_CORRECT_COUNTS = { physics: 26, chemistry: 20, botany: 35, zoology: 34 }
 const CORRECT_COUNT_GAINS = [0, 2, 1, 4, 5, 7]
 
-export async function recordSampleTests(account: Account, today: LocalDate): Promise<void> {
+/** Six results, and an upcoming test on the chapters of `recentTopics`. */
+export async function recordSampleTests(
+  account: Account,
+  today: LocalDate,
+  recentTopics: Topic[],
+): Promise<void> {
   const { random } = account.services
   for (const [index, gain] of CORRECT_COUNT_GAINS.entries()) {
     const subjects = SUBJECT_IDS.map((subjectId): SubjectResult => {
@@ -35,10 +43,10 @@ export async function recordSampleTests(account: Account, today: LocalDate): Pro
     })
   }
 
-  const chapterIds = CHAPTERS.filter(({ order }) => order === 6).map(({ id }) => id)
+  const chapterIds = uniq(recentTopics.map((topic) => topic.chapterId))
   await saveUpcomingTest(account, random.createUuid(), {
     name: 'Part test 7',
-    scheduledOn: addDays(today, 8),
+    scheduledOn: addDays(today, 4),
     chapterIds,
   })
 }
