@@ -1,0 +1,57 @@
+import { screenshotTest as test } from '../support/fixtures'
+
+test('sign-in, restore and onboarding', async ({ page, phone, capture }) => {
+  await phone.openApp()
+  await capture('welcome')
+  await phone.setOnline(false)
+  await phone.signIn()
+  await phone.getControl('Retry').waitFor()
+  await capture('welcome-error')
+
+  const pullFailure = Promise.withResolvers<void>()
+  await page.route('**/sync/pull*', (route) => pullFailure.promise.then(() => route.abort()))
+  await phone.setOnline(true)
+  await phone.tap('Retry')
+  await phone.getText('Getting your account ready').waitFor()
+  await capture('restore-loading')
+  pullFailure.resolve()
+  await phone.setOnline(false)
+  await phone.getControl('Retry').waitFor()
+  await capture('restore-error')
+
+  await page.unrouteAll()
+  await phone.setOnline(true)
+  await phone.getText('Set up your plan').waitFor()
+  await capture('onboarding')
+  await phone.fillField('Daily goal', '20 h')
+  await phone.tap('Save and start')
+  await capture('onboarding-error')
+})
+
+test('a database that does not open', async ({ page, phone, capture }) => {
+  await phone.openApp()
+  await page.evaluate(() => {
+    smaran.databaseFiles.open = () => Promise.reject(new Error('disk I/O error'))
+  })
+  await phone.signIn()
+  await phone.getControl('Retry').waitFor()
+  await capture('storage-error')
+})
+
+test('an account with nothing recorded', async ({ phone, capture }) => {
+  await phone.openAccount()
+  await capture('home-empty')
+  await phone.tap(/^NEET/)
+  await capture('exam-plan-empty')
+  await phone.tap('Back')
+  await phone.tap(/^Studied today/)
+  await capture('study-time-empty')
+  await phone.openTab('Revisions')
+  await capture('revisions-empty')
+  await phone.openTab('Planner')
+  await capture('planner-empty')
+  await phone.openTab('Progress')
+  await capture('analytics-empty')
+  await phone.tap('Mock tests', 'radio')
+  await capture('mock-tests-empty')
+})
