@@ -22,12 +22,15 @@ interface Router extends Pick<Navigation, 'navigate' | 'goBack' | 'setParams'> {
 }
 
 export function useRouter(): Router {
-  const { navigate, goBack, setParams } = useNavigation<Navigation>()
+  const { navigate, goBack, isFocused, setParams } = useNavigation<Navigation>()
   const { store } = useAccount()
   return useMemo(
     () => ({
       navigate,
-      goBack,
+      goBack() {
+        // The second tap of a double tap would otherwise leave the previous screen as well.
+        if (isFocused()) goBack()
+      },
       setParams,
       openTab: (target) =>
         navigate(
@@ -39,6 +42,6 @@ export function useRouter(): Router {
       openTopic: (topic) => navigate('Topic', { topicId: topic.id }),
       openPremiumScreen: (name) => navigate(selectIsPremium(store.getState()) ? name : 'Paywall'),
     }),
-    [navigate, goBack, setParams, store],
+    [navigate, goBack, isFocused, setParams, store],
   )
 }

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
-import { getHeading, pressButton, pressControl, pressSystemBack } from '../support/interactions'
+import {
+  doubleTapButton,
+  getHeading,
+  pressButton,
+  pressControl,
+  pressSystemBack,
+} from '../support/interactions'
+import { openLawsOfMotionChapter } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 
 const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip
@@ -34,6 +41,32 @@ it('keeps the subject when the Syllabus tab is selected again', async () => {
   await pressControl('tab', 'Syllabus')
 
   expect(screen.getByRole('radio', { name: 'Chemistry' })).toBeChecked()
+})
+
+it('opens the subject of a ring again after the student has chosen another', async () => {
+  await pressButton('Chemistry, 0%')
+  await pressControl('radio', 'Zoology')
+  await pressControl('tab', 'Home')
+
+  await pressButton('Chemistry, 0%')
+
+  expect(screen.getByRole('radio', { name: 'Chemistry' })).toBeChecked()
+})
+
+it('opens one screen on a double tap', async () => {
+  await doubleTapButton('Settings')
+
+  await pressButton('Back')
+
+  expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+})
+
+it('goes back one screen when Back is tapped twice', async () => {
+  await openLawsOfMotionChapter()
+
+  await doubleTapButton('Back')
+
+  expect(getHeading('Syllabus')).toBeOnTheScreen()
 })
 
 describeOnAndroid('the Back button of Android', () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { completeTopics } from '../../src/state/topicActions'
 import { allowConsoleMessage } from '../support/consoleGuard'
 import {
+  doubleTapButton,
   getButton,
   getCheckbox,
   getHeading,
@@ -75,6 +76,15 @@ describe('opened from Syllabus', () => {
     await pressButton('Discard')
 
     expect(getButton('Laws of Motion, 1 of 10 topics')).toBeOnTheScreen()
+  })
+
+  it('goes back one screen when Discard is tapped twice', async () => {
+    await pressControl('checkbox', 'All of Physics')
+    await pressButton('Back')
+
+    await doubleTapButton('Discard')
+
+    expect(getHeading('Syllabus')).toBeOnTheScreen()
   })
 
   it('keeps the selection when the write fails', async () => {

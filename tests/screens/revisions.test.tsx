@@ -55,6 +55,12 @@ describe('with two revisions overdue and one due today', () => {
     expect(listTopicTitles()).toEqual(['DNA replication', 'Buffer solutions', 'Impulse'])
   })
 
+  it('adds a snoozed revision to tomorrow in the forecast', async () => {
+    await pressButton('Snooze 1 day: DNA replication')
+
+    expect(screen.getByRole('img', { name: /Today: 20 min\. Tomorrow: 15 min/ })).toBeOnTheScreen()
+  })
+
   it('hides a snoozed revision until tomorrow', async () => {
     await pressButton('Snooze 1 day: DNA replication')
     expect(listTopicTitles()).toEqual(['Buffer solutions', 'Impulse'])
@@ -98,7 +104,7 @@ it('restarts the cycle of a topic that the student forgot', async () => {
   expect(getButton(/^Impulse Revision 1 of 3/)).toBeOnTheScreen()
 })
 
-describe('with 45 minutes due in one chapter and a 20-minute limit', () => {
+describe('with five revisions due in one chapter and a 20-minute limit', () => {
   beforeEach(() =>
     renderRevisions(async (device) => {
       await saveSetting(device.account, { name: 'dailyRevisionLimitMin', value: 20 })

@@ -97,6 +97,15 @@ describe('photos', () => {
     expect(getButton('Photo 1 · Backup pending')).toBeOnTheScreen()
   })
 
+  it('opens the camera once on a double tap', async () => {
+    const { photoPicker } = await renderTopic()
+    const pickPhoto = jest.spyOn(photoPicker, 'pickPhoto')
+
+    await doubleTapButton('Take photo')
+
+    expect(pickPhoto).toHaveBeenCalledTimes(1)
+  })
+
   it('shows a photo from the gallery in the viewer', async () => {
     await renderTopic()
     await pressButton('Add photo from gallery')

@@ -4,12 +4,13 @@ import { delay } from 'es-toolkit'
 import { createEmitter } from '../../dev/fakes/emitter'
 import { NoteEditor } from '../../src/notes/NoteEditor'
 import { saveNote } from '../../src/state/noteActions'
+import { startTimer } from '../../src/state/studyActions'
 import { advanceTimers, pressButton, runAndSettle, typeText } from '../support/interactions'
 import { openImpulseTopic } from '../support/openScreens'
 import { createServer, renderComponent, renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
 import type { TestDevice } from '../support/testDevice'
-import { IMPULSE } from '../support/topics'
+import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
 
 describe('the note editor', () => {
   const savedNote = expect.objectContaining({ text: 'J = FΔt' })
@@ -95,6 +96,16 @@ it('keeps a note that is typed just before going back', async () => {
   await pressButton(/^Impulse/)
 
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('J = FΔt')
+})
+
+it('does not carry typed text into the topic that the timer bar opens', async () => {
+  await renderSignedInApp({ arrange: ({ account }) => startTimer(account, BUFFER_SOLUTIONS.id) })
+  await openImpulseTopic()
+  await typeText('Notes', 'J = FΔt')
+
+  await pressButton('Open timer for Buffer solutions')
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('')
 })
 
 describe('a note from another phone', () => {
