@@ -73,3 +73,9 @@ it('changes nothing when an existing task is submitted unedited', () => {
 
   expect(task).toMatchObject(submitForm(toTaskValues(task, '2027-01-09')))
 })
+
+it('shows the estimate of an edited task in minutes', () => {
+  const task = createTask({ estMinutes: 90 })
+
+  expect(toTaskValues(task, '2027-01-09').estimate).toBe('90')
+})

@@ -1,7 +1,7 @@
 import { object, string } from 'yup'
 import type { ObjectSchema } from 'yup'
 
-import { formatDuration, parseDuration } from '../text/duration'
+import { parseDuration } from '../text/duration'
 import { createDurationSchema, createNameSchema } from '../text/fieldSchemas'
 import type { LocalDate } from '../time/localDate'
 import type { Task, TaskInput } from './task'
@@ -37,7 +37,7 @@ export function toTaskValues(task: Task | undefined, today: LocalDate): TaskValu
     }
   }
   const { title, topicId, dueOn, dueTime, priority, estMinutes } = task
-  const estimate = estMinutes === null ? '' : formatDuration(estMinutes)
+  const estimate = estMinutes === null ? '' : String(estMinutes)
   return { title, topicId, dueOn, dueTime, priority, estimate }
 }
 
