@@ -9,7 +9,6 @@ import {
 } from '../progress/topicProgress'
 import type { CompletedTopic, TopicProgress } from '../progress/topicProgress'
 import { groupByChapter } from '../syllabus/groupByChapter'
-import { getChapter } from '../syllabus/syllabus'
 import type { LocalDate } from '../time/localDate'
 import type { PlanInput } from './planInput'
 
@@ -41,11 +40,14 @@ export function listCandidates({ completedTopics, today }: PlanInput): Candidate
  * oldest first; otherwise a chapter that takes over a week would restart before its last topic.
  */
 export function rankByChapter(candidates: Candidate[]): Candidate[] {
-  const sortedCandidates = sortBy(candidates, [
-    'lastReviewedOn',
-    ({ topic }) => -getChapter(topic.chapterId).pastQuestionCount,
-  ])
-  return groupByChapter(sortedCandidates).flatMap(({ items }) => items)
+  const groups = groupByChapter(candidates).map(({ chapter, items }) => ({
+    chapter,
+    items: sortBy(items, [({ lastReviewedOn }) => lastReviewedOn]),
+  }))
+  return sortBy(groups, [
+    ({ items }) => items[0]?.lastReviewedOn,
+    ({ chapter }) => -chapter.pastQuestionCount,
+  ]).flatMap(({ items }) => items)
 }
 
 function omitRevisionsOn(progress: TopicProgress, date: LocalDate): TopicProgress {

@@ -1,5 +1,3 @@
-import { uniqBy } from 'es-toolkit'
-
 import { wasRevisedOn } from '../progress/topicProgress'
 import type { CompletedTopic } from '../progress/topicProgress'
 import { getRevisionMinutes } from '../revisions/dueRevisions'
@@ -21,6 +19,11 @@ export interface ExtraRevision extends CompletedTopic {
   reason: ExtraReason
 }
 
+interface CandidateGroup {
+  reason: ExtraReason
+  candidates: Candidate[]
+}
+
 /** Ranks the eligible topics, then takes them in order until the next one does not fit. */
 export function listExtraRevisions(input: PlanInput, freeMinutes: number): ExtraRevision[] {
   const { today, examDate, pendingTests } = input
@@ -30,23 +33,25 @@ export function listExtraRevisions(input: PlanInput, freeMinutes: number): Extra
   const candidates = listCandidates(input).filter(
     ({ lastReviewedOn }) => lastReviewedOn <= latestReviewDate,
   )
-  const testRevisions = pendingTests
+  const testGroups = pendingTests
     .filter((test) => test.scheduledOn > today && isInPreparationPeriod(test, today))
-    .flatMap((test) => rankForTest(candidates, test))
-  const queue = uniqBy([...testRevisions, ...rankForExam(candidates, input)], ({ topic }) => topic)
+    .map((test) => filterForTest(candidates, test))
 
   const revisions: ExtraRevision[] = []
   let usedMinutes = 0
-  for (const revision of queue) {
-    if (wasRevisedOn(revision.progress, today)) continue
-    usedMinutes += getRevisionMinutes(revision.topic)
-    if (usedMinutes > freeMinutes) break
-    revisions.push(revision)
+  for (const group of [...testGroups, filterForExam(candidates, input)]) {
+    for (const { topic, progress } of rankByChapter(group.candidates)) {
+      const isListed = revisions.some((revision) => revision.topic === topic)
+      if (isListed || wasRevisedOn(progress, today)) continue
+      usedMinutes += getRevisionMinutes(topic)
+      if (usedMinutes > freeMinutes) return revisions
+      revisions.push({ topic, progress, reason: group.reason })
+    }
   }
   return revisions
 }
 
-function rankForTest(candidates: Candidate[], test: UpcomingTest): ExtraRevision[] {
+function filterForTest(candidates: Candidate[], test: UpcomingTest): CandidateGroup {
   const chapterIds = new Set(test.chapterIds)
   const readinessStartDate = getReadinessStartDate(test)
   const unreadyCandidates = candidates.filter(
@@ -55,21 +60,17 @@ function rankForTest(candidates: Candidate[], test: UpcomingTest): ExtraRevision
       lastReviewedOn < readinessStartDate &&
       dueOn >= test.scheduledOn,
   )
-  return rankWithReason(unreadyCandidates, { kind: 'upcoming_test', test })
+  return { reason: { kind: 'upcoming_test', test }, candidates: unreadyCandidates }
 }
 
-function rankForExam(candidates: Candidate[], { today, examDate }: PlanInput): ExtraRevision[] {
+function filterForExam(candidates: Candidate[], { today, examDate }: PlanInput): CandidateGroup {
   const unscheduledCandidates = candidates.filter(({ dueOn }) => dueOn >= examDate)
   if (today >= getFinalRoundStartDate(examDate)) {
-    return rankWithReason(unscheduledCandidates, { kind: 'final_round' })
+    return { reason: { kind: 'final_round' }, candidates: unscheduledCandidates }
   }
   const staleDate = addDays(today, -STALE_AFTER_DAYS)
   const staleCandidates = unscheduledCandidates.filter(
     ({ lastReviewedOn }) => lastReviewedOn <= staleDate,
   )
-  return rankWithReason(staleCandidates, { kind: 'stale' })
-}
-
-function rankWithReason(candidates: Candidate[], reason: ExtraReason): ExtraRevision[] {
-  return rankByChapter(candidates).map(({ topic, progress }) => ({ topic, progress, reason }))
+  return { reason: { kind: 'stale' }, candidates: staleCandidates }
 }

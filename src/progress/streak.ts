@@ -1,8 +1,13 @@
+import { difference, memoize } from 'es-toolkit'
+
 import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import type { ProgressByTopicId } from './topicProgress'
 
 export const MIN_STREAK_MINUTES = 15
+
+// A streak is recounted after every action, so each of its dates is parsed only once.
+const getPreviousDate = memoize((date: LocalDate) => addDays(date, -1))
 
 /** The dates that count towards a streak. */
 export function getActiveDates(
@@ -21,16 +26,17 @@ export function getActiveDates(
 
 /** Today is not over, so an inactive today does not end the streak. */
 export function getCurrentStreak(activeDates: ReadonlySet<LocalDate>, today: LocalDate): number {
-  return countRunEndingOn(activeDates, activeDates.has(today) ? today : addDays(today, -1))
+  return countRunEndingOn(activeDates, activeDates.has(today) ? today : getPreviousDate(today))
 }
 
 export function getLongestStreak(activeDates: ReadonlySet<LocalDate>): number {
-  const runEndDates = [...activeDates].filter((date) => !activeDates.has(addDays(date, 1)))
+  const dates = [...activeDates]
+  const runEndDates = difference(dates, dates.map(getPreviousDate))
   return Math.max(0, ...runEndDates.map((date) => countRunEndingOn(activeDates, date)))
 }
 
 function countRunEndingOn(activeDates: ReadonlySet<LocalDate>, endDate: LocalDate): number {
   let dayCount = 0
-  while (activeDates.has(addDays(endDate, -dayCount))) dayCount += 1
+  for (let date = endDate; activeDates.has(date); date = getPreviousDate(date)) dayCount += 1
   return dayCount
 }

@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat'
+import { formatISO } from 'date-fns/formatISO'
 import { parseISO } from 'date-fns/parseISO'
 
 /** A date on the student's calendar, as `YYYY-MM-DD`. String order is date order. */
@@ -35,11 +35,11 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
 }
 
 export function toLocalDate(timestamp: Timestamp): LocalDate {
-  return lightFormat(timestamp, 'yyyy-MM-dd')
+  return formatISO(timestamp, { representation: 'date' })
 }
 
 export function toLocalTime(timestamp: Timestamp): LocalTime {
-  return lightFormat(timestamp, 'HH:mm')
+  return formatISO(timestamp, { representation: 'time' }).slice(0, 5)
 }
 
 export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
