@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit'
+import { deburr, uniq } from 'es-toolkit'
 
 import { normalizeInput } from '../text/parseNumber'
 
@@ -19,14 +19,14 @@ const AMERICAN_SPELLINGS: [british: RegExp, american: string][] = [
  */
 export function toIndexText(text: string): string {
   const words = normalizeWords(text)
-  const britishText = ` ${words.replaceAll('-', '')} ${words.replaceAll('-', ' ')}`
-  return britishText + toAmericanSpelling(britishText)
+  const britishText = joinDistinct([words.replaceAll('-', ''), words.replaceAll('-', ' ')])
+  return ` ${joinDistinct([britishText, toAmericanSpelling(britishText)])}`
 }
 
 /** The terms of each reading of `query`: as one word, with hyphens removed, and split at hyphens. */
 export function listQueryForms(query: string): string[][] {
   const words = normalizeWords(query)
-  return [words.replace(/[ -]/g, ''), words.replaceAll('-', ''), words.replaceAll('-', ' ')]
+  return uniq([words.replace(/[ -]/g, ''), words.replaceAll('-', ''), words.replaceAll('-', ' ')])
     .map((form) => ` ${form}`.match(/ \S+/g)?.map(removeFinalS))
     .filter((terms) => terms !== undefined)
 }
@@ -37,6 +37,10 @@ function normalizeWords(text: string): string {
     .replace(/['‘’`]/g, '')
     .replaceAll('&', ' and ')
     .replace(/[\s.,:;?!()/"“”]+/g, ' ')
+}
+
+function joinDistinct(texts: string[]): string {
+  return uniq(texts).join(' ')
 }
 
 function toAmericanSpelling(britishText: string): string {

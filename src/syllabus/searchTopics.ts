@@ -28,6 +28,11 @@ const getSearchIndex = once((): IndexEntry[] =>
   }),
 )
 
+/** Building the index takes several frames, so a search field calls this before any keystroke. */
+export function prepareSearchIndex(): void {
+  getSearchIndex()
+}
+
 /** Each query word must start a word of the title, a keyword or the chapter. Titles rank first. */
 export function searchTopics(query: string): TopicMatch[] {
   return uniqBy(listQueryForms(query).flatMap(listMatches), ({ topic }) => topic)
