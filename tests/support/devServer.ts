@@ -23,6 +23,7 @@ interface DevServerOptions {
 export interface DevServer extends Transport {
   apiUrl: string
   databaseUrl: string
+  processId: number | undefined
   /** Runs the free tier's 30-day trim. */
   trimHistory(): Promise<void>
   /** Stops the process and drops its database. */
@@ -61,6 +62,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   return {
     apiUrl,
     databaseUrl,
+    processId: serverProcess.pid,
     fetch: (url, init) => fetch(url, init),
     openSocket: openWebSocket,
     async trimHistory() {
