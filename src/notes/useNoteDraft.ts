@@ -5,8 +5,8 @@ import type { Note } from './topicNote'
 
 export type DraftStatus = 'saved' | 'saving' | 'failed'
 
-/** The idle time before a draft is saved, is saved again, or gives way to the stored note. */
-const IDLE_DELAYS_MS: Record<DraftStatus, number> = { saving: 600, failed: 10_000, saved: 3000 }
+/** The time before a draft is saved, is saved again, or gives way to the stored note. */
+const DELAYS_MS: Record<DraftStatus, number> = { saving: 600, failed: 10_000, saved: 3000 }
 
 export interface NoteDraftOptions {
   note: Note
@@ -22,13 +22,14 @@ interface NoteDraft {
 }
 
 /**
- * Saves after a pause in typing, on leaving the screen, and on leaving or resuming the app. A draft
+ * Saves while the student types, on leaving the screen, and on leaving or resuming the app. A draft
  * keeps the `sourceVersions` that it started from, so it never supersedes a note that arrives
  * meanwhile. That note appears once typing has stopped.
  */
 export function useNoteDraft({ note, lifecycle, onSave }: NoteDraftOptions): NoteDraft {
   const [draft, setDraft] = useState<{ note: Note; status: DraftStatus } | null>(null)
   const visibleNote = draft?.note ?? note
+  const draftStatus = draft?.status
 
   const saveDraft = useEffectEvent(async () => {
     if (draft === null || draft.status === 'saved') return
@@ -38,13 +39,13 @@ export function useNoteDraft({ note, lifecycle, onSave }: NoteDraftOptions): Not
   })
 
   useEffect(() => {
-    if (draft === null) return
-    const timer = setTimeout(() => {
-      if (draft.status === 'saved') setDraft(null)
+    if (!draftStatus) return
+    const interval = setInterval(() => {
+      if (draftStatus === 'saved') setDraft(null)
       else void saveDraft()
-    }, IDLE_DELAYS_MS[draft.status])
-    return () => clearTimeout(timer)
-  }, [draft])
+    }, DELAYS_MS[draftStatus])
+    return () => clearInterval(interval)
+  }, [draftStatus])
   useEffect(() => lifecycle.subscribe(() => void saveDraft()), [lifecycle])
   useEffect(() => () => void saveDraft(), [])
 

@@ -26,11 +26,19 @@ describe('the note editor', () => {
     await typeText('Notes', 'J = FΔt')
   })
 
-  it('saves once, after a pause in typing', async () => {
+  it('saves several quick edits once', async () => {
     await advanceTimers(1000)
 
     expect(onSave.mock.calls).toEqual([[savedNote]])
     expect(screen.getByText(/^Saved/)).toBeOnTheScreen()
+  })
+
+  it('saves during typing that never pauses', async () => {
+    await advanceTimers(400)
+    await typeText('Notes', 'J = FΔt = Δp')
+    await advanceTimers(400)
+
+    expect(onSave).toHaveBeenCalledTimes(1)
   })
 
   it('saves at once when the app goes to the background', async () => {
