@@ -32,12 +32,14 @@ export function pushRecords(account: ServerAccount, { records }: Schemas['PushRe
     return createErrorResponse('payload_too_large', message)
   }
 
-  const body: Schemas['PushResponse'] = { rejectedRecords: [] }
+  const previousCursor = account.version
+  const rejectedRecords: Schemas['RejectedRecord'][] = []
   for (const [index, record] of records.entries()) {
     if (RECORD_TYPES.has(record.type)) storeRecord(account, record)
-    else body.rejectedRecords.push({ index, reason: `unknown type ${record.type}` })
+    else rejectedRecords.push({ index, reason: `unknown type ${record.type}` })
   }
   account.sockets.forEach((socket) => socket.onMessage(CHANGED_MESSAGE))
+  const body: Schemas['PushResponse'] = { rejectedRecords, previousCursor, cursor: account.version }
   return Response.json(body)
 }
 

@@ -2,7 +2,8 @@ import { takeWhile } from 'es-toolkit'
 
 import { readData } from '../api/apiError'
 import type { ApiClient } from '../api/client'
-import type { Database } from '../storage/database'
+import type { Database, Queries } from '../storage/database'
+import { getLocalState, updateLocalState } from '../storage/localState'
 import { deleteAcceptedEntries, listOutboxEntries, markEntryRejected } from '../storage/outbox'
 import type { OutboxEntry } from '../storage/outbox'
 import { getTransferLimit } from './backoff'
@@ -36,28 +37,35 @@ async function readBatch(database: Database, maxByteCount: number): Promise<Outb
 }
 
 async function pushBatch(api: ApiClient, database: Database, batch: OutboxEntry[]): Promise<void> {
-  const rejectedRecords = await sendBatch(api, batch)
-  await database.write(async (queries) => {
-    for (const { index, reason } of rejectedRecords) {
-      const entry = batch[index]
-      if (entry) await markEntryRejected(queries, entry.sequence, reason)
-    }
-    await deleteAcceptedEntries(queries, Math.max(...batch.map((entry) => entry.sequence)))
-  })
-}
-
-/** Resolves to the records that the server did not store. */
-async function sendBatch(
-  api: ApiClient,
-  batch: OutboxEntry[],
-): Promise<{ index: number; reason: string }[]> {
   const result = await api.POST('/sync/push', {
     body: { records: batch.map((entry) => entry.record) },
   })
   // Retrying cannot help a full account, and would keep it from ever pulling.
   if (result.error?.code === 'record_quota_exceeded') {
     const reason = result.error.message
-    return batch.map((_entry, index) => ({ index, reason }))
+    const rejectedRecords = batch.map((_entry, index) => ({ index, reason }))
+    return database.write((queries) => dequeueBatch(queries, batch, rejectedRecords))
   }
-  return readData(result).rejectedRecords
+
+  const { rejectedRecords, previousCursor, cursor } = readData(result)
+  await database.write(async (queries) => {
+    await dequeueBatch(queries, batch, rejectedRecords)
+    // A device that has pulled everything before this batch need not download the batch again.
+    const { syncCursor, syncEpoch } = await getLocalState(queries)
+    if (syncEpoch !== null && syncCursor === previousCursor) {
+      await updateLocalState(queries, { syncCursor: cursor })
+    }
+  })
+}
+
+async function dequeueBatch(
+  queries: Queries,
+  batch: OutboxEntry[],
+  rejectedRecords: { index: number; reason: string }[],
+): Promise<void> {
+  for (const { index, reason } of rejectedRecords) {
+    const entry = batch[index]
+    if (entry) await markEntryRejected(queries, entry.sequence, reason)
+  }
+  await deleteAcceptedEntries(queries, Math.max(...batch.map((entry) => entry.sequence)))
 }

@@ -37,6 +37,10 @@ struct PushRequest {
 #[serde(rename_all = "camelCase")]
 struct PushResponse {
     rejected_records: Vec<RejectedRecord>,
+    /// The cursor of a client that had pulled every record before this push.
+    previous_cursor: i64,
+    /// That client can pull from here, which skips the records that it has just pushed.
+    cursor: i64,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -106,8 +110,12 @@ async fn push_records(
             Err(reason) => rejected_records.push(RejectedRecord { index, reason }),
         }
     }
-    store_records(&state, &account, valid_records).await?;
-    Ok(Json(PushResponse { rejected_records }))
+    let version_change = store_records(&state, &account, valid_records).await?;
+    Ok(Json(PushResponse {
+        rejected_records,
+        previous_cursor: version_change.previous_version,
+        cursor: version_change.version,
+    }))
 }
 
 /// Fetch the next page of changed records

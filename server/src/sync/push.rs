@@ -1,6 +1,6 @@
 use std::collections::{HashMap, hash_map::Entry};
 
-use sea_orm::ConnectionTrait;
+use sea_orm::FromQueryResult;
 use uuid::Uuid;
 
 use super::{notifications::publish_event, quota::check_record_quota, subscriptions::AccountEvent};
@@ -15,14 +15,24 @@ use crate::{
     state::AppState,
 };
 
+/// The account's version before and after a batch. No other record has a version in between.
+#[derive(FromQueryResult)]
+pub struct VersionChange {
+    pub previous_version: i64,
+    pub version: i64,
+}
+
 /// Atomically stores each record that is newer than the stored one with its key.
 pub async fn store_records(
     state: &AppState,
     account: &account::Model,
     records: Vec<SyncRecord>,
-) -> ApiResult<()> {
+) -> ApiResult<VersionChange> {
     if records.is_empty() {
-        return Ok(());
+        return Ok(VersionChange {
+            previous_version: account.version,
+            version: account.version,
+        });
     }
     let records = deduplicate_records(records);
     check_record_quota(state, account, &records).await?;
@@ -45,9 +55,10 @@ pub async fn store_records(
         payloads.into(),
     ];
     let statement = build_statement(include_str!("push.sql"), values);
-    if state.database.query_all_raw(statement).await?.is_empty() {
+    let query = VersionChange::find_by_statement(statement);
+    let Some(version_change) = query.one(&state.database).await? else {
         return Err(get_missing_account_error(&state.database, account.id).await);
-    }
+    };
 
     // A separate statement also sees an upload that committed while the push waited for its lock.
     if records.iter().any(SyncRecord::is_photo_tombstone) {
@@ -56,7 +67,8 @@ pub async fn store_records(
 
     // A transaction that notifies holds a database-wide lock while its commit is flushed, so this
     // follows the commit. A repeated batch notifies too, in case its first attempt stopped here.
-    Ok(publish_event(&state.database, account.id, AccountEvent::Changed).await?)
+    publish_event(&state.database, account.id, AccountEvent::Changed).await?;
+    Ok(version_change)
 }
 
 /// Keeps the newest record of each key, because one upsert cannot change a row twice.

@@ -5,7 +5,7 @@ WITH account AS (
     UPDATE accounts
     SET version = version + cardinality($2::text[])
     WHERE id = $1
-    RETURNING version - cardinality($2::text[]) AS previous_version
+    RETURNING version - cardinality($2::text[]) AS previous_version, version
 ),
 upsert AS (
     INSERT INTO sync_records AS stored
@@ -23,4 +23,4 @@ upsert AS (
         version = excluded.version
     WHERE excluded.updated_at > stored.updated_at
 )
-SELECT previous_version FROM account
+SELECT previous_version, version FROM account

@@ -20,6 +20,7 @@ mod photos;
 mod premium;
 mod pull;
 mod push;
+mod push_cursor;
 mod rate_limits;
 mod record_validation;
 mod refresh_tokens;
