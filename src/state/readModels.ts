@@ -37,11 +37,12 @@ export async function loadReadModels(queries: Queries): Promise<ReadModels> {
   }
 }
 
-/** Reloads only what `changedRecords` affect. */
+/** Reloads only what `changedRecords` affect. A pull does not know its `previousRecords`. */
 export async function reloadReadModels(
   queries: Queries,
   models: ReadModels,
   changedRecords: SyncRecord[],
+  previousRecords?: SyncRecord[],
 ): Promise<Partial<ReadModels>> {
   const types = new Set<RecordType>(changedRecords.map((record) => record.type))
   const topicIds = uniq(filterByType(changedRecords, 'topic_event').map(({ data }) => data.topicId))
@@ -51,9 +52,14 @@ export async function reloadReadModels(
 
   const changes: Partial<ReadModels> = {}
   if (types.has('profile_setting')) changes.profile = await loadProfile(queries)
-  if (types.has('study_minutes')) changes.studyMinutesByDate = await sumStudyMinutesByDate(queries)
   if (types.has('mock_test')) changes.mockTests = await loadMockTests(queries)
   if (types.has('upcoming_test')) changes.upcomingTests = await loadUpcomingTests(queries)
+  if (types.has('study_minutes')) {
+    // An edit can move minutes away from the date of the version that it replaces.
+    changes.studyMinutesByDate = previousRecords
+      ? await reloadStudyMinutes(queries, models, [...changedRecords, ...previousRecords])
+      : await sumStudyMinutesByDate(queries)
+  }
   if (topicIds.length > 0) {
     const progress = await loadProgress(queries, topicIds)
     changes.progressByTopicId = replaceEntries(models.progressByTopicId, topicIds, progress)
@@ -62,6 +68,15 @@ export async function reloadReadModels(
     changes.tasksById = replaceEntries(models.tasksById, taskIds, await loadTasks(queries, taskIds))
   }
   return changes
+}
+
+async function reloadStudyMinutes(
+  queries: Queries,
+  { studyMinutesByDate }: ReadModels,
+  records: SyncRecord[],
+): Promise<ReadonlyMap<LocalDate, number>> {
+  const dates = uniq(filterByType(records, 'study_minutes').map(({ data }) => data.recordedOn))
+  return replaceEntries(studyMinutesByDate, dates, await sumStudyMinutesByDate(queries, dates))
 }
 
 /** Unchanged values keep their identity, so a pull that echoes a push renders nothing. */

@@ -64,13 +64,14 @@ export async function readStateChanges(
   queries: Queries,
   state: AccountState,
   changedRecords: SyncRecord[],
+  previousRecords?: SyncRecord[],
 ): Promise<Partial<AccountState>> {
   const changeCountByType = { ...state.changeCountByType }
   for (const type of uniq(changedRecords.map((record) => record.type))) {
     changeCountByType[type] = (changeCountByType[type] ?? 0) + 1
   }
   return {
-    ...(await reloadReadModels(queries, state, changedRecords)),
+    ...(await reloadReadModels(queries, state, changedRecords, previousRecords)),
     ...(await getOutboxCounts(queries)),
     changeCountByType,
   }
@@ -95,11 +96,14 @@ async function applyAction(
   })
   if (!result) return { now }
 
-  const { savedRecords, inverseChanges } = await saveChanges(queries, result, {
+  const { savedRecords, previousRecords, inverseChanges } = await saveChanges(queries, result, {
     actionId: createId(),
     now,
   })
-  const changes = { ...(await readStateChanges(queries, state, savedRecords)), now }
+  const changes = {
+    ...(await readStateChanges(queries, state, savedRecords, previousRecords)),
+    now,
+  }
 
   if (result.localState) {
     await updateLocalState(queries, result.localState)

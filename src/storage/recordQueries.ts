@@ -18,40 +18,31 @@ export async function listRecords<Type extends RecordType>(
   type: Type,
   { ids, topicIds, dateRange }: RecordFilter = {},
 ): Promise<RecordOf<Type>[]> {
-  const rows = await queries
-    .select({ body: records.body })
-    .from(records)
-    .where(
-      and(
-        isLiveRecord(type),
-        ids && isOneOf(records.id, ids),
-        topicIds && isOneOf(records.topicId, topicIds),
-        dateRange && between(records.recordedOn, dateRange.startDate, dateRange.endDate),
-      ),
-    )
-  return filterByType(
-    rows.map((row) => row.body),
-    type,
+  const condition = and(
+    isLiveRecord(type),
+    ids && isOneOf(records.id, ids),
+    topicIds && isOneOf(records.topicId, topicIds),
+    dateRange && between(records.recordedOn, dateRange.startDate, dateRange.endDate),
   )
+  return filterByType(await selectRecords(queries, condition), type)
 }
 
 /** Includes tombstones. */
-export async function findRecordsByKey(queries: Queries, keys: RecordKey[]): Promise<SyncRecord[]> {
-  const rows = await queries
-    .select({ body: records.body })
-    .from(records)
-    .where(sql`(${records.type}, ${records.id}) IN (${selectKeys(keys)})`)
-  return rows.map((row) => row.body)
+export function findRecordsByKey(queries: Queries, keys: RecordKey[]): Promise<SyncRecord[]> {
+  return selectRecords(queries, sql`(${records.type}, ${records.id}) IN (${selectKeys(keys)})`)
 }
 
-export async function sumStudyMinutesByDate(queries: Queries): Promise<Map<LocalDate, number>> {
+export async function sumStudyMinutesByDate(
+  queries: Queries,
+  dates?: LocalDate[],
+): Promise<Map<LocalDate, number>> {
   const rows = await queries
     .select({
       date: sql<LocalDate>`${records.recordedOn}`,
       minutes: sql<number>`sum(${records.body} ->> '$.data.minutes')`,
     })
     .from(records)
-    .where(isLiveRecord('study_minutes'))
+    .where(and(isLiveRecord('study_minutes'), dates && isOneOf(records.recordedOn, dates)))
     .groupBy(records.recordedOn)
   return new Map(rows.map(({ date, minutes }) => [date, minutes]))
 }
@@ -67,6 +58,15 @@ export function filterByType<Type extends RecordType>(
 export function selectKeys(keys: RecordKey[]): SQL {
   const json = JSON.stringify(keys.map(({ type, id }) => [type, id]))
   return sql`SELECT value ->> 0 AS type, value ->> 1 AS id FROM json_each(${json})`
+}
+
+// One JSON array crosses from native code and is parsed faster than a row per record.
+async function selectRecords(queries: Queries, condition: SQL | undefined): Promise<SyncRecord[]> {
+  const [row] = await queries
+    .select({ bodies: sql<string | null>`group_concat(${records.body})` })
+    .from(records)
+    .where(condition)
+  return JSON.parse(`[${row?.bodies ?? ''}]`)
 }
 
 function isOneOf(column: Column, values: string[]): SQL {

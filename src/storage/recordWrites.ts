@@ -19,6 +19,8 @@ export interface RecordChanges {
 
 export interface SavedChanges {
   savedRecords: SyncRecord[]
+  /** The stored versions that `savedRecords` replaced. */
+  previousRecords: SyncRecord[]
   /** Saving these restores the state from before. */
   inverseChanges: RecordChanges
 }
@@ -59,7 +61,7 @@ export async function saveChanges(
     upserts: previousRecords.filter((record) => !record.deleted),
     deletions: upserts.filter((draft) => previousByKey.get(formatKey(draft))?.deleted ?? true),
   }
-  return { savedRecords, inverseChanges }
+  return { savedRecords, previousRecords, inverseChanges }
 }
 
 /** Last write wins. A tie goes to the incoming record, so devices adopt the server's choice. */
@@ -67,6 +69,7 @@ export async function upsertRecords(
   queries: Queries,
   incomingRecords: SyncRecord[],
 ): Promise<void> {
+  if (incomingRecords.length === 0) return
   await queries.run(sql`
     INSERT INTO ${records} (type, id, body)
     SELECT value ->> 'type', value ->> 'id', value FROM json_each(${JSON.stringify(incomingRecords)})
