@@ -1,8 +1,12 @@
+import { range } from 'es-toolkit'
+
 import { assertSuccess } from './apiError'
 import type { SendRequest } from './client'
 
 // A 1 MiB photo needs longer than a JSON request on a slow connection.
 const PHOTO_TIMEOUT_MS = 90_000
+// Well below the limit on the arguments of one call.
+const CHUNK_BYTES = 8192
 
 export interface PhotoApi {
   hasPhoto(id: string): Promise<boolean>
@@ -44,7 +48,10 @@ export function createPhotoApi(apiUrl: string, send: SendRequest): PhotoApi {
 
 async function readBase64(response: Response): Promise<string> {
   const bytes = new Uint8Array(await response.arrayBuffer())
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
+  const chunks = range(0, bytes.length, CHUNK_BYTES).map((offset): string =>
+    Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + CHUNK_BYTES)),
+  )
+  return btoa(chunks.join(''))
 }
 
 // On the phone, FormData takes only a file, which would put the photo on disk unencrypted.
@@ -58,5 +65,8 @@ function encodeMultipartBody(jpegBase64: string, boundary: string): Uint8Array<A
     `--${boundary}--`,
     '',
   ]
-  return Uint8Array.from(lines.join('\r\n'), (character) => character.charCodeAt(0))
+  const body = lines.join('\r\n')
+  const bytes = new Uint8Array(body.length)
+  for (let index = 0; index < body.length; index += 1) bytes[index] = body.charCodeAt(index)
+  return bytes
 }
