@@ -1,5 +1,5 @@
 import type { CompletedTopic } from '../progress/topicProgress'
-import { addDays, listDates } from '../time/localDate'
+import { listDates } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 
 export interface CompletionTrend {
@@ -13,11 +13,16 @@ export function buildCompletionTrend(
   completedTopics: CompletedTopic[],
   range: DateRange,
 ): CompletionTrend {
+  const completionDates = completedTopics.map(({ progress }) => progress.completedOn)
+  const laterDates = completionDates
+    .filter((date) => date !== null)
+    .filter((date) => date >= range.startDate)
+  const initialCount = completedTopics.length - laterDates.length
   function countCompletedBy(date: LocalDate): number {
-    return completedTopics.filter(({ progress }) => (progress.completedOn ?? date) <= date).length
+    return initialCount + laterDates.filter((completedOn) => completedOn <= date).length
   }
   return {
     days: listDates(range).map((date) => ({ date, completedCount: countCompletedBy(date) })),
-    addedCount: countCompletedBy(range.endDate) - countCompletedBy(addDays(range.startDate, -1)),
+    addedCount: countCompletedBy(range.endDate) - initialCount,
   }
 }

@@ -1,3 +1,4 @@
+import { difference, isEqual } from 'es-toolkit'
 import { createSelector, lruMemoize } from 'reselect'
 
 import { buildDailyPlan } from '../examPlan/dailyPlan'
@@ -121,11 +122,26 @@ export const selectTodayTasks = createStateSelector(
   listTasksDueBy,
 )
 
+// Keeps its identity when an active task changes, so years of done tasks are not grouped again.
+const selectInactiveTasks = createStateSelector(
+  [selectTasks, selectActiveTasks],
+  (tasks, activeTasks) => difference(tasks, activeTasks),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: isEqual },
+  },
+)
+
+const selectDoneSections = createStateSelector(
+  [selectInactiveTasks, selectToday, selectDayStartTime],
+  listDoneSections,
+)
+
 export const selectTaskSections = createStateSelector(
-  [selectTasks, selectActiveTasks, selectToday, selectDayStartTime],
-  (tasks, activeTasks, today, dayStartTime) => [
+  [selectActiveTasks, selectToday, selectDoneSections],
+  (activeTasks, today, doneSections) => [
     ...listActiveSections(activeTasks, today),
-    ...listDoneSections(tasks, today, dayStartTime),
+    ...doneSections,
   ],
 )
 
