@@ -19,14 +19,12 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
   const { colors } = useTheme()
   return (
     <View style={[styles.lock, { borderColor: colors.cardBorder }]}>
-      <BlurScope
-        aria-hidden
-        style={[StyleSheet.absoluteFill, styles.preview]}
-        overlay={<Blur intensity={24} fill="frost" />}
-      >
-        {children}
-      </BlurScope>
-      <View style={[styles.message, { backgroundColor: colors.floatingSurface }]}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.inert]}>
+        <BlurScope style={styles.preview} overlay={<Blur intensity={24} fill="frost" />}>
+          {children}
+        </BlurScope>
+      </View>
+      <View style={[styles.message, { backgroundColor: colors.surface }]}>
         <IconTile icon="lock-closed" />
         <AppText role="heading" variant="heading" isCentered>
           See every week and month
@@ -49,6 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
-  preview: { gap: SPACING.md, pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
+  preview: { flex: 1, gap: SPACING.md },
   message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
 })

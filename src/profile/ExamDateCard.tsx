@@ -36,7 +36,7 @@ export function ExamDateCard({
           title={title}
           detail={joinDetails([
             dayCount > 0 && `${formatCount(dayCount, 'day')} to go`,
-            isEstimate ? 'our estimate, tap to change' : 'Tap to change',
+            isEstimate && 'our estimate',
           ])}
           hasChevron
           onPress={() => setIsPickerOpen(!isPickerOpen)}

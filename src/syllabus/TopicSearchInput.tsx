@@ -1,6 +1,8 @@
+import { useEffect } from 'react'
 import type { ReactNode } from 'react'
 
 import { Input } from '../ui/fields/Input'
+import { prepareSearchIndex } from './searchTopics'
 
 export function TopicSearchInput({
   query,
@@ -9,6 +11,8 @@ export function TopicSearchInput({
   query: string
   onChange(query: string): void
 }): ReactNode {
+  // Builds the index while the keyboard opens, not on the first keystroke.
+  useEffect(() => prepareSearchIndex(), [])
   return (
     <Input
       aria-label="Search topics"

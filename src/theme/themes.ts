@@ -83,7 +83,7 @@ export const DARK_THEME: Theme = {
     card: '#FFFFFF0F',
     cardBorder: '#FFFFFF1A',
     surface: '#18241F',
-    floatingSurface: '#18241FEB',
+    floatingSurface: '#22332CF0',
     frost: '#09110F59',
     inverseSurface: '#EAF3EF',
     scrim: '#00000099',

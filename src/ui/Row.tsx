@@ -25,5 +25,5 @@ export function Row({ gap = 'sm', justify, canWrap, style, ...props }: RowProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
 })

@@ -43,6 +43,8 @@ export function ScreenFrame({
               variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
               maxFontSizeMultiplier={1.3}
               numberOfLines={icon ? 1 : 3}
+              adjustsFontSizeToFit={icon !== undefined}
+              minimumFontScale={0.75}
             >
               {title}
             </AppText>

@@ -16,5 +16,5 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 24, marginBottom: -2 },
+  header: { minHeight: 24, marginTop: 2, marginBottom: -2 },
 })

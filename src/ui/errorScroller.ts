@@ -8,10 +8,10 @@ const ERROR_TOP_OFFSET = 140
 type ViewInstance = ComponentRef<typeof View>
 type ScrollViewInstance = Pick<ComponentRef<typeof ScrollView>, 'scrollTo'>
 
-/** The first three members are ref callbacks. */
 interface ErrorScroller {
   setScrollView(view: ScrollViewInstance | null): void
   setContentView(view: ViewInstance | null): void
+  /** Returns a function that removes `view`. */
   addErrorView(view: ViewInstance): () => void
   scrollToFirstError(): Promise<void>
 }
