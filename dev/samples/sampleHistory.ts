@@ -20,7 +20,7 @@ import { recordSampleTests } from './sampleTests'
 const HISTORY_DAYS = 90
 const PRIOR_CHAPTER_COUNT = 8
 const REST_DAY_OFFSETS = [13, 37, 38, 61, 76]
-const TOPICS_PER_DAY = [4, 4, 3, 5, 2, 4, 5, 3, 3]
+const TOPICS_PER_DAY = [2, 4, 3, 4, 4, 3, 4, 5, 5]
 const RELATIVE_RATES = { physics: 0.9, chemistry: 0.75, botany: 1.15, zoology: 1.1 }
 const TESTED_DAY_COUNT = 4
 

@@ -2,6 +2,13 @@ import { expect } from '@playwright/test'
 
 import { recordSampleTasks } from '../../../dev/samples/sampleTasks'
 import { journeyTest as test } from '../support/fixtures'
+import type { Phone } from '../support/phone'
+
+async function openMockTestForm(phone: Phone) {
+  await phone.openTab('Progress')
+  await phone.tap('Mock tests', 'radio')
+  await phone.tap('Add test')
+}
 
 test('a topic ticked, then revised the next day, reaches a second phone', async ({
   phone,
@@ -41,9 +48,7 @@ test('a timer, a task and a mock test saved offline reach an open second phone',
   await phone.tap('Add task')
   await phone.fillField('Title', 'Solve 40 questions')
   await phone.closeSheet('Save task')
-  await phone.openTab('Progress')
-  await phone.tap('Mock tests', 'radio')
-  await phone.tap('Add test')
+  await openMockTestForm(phone)
   await phone.fillField('Name', 'Full test 1')
   await phone.fillField('Total score', '548')
   await phone.closeSheet('Save test')
@@ -55,6 +60,18 @@ test('a timer, a task and a mock test saved offline reach an open second phone',
   await secondPhone.openTab('Progress')
   await secondPhone.tap('Mock tests', 'radio')
   await expect(secondPhone.getControl(/^Full test 1.*548/)).toBeVisible()
+})
+
+test('a refused Save scrolls its error into view on a small phone', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 320, height: 640 })
+  await phone.openAccount()
+  await openMockTestForm(phone)
+  await phone.fillField('Name', 'Full test 1')
+  await phone.fillField('Physics correct', 'x')
+
+  await phone.tap('Save test')
+
+  await expect(page.getByRole('alert').first()).toBeInViewport({ ratio: 1 })
 })
 
 test('a swipe to the right completes a task', async ({ phone }) => {

@@ -5,6 +5,8 @@ test('syllabus and search', async ({ phone, capture }) => {
   await phone.openAccount(recordSampleHistory)
   await phone.openTab('Syllabus')
   await capture('syllabus')
+  await phone.tap('Class 12', 'radio')
+  await capture('syllabus-class-12')
   await phone.tap('Botany', 'radio')
   await phone.tap(/^Molecular Basis of Inheritance,/)
   await capture('chapter')
@@ -48,13 +50,6 @@ test('notes and photos', async ({ page, phone, capture }) => {
   const jpegBase64 = (await page.screenshot({ type: 'jpeg' })).toString('base64')
   await phone.openChapter('Laws of Motion')
   await phone.tap(/^Impulse/)
-  await page.evaluate(() => {
-    smaran.photoPicker.pickPhoto = async () => ({ status: 'permission_denied' })
-  })
-  await phone.disableLongTimeouts()
-  await phone.tap('Take photo')
-  await capture('topic-camera-denied')
-
   await page.evaluate((photo) => {
     smaran.photoPicker.pickPhoto = async () => ({ status: 'picked', jpegBase64: photo })
   }, jpegBase64)
@@ -70,4 +65,12 @@ test('notes and photos', async ({ page, phone, capture }) => {
   await capture('photo-viewer')
   await phone.tap('Delete photo')
   await capture('photo-delete-sheet')
+  await phone.closeSheet('Delete')
+
+  await page.evaluate(() => {
+    smaran.photoPicker.pickPhoto = async () => ({ status: 'permission_denied' })
+  })
+  await phone.disableLongTimeouts()
+  await phone.tap('Take photo')
+  await capture('topic-camera-denied')
 })
