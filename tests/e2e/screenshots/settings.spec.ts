@@ -77,6 +77,7 @@ test('purchases that do not complete', async ({ page, phone, capture }) => {
   for (const [outcome, status] of Object.entries(statusByOutcome)) {
     await page.route('**/premium/verify', (route) => route.fulfill({ status, json: {} }))
     await phone.tap(/^Upgrade for/)
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' })
     await capture(`paywall-${outcome}`)
   }
 })
