@@ -20,5 +20,5 @@ export function BottomFade({ gapHeight }: { gapHeight: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 })

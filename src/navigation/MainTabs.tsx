@@ -19,7 +19,8 @@ export function MainTabs(): ReactNode {
     <Tab.Navigator
       initialRouteName="HomeTab"
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // With `freezeOnBlur`, react-native-progress would miss changes made on another screen.
+      screenOptions={{ headerShown: false }}
       // Android can blur the screens only from outside them, so `TabLayout` draws the tab bar.
       tabBar={() => null}
       layout={(props) => <TabLayout {...props} />}
@@ -37,7 +38,7 @@ function useRequestedScreen(): void {
   const { store } = useAccount()
   const router = useRouter()
   const screen = useAccountState((state) => state.requestedScreen)
-  // A tab that loses focus is frozen, so a sheet left open on it could never close.
+  // An open sheet would cover the requested screen, and may hold unsaved input.
   const isDeferred = useStore(modalCountStore, (count) => screen !== null && count > 0)
 
   useEffect(() => {

@@ -22,10 +22,7 @@ const Stack = createNativeStackNavigator<StackParams>()
 
 export function TabStack({ firstScreen }: { firstScreen: TabScreenName }): ReactNode {
   return (
-    <Stack.Navigator
-      initialRouteName={firstScreen}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
+    <Stack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Syllabus" component={SyllabusScreen} />
       <Stack.Screen name="Revisions" component={RevisionsScreen} />
       <Stack.Screen name="Home" component={HomeScreen} />
