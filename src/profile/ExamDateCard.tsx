@@ -27,6 +27,10 @@ export function ExamDateCard({
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const dayCount = countDaysBetween(today, examDate)
   const title = formatDate(examDate, 'full')
+  const detail = joinDetails([
+    dayCount > 0 && `${formatCount(dayCount, 'day')} to go`,
+    isEstimate && 'our estimate',
+  ])
   return (
     <>
       <ListCard>
@@ -34,10 +38,8 @@ export function ExamDateCard({
           aria-label={`Exam date, ${title}`}
           leading={<IconTile icon="calendar-outline" />}
           title={title}
-          detail={joinDetails([
-            dayCount > 0 && `${formatCount(dayCount, 'day')} to go`,
-            isEstimate && 'our estimate',
-          ])}
+          detail={detail}
+          accessibilityHint={detail}
           hasChevron
           onPress={() => setIsPickerOpen(!isPickerOpen)}
         />

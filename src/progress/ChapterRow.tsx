@@ -30,6 +30,7 @@ export const ChapterRow = memo(function ChapterRow({
   return (
     <Touchable
       aria-label={`${title}, ${completedCount} of ${topics.length} topics`}
+      accessibilityHint={describeQuestionFrequency(chapter)}
       onPress={() => onOpen(chapter)}
       style={styles.row}
     >

@@ -12,6 +12,7 @@ import { MockTestEditor } from './containers/MockTestEditor'
 import { MockTestResults } from './containers/MockTestResults'
 import { SyncBadge } from './containers/SyncBadge'
 import { UpcomingTestsSection } from './containers/UpcomingTestsSection'
+import { WeakAreasSection } from './containers/WeakAreasSection'
 import type { ProgressSection, ScreenProps } from './routes'
 import { useRouter } from './useRouter'
 
@@ -63,6 +64,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
               action={<Button icon="add" label="Add test" onPress={addTest} />}
             />
           )}
+          <WeakAreasSection />
           <UpcomingTestsSection />
         </>
       )}

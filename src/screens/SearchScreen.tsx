@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
+import { Keyboard } from 'react-native'
 
 import { isCompleted } from '../progress/topicProgress'
 import { useAccount, useAccountState } from '../state/hooks'
@@ -7,6 +8,7 @@ import { selectProgress } from '../state/selectors'
 import { setTopicCompleted } from '../state/topicActions'
 import { searchTopics } from '../syllabus/searchTopics'
 import { TOPICS } from '../syllabus/syllabus'
+import type { Topic } from '../syllabus/syllabus'
 import { TopicMatchRow } from '../syllabus/TopicMatchRow'
 import { TopicSearchInput } from '../syllabus/TopicSearchInput'
 import { formatCount } from '../text/formatNumber'
@@ -26,6 +28,12 @@ export function SearchScreen(): ReactNode {
   const matches = searchTopics(query)
   const hasQuery = query.trim() !== ''
 
+  function toggleTopic(topic: Topic, isChecked: boolean): void {
+    // The keyboard would cover the snackbar and its Undo.
+    Keyboard.dismiss()
+    void setTopicCompleted(account, topic, isChecked)
+  }
+
   return (
     <ListScreen
       title="Search"
@@ -41,7 +49,7 @@ export function SearchScreen(): ReactNode {
                 label={match.topic.title}
                 tone={match.topic.subjectId}
                 isChecked={isCompleted(progressByTopicId.get(match.topic.id))}
-                onChange={(isChecked) => setTopicCompleted(account, match.topic, isChecked)}
+                onChange={(isChecked) => toggleTopic(match.topic, isChecked)}
               />
             }
             hasChevron

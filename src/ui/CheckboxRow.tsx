@@ -22,6 +22,7 @@ export function CheckboxRow({
     <ListRow
       role="checkbox"
       aria-label={label}
+      accessibilityHint={detail}
       aria-checked={isChecked}
       leading={<CheckMark isChecked={isChecked} tone={tone} />}
       title={label}

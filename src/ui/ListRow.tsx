@@ -16,6 +16,7 @@ interface ListRowProps extends Pick<
   | 'aria-label'
   | 'aria-checked'
   | 'aria-expanded'
+  | 'accessibilityHint'
   | 'accessibilityActions'
   | 'onAccessibilityAction'
 > {

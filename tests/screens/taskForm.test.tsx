@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 
 import { TaskSheet } from '../../src/planner/TaskSheet'
@@ -91,6 +91,14 @@ it('refuses a time without a date', async () => {
   await pressButton('Save task')
 
   expect(screen.getByText('Pick a date for this time.')).toBeOnTheScreen()
+})
+
+it('leaves the time empty when its dialog is cancelled', async () => {
+  await pressButton('Due time, Add one to get a reminder')
+
+  await fireEvent(screen.getByLabelText('Due time picker'), 'close')
+
+  expect(screen.getByText('Add one to get a reminder')).toBeOnTheScreen()
 })
 
 it('announces an error', async () => {

@@ -69,7 +69,8 @@ export function SettingEditor({
           message="Extra revisions and Catch up stay within this time. It is half your daily goal until you change it."
           minutes={limitMinutes}
           {...REVISION_LIMIT_OPTIONS}
-          onSave={(value) => saveSetting(account, { name, value })}
+          // Saving the default unchanged would stop it from following the daily goal.
+          onSave={async (value) => value === limitMinutes || saveSetting(account, { name, value })}
           onClose={onClose}
         />
       )

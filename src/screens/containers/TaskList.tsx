@@ -1,4 +1,4 @@
-import { useCallback } from 'react'
+import { useCallback, useState } from 'react'
 import type { ReactNode } from 'react'
 
 import type { Task } from '../../planner/task'
@@ -7,6 +7,9 @@ import { useAccount, useAccountState } from '../../state/hooks'
 import { selectToday } from '../../state/selectors'
 import { deleteTask, setTaskDone } from '../../state/taskActions'
 import { ListCard } from '../../ui/ListCard'
+import { ListRow } from '../../ui/ListRow'
+
+const TASKS_PER_PAGE = 20
 
 export function TaskList({
   tasks,
@@ -17,6 +20,7 @@ export function TaskList({
 }): ReactNode {
   const account = useAccount()
   const today = useAccountState(selectToday)
+  const [visibleCount, setVisibleCount] = useState(TASKS_PER_PAGE)
   const handleSetDone = useCallback(
     (id: string, isDone: boolean) => setTaskDone(account, id, isDone),
     [account],
@@ -24,7 +28,7 @@ export function TaskList({
   const handleDelete = useCallback((id: string) => deleteTask(account, id), [account])
   return (
     <ListCard>
-      {tasks.map((task) => (
+      {tasks.slice(0, visibleCount).map((task) => (
         <TaskRow
           key={task.id}
           task={task}
@@ -34,6 +38,13 @@ export function TaskList({
           onEdit={onEdit}
         />
       ))}
+      {tasks.length > visibleCount && (
+        <ListRow
+          title="Show more tasks"
+          titleColor="accent"
+          onPress={() => setVisibleCount(visibleCount + TASKS_PER_PAGE)}
+        />
+      )}
     </ListCard>
   )
 }

@@ -23,7 +23,7 @@ export function TopicNotes({ topicId }: { topicId: string }): ReactNode {
   const note = useNote(topicId)
   const photos = usePhotos(topicId) ?? []
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null)
-  const [, runTask] = useExclusiveTask<PhotoSource>()
+  const [activeSource, runTask] = useExclusiveTask<PhotoSource>()
   const viewedPhoto = photos.find((photo) => photo.id === viewedPhotoId)
   const handleSave = useCallback(
     (draft: Note) => saveNote(account, topicId, draft),
@@ -60,6 +60,7 @@ export function TopicNotes({ topicId }: { topicId: string }): ReactNode {
       {photos.length > 0 && (
         <PhotoGrid photos={photos} onOpen={(photo) => setViewedPhotoId(photo.id)} />
       )}
+      {activeSource && <Spinner label="Adding photo" />}
       {viewedPhoto && (
         <PhotoViewer
           photo={viewedPhoto}

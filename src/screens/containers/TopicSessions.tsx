@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
@@ -6,15 +7,32 @@ import { useStudySessions } from '../../state/queryHooks'
 import { selectToday } from '../../state/selectors'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
+import { getTopic } from '../../syllabus/syllabus'
+import { formatCompactDuration, formatDuration } from '../../text/duration'
 import { formatRelativeDate } from '../../time/formatDate'
+import { Figure } from '../../ui/Figure'
+import { GlassCard } from '../../ui/GlassCard'
+import { ProgressBar } from '../../ui/ProgressBar'
 import { StudySessionEditor } from './StudySessionEditor'
 
 export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
   const today = useAccountState(selectToday)
   const sessions = useStudySessions({ topicId }) ?? []
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
+  const { estMinutes } = getTopic(topicId)
+  const totalMinutes = sumBy(sessions, (session) => session.minutes)
   return (
     <>
+      {sessions.length > 0 && (
+        <GlassCard>
+          <Figure
+            label="Time on this topic"
+            value={formatCompactDuration(totalMinutes)}
+            unit={`of about ${formatDuration(estMinutes)}`}
+          />
+          <ProgressBar ratio={totalMinutes / estMinutes} />
+        </GlassCard>
+      )}
       {sessions.length > 0 && (
         <StudySessionList
           title="Study sessions"

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import type { FieldValues } from 'react-hook-form'
@@ -30,11 +30,24 @@ export function PickerField<Values extends FieldValues>({
     fieldState,
   } = useController({ control: form.control, name })
   const [isOpen, setIsOpen] = useState(false)
+  // True while the field holds `initialValue` only because its picker was opened.
+  const isProvisionalRef = useRef(false)
 
   function togglePicker(): void {
     Keyboard.dismiss()
+    isProvisionalRef.current = value === null
     if (value === null) onChange(optional?.initialValue)
     setIsOpen(!isOpen)
+  }
+
+  function selectValue(selectedValue: string): void {
+    isProvisionalRef.current = false
+    onChange(selectedValue)
+  }
+
+  function closePicker(): void {
+    if (isProvisionalRef.current) onChange(null)
+    setIsOpen(false)
   }
 
   function clearValue(): void {
@@ -55,12 +68,7 @@ export function PickerField<Values extends FieldValues>({
         onClear={optional && clearValue}
       />
       {isOpen && value !== null && (
-        <LocalPicker
-          {...pickerProps}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
+        <LocalPicker {...pickerProps} value={value} onChange={selectValue} onClose={closePicker} />
       )}
     </Field>
   )
