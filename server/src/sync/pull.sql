@@ -10,7 +10,9 @@ FROM (
         FROM sync_records
         WHERE account_id = $1 AND version > $2
         ORDER BY version
-        LIMIT $3 + 1
+        -- The subquery hides the limit from the planner. Otherwise, expecting fewer rows than that,
+        -- it reads and sorts all of the account's remaining records for every page.
+        LIMIT (SELECT $3 + 1)
     ) AS candidates
     WINDOW by_version AS (ORDER BY version ROWS UNBOUNDED PRECEDING)
 ) AS measured
