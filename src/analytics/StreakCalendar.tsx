@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { G, Rect, Text } from 'react-native-svg'
 
-import { RADII, SPACING } from '../theme/scales'
+import { TEXT_STYLES } from '../theme/scales'
 import { useTheme } from '../theme/useTheme'
-import { formatDate } from '../time/formatDate'
-import { isInRange, listDates } from '../time/localDate'
+import { formatDate, formatRelativeDate } from '../time/formatDate'
+import { listDates } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
-import { AppText } from '../ui/AppText'
-import { listCalendarWeeks } from './calendarWeeks'
+import { AxisLabel } from '../ui/charts/AxisLabel'
+import { ChartFrame } from '../ui/charts/ChartFrame'
+import { listActiveRuns, listCalendarWeeks } from './calendarWeeks'
+
+const HEADER_HEIGHT = 20
+const ROW_HEIGHT = 33
+const PILL_HEIGHT = 29
 
 interface StreakCalendarProps {
   activeDates: ReadonlySet<LocalDate>
@@ -19,67 +24,76 @@ interface StreakCalendarProps {
 export function StreakCalendar({ activeDates, range, today }: StreakCalendarProps): ReactNode {
   const { colors } = useTheme()
   const dates = listDates(range)
+  const visibleActiveDates = new Set(dates.filter((date) => activeDates.has(date)))
   const weeks = dates.length === 7 ? [dates] : listCalendarWeeks(range)
-  const activeDateLabels = weeks
-    .flat()
-    .filter(isActive)
-    .map((date) => formatDate(date, 'dayMonth'))
+  const leadingCellCount = weeks.flat().indexOf(range.startDate)
+  const points = dates.map((date) => ({
+    description: `${formatRelativeDate(date, today)}: ${activeDates.has(date) ? 'counted' : 'not counted'}`,
+  }))
 
-  function isActive(date: LocalDate | undefined): boolean {
-    return date !== undefined && isInRange(date, range) && activeDates.has(date)
+  function getIndexAt({ x, y }: { x: number; y: number }, width: number): number {
+    const rowIndex = Math.max(0, Math.floor((y - HEADER_HEIGHT) / ROW_HEIGHT))
+    return rowIndex * 7 + Math.floor((x / width) * 7) - leadingCellCount
   }
 
-  function renderDay(date: LocalDate, index: number, week: LocalDate[]): ReactNode {
-    const pillStyle = [
-      { backgroundColor: colors.calendarFill },
-      !isActive(week[index - 1]) && styles.runStart,
-      !isActive(week[index + 1]) && styles.runEnd,
-    ]
+  function renderDay(date: LocalDate, x: number): ReactNode {
+    const { fontFamily, fontSize } = TEXT_STYLES[date === today ? 'labelStrong' : 'detail']
     return (
-      <View key={date} style={[styles.day, isActive(date) && pillStyle]}>
-        {isInRange(date, range) && (
-          <AppText variant={date === today ? 'labelStrong' : 'detail'}>
-            {formatDate(date, 'dayOfMonth')}
-          </AppText>
-        )}
-      </View>
+      <Text
+        key={date}
+        x={x}
+        y={PILL_HEIGHT / 2 + 4}
+        textAnchor="middle"
+        fill={colors.text}
+        fontFamily={fontFamily}
+        fontSize={fontSize}
+      >
+        {formatDate(date, 'dayOfMonth')}
+      </Text>
+    )
+  }
+
+  function renderPlot(width: number): ReactNode {
+    const cellWidth = width / 7
+    return (
+      <>
+        {weeks[0]?.map((date, index) => (
+          <AxisLabel
+            key={date}
+            x={cellWidth * (index + 0.5)}
+            y={12}
+            anchor="middle"
+            text={formatDate(date, 'weekday').charAt(0)}
+          />
+        ))}
+        {weeks.map((week, rowIndex) => (
+          <G key={week[0]} transform={`translate(0 ${HEADER_HEIGHT + rowIndex * ROW_HEIGHT})`}>
+            {listActiveRuns(week, visibleActiveDates).map(({ startIndex, dayCount }) => (
+              <Rect
+                key={startIndex}
+                x={cellWidth * startIndex}
+                width={cellWidth * dayCount}
+                height={PILL_HEIGHT}
+                rx={PILL_HEIGHT / 2}
+                fill={colors.calendarFill}
+              />
+            ))}
+            {week.map(
+              (date, index) => dates.includes(date) && renderDay(date, cellWidth * (index + 0.5)),
+            )}
+          </G>
+        ))}
+      </>
     )
   }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Streak days: ${activeDateLabels.join(', ') || 'none'}`}
-      style={styles.calendar}
-    >
-      <View style={styles.week}>
-        {weeks[0]?.map((date) => (
-          <AppText
-            key={date}
-            variant="caption"
-            color="textSecondary"
-            isCentered
-            style={styles.weekday}
-          >
-            {formatDate(date, 'weekday').charAt(0)}
-          </AppText>
-        ))}
-      </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
-          {week.map(renderDay)}
-        </View>
-      ))}
-    </View>
+    <ChartFrame
+      label="Streak days"
+      points={points}
+      height={HEADER_HEIGHT + weeks.length * ROW_HEIGHT}
+      getIndexAt={getIndexAt}
+      renderPlot={renderPlot}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  calendar: { gap: SPACING.xs },
-  week: { flexDirection: 'row' },
-  weekday: { flex: 1 },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 6 },
-  runStart: { borderTopLeftRadius: RADII.card, borderBottomLeftRadius: RADII.card },
-  runEnd: { borderTopRightRadius: RADII.card, borderBottomRightRadius: RADII.card },
-})

@@ -3,6 +3,12 @@ import { chunk } from 'es-toolkit'
 import { addDays, listDates } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 
+/** Consecutive active days within one week. */
+interface ActiveRun {
+  startIndex: number
+  dayCount: number
+}
+
 /** The whole Monday-to-Sunday weeks that cover `range`. */
 export function listCalendarWeeks(range: DateRange): LocalDate[][] {
   const startDate = getWeekStart(range.startDate)
@@ -13,4 +19,18 @@ export function listCalendarWeeks(range: DateRange): LocalDate[][] {
 export function getWeekStart(date: LocalDate): LocalDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7
   return addDays(date, -daysSinceMonday)
+}
+
+export function listActiveRuns(
+  week: LocalDate[],
+  activeDates: ReadonlySet<LocalDate>,
+): ActiveRun[] {
+  const runs: ActiveRun[] = []
+  for (const [index, date] of week.entries()) {
+    if (!activeDates.has(date)) continue
+    const lastRun = runs.at(-1)
+    if (lastRun && lastRun.startIndex + lastRun.dayCount === index) lastRun.dayCount += 1
+    else runs.push({ startIndex: index, dayCount: 1 })
+  }
+  return runs
 }

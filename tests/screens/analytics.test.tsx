@@ -45,7 +45,7 @@ describe('on the free plan', () => {
   it('gives each chart of the last 7 days a text alternative', () => {
     expect(getChart(/^Study time by day\. Sun 3 Jan: 0 min.*Today: 45 min$/)).toBeOnTheScreen()
     expect(getChart(/^Syllabus completion by day.*Today: 2 of 552 topics$/)).toBeOnTheScreen()
-    expect(getChart(/^Streak days: 7 Jan, 8 Jan, 9 Jan$/)).toBeOnTheScreen()
+    expect(getChart(/^Streak days.*6 Jan: not counted. Thu 7 Jan: counted/)).toBeOnTheScreen()
   })
 
   it('shows the value of the bar under a touch', async () => {

@@ -83,7 +83,7 @@ export function BarChart({
       label={label}
       points={points}
       height={height}
-      getIndexAt={(x, width) => Math.floor((x / width) * points.length)}
+      getIndexAt={({ x }, width) => Math.floor((x / width) * points.length)}
       renderPlot={renderPlot}
     />
   )

@@ -15,9 +15,9 @@ const TOOLTIP_VISIBLE_MS = 4000
 
 interface ChartFrameProps {
   label: string
-  points: ChartPoint[]
+  points: Pick<ChartPoint, 'description'>[]
   height: number
-  getIndexAt(x: number, width: number): number
+  getIndexAt(position: { x: number; y: number }, width: number): number
   renderPlot(width: number, touchedIndex: number | null): ReactNode
 }
 
@@ -35,7 +35,8 @@ export function ChartFrame({
   useTimeout(() => setTouchedIndex(null), TOOLTIP_VISIBLE_MS, touchedIndex)
 
   function selectPoint({ nativeEvent }: GestureResponderEvent): void {
-    setTouchedIndex(clamp(getIndexAt(nativeEvent.locationX, width), 0, points.length - 1))
+    const position = { x: nativeEvent.locationX, y: nativeEvent.locationY }
+    setTouchedIndex(clamp(getIndexAt(position, width), 0, points.length - 1))
   }
 
   return (

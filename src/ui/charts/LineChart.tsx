@@ -77,7 +77,7 @@ export function LineChart({ label, points }: { label: string; points: ChartPoint
       label={label}
       points={points}
       height={HEIGHT}
-      getIndexAt={(x, width) => Math.round((x - PLOT.left) / getPointSpacing(width))}
+      getIndexAt={({ x }, width) => Math.round((x - PLOT.left) / getPointSpacing(width))}
       renderPlot={renderPlot}
     />
   )
