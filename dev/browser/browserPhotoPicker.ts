@@ -16,4 +16,5 @@ export const browserPhotoPicker: PhotoPicker = {
     })
     return { status: 'picked', jpegBase64: base64 }
   },
+  recoverPhoto: async () => ({ status: 'cancelled' }),
 }

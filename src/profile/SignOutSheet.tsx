@@ -6,20 +6,16 @@ import { ModalLayer } from '../ui/sheets/ModalLayer'
 import { useSheet } from '../ui/sheets/useSheet'
 
 interface SignOutSheetProps {
-  pendingActionCount: number
+  unsyncedCount: number
   onConfirm(): void
   onClose(): void
 }
 
-export function SignOutSheet({
-  pendingActionCount,
-  onConfirm,
-  onClose,
-}: SignOutSheetProps): ReactNode {
+export function SignOutSheet({ unsyncedCount, onConfirm, onClose }: SignOutSheetProps): ReactNode {
   const sheet = useSheet(onClose)
   const message =
-    pendingActionCount > 0
-      ? `This phone has ${formatCount(pendingActionCount, 'change')} not backed up yet. Nothing is lost: syncing carries on when you sign in here again.`
+    unsyncedCount > 0
+      ? `This phone has ${formatCount(unsyncedCount, 'change')} not backed up yet. Nothing is lost: syncing carries on when you sign in here again.`
       : 'Your work stays on this phone and in your backup. Reminders stop until you sign in again.'
   return (
     <ModalLayer onRequestClose={sheet.close}>

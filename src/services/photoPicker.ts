@@ -8,4 +8,6 @@ export type PhotoPickResult =
 export interface PhotoPicker {
   /** The JPEG is downscaled and has no metadata. No copy stays outside the app's database. */
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>
+  /** The result of a `pickPhoto` call during which Android terminated the app. */
+  recoverPhoto(): Promise<PhotoPickResult>
 }

@@ -14,6 +14,7 @@ import { getOutboxCounts, requeueRejectedEntries } from '../storage/outbox'
 import { createRetryingJob } from '../sync/retryingJob'
 import type { Timestamp } from '../time/localDate'
 import type { Account, AccountState } from './account'
+import { recoverInterruptedPhoto } from './photoActions'
 import { transferPhotos } from './photoTransfers'
 import { verifyStoredReceipt } from './premiumActions'
 import { loadReadModels } from './readModels'
@@ -80,6 +81,7 @@ async function startAccount(
     },
   }
   const stopSubscriptions = startSubscriptions(account)
+  void recoverInterruptedPhoto(account)
   return account
 }
 

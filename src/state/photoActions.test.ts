@@ -61,3 +61,20 @@ it('explains an unreadable image', async () => {
 
   expect(device.getState().snackbar.title).toBe('That photo could not be read')
 })
+
+it('counts a photo that is waiting to upload as a pending change', async () => {
+  await pickPhoto(device)
+
+  expect(device.getState().pendingActionCount).toBe(1)
+})
+
+it('keeps a photo that was taken while the system terminated the app', async () => {
+  const { photoPicker } = device.services
+  photoPicker.pickPhoto = () => new Promise(() => {})
+  photoPicker.recoverPhoto = async () => ({ status: 'picked', jpegBase64: SAMPLE_JPEG_BASE64 })
+  void addPhoto(device.account, IMPULSE.id, 'camera')
+
+  const restartedDevice = await restartDevice(device)
+
+  await expect.poll(() => readPhotos(restartedDevice)).toHaveLength(1)
+})

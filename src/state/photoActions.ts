@@ -1,6 +1,6 @@
 import type { RecordDraft } from '../api/types'
 import { MAX_PHOTOS_PER_TOPIC } from '../notes/photo'
-import type { PhotoSource } from '../services/photoPicker'
+import type { PhotoPickResult, PhotoSource } from '../services/photoPicker'
 import { deletePhotoData, findPhoto, insertPhoto, listTopicPhotos } from '../storage/photoStore'
 import type { StoredPhoto } from '../storage/photoStore'
 import type { Account } from './account'
@@ -11,9 +11,24 @@ export async function addPhoto(
   topicId: string,
   source: PhotoSource,
 ): Promise<void> {
-  const { services, store } = account
+  await runAction(account, () => ({ localState: { photoTopicId: topicId } }))
+  await handlePickResult(account, topicId, account.services.photoPicker.pickPhoto(source))
+}
+
+/** Android can terminate the app while the camera is open, and keeps the photo for the next start. */
+export async function recoverInterruptedPhoto(account: Account): Promise<void> {
+  const topicId = account.store.getState().localState.photoTopicId
+  if (topicId) await handlePickResult(account, topicId, account.services.photoPicker.recoverPhoto())
+}
+
+async function handlePickResult(
+  account: Account,
+  topicId: string,
+  pendingResult: Promise<PhotoPickResult>,
+): Promise<void> {
+  const { store } = account
   try {
-    const result = await services.photoPicker.pickPhoto(source)
+    const result = await pendingResult
     if (result.status === 'picked') await storePhoto(account, topicId, result.jpegBase64)
     if (result.status === 'permission_denied') {
       const detail = 'Allow it for Smaran in your phone’s settings, or choose from your gallery.'
@@ -25,6 +40,7 @@ export async function addPhoto(
       snackbar: { title: 'That photo could not be read', detail: 'Try another one.' },
     })
   }
+  await runAction(account, () => ({ localState: { photoTopicId: null } }))
 }
 
 export async function deletePhoto(account: Account, id: string): Promise<void> {

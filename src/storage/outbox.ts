@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm'
 import type { RecordKey, SyncRecord } from '../api/types'
 import type { Queries } from './database'
 import { selectKeys } from './recordQueries'
-import { outbox, records } from './schema'
+import { outbox, photos, records } from './schema'
 
 export interface OutboxEntry {
   sequence: number
@@ -66,10 +66,13 @@ export async function requeueRejectedEntries(queries: Queries): Promise<void> {
     .where(isNotNull(outbox.rejectionReason))
 }
 
+/** A photo enters the outbox only after its upload, so until then it counts as one action. */
 export async function getOutboxCounts(queries: Queries): Promise<OutboxCounts> {
+  const queuedActionCount = sql`count(DISTINCT ${outbox.actionId}) FILTER (WHERE ${isNull(outbox.rejectionReason)})`
+  const pendingPhotoCount = sql`(SELECT count(*) FROM ${photos} WHERE ${eq(photos.uploadStatus, 'pending')})`
   const [counts] = await queries
     .select({
-      pendingActionCount: sql<number>`count(DISTINCT ${outbox.actionId}) FILTER (WHERE ${isNull(outbox.rejectionReason)})`,
+      pendingActionCount: sql<number>`${queuedActionCount} + ${pendingPhotoCount}`,
       rejectedRecordCount: sql<number>`count(${outbox.rejectionReason})`,
     })
     .from(outbox)

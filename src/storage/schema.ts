@@ -49,6 +49,8 @@ export const localState = sqliteTable('local_state', {
   lastSyncedAt: integer('last_synced_at'),
   premiumExpiresAt: integer('premium_expires_at'),
   unverifiedReceipt: text('unverified_receipt', { mode: 'json' }).$type<PurchaseReceipt>(),
+  /** The topic that the open photo picker adds to. */
+  photoTopicId: text('photo_topic_id'),
   timer: text('timer', { mode: 'json' }).$type<StudyTimer>(),
 })
 

@@ -52,6 +52,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     network: createFakeNetwork(server),
     notifier: createFakeNotifier(),
     photoPicker: {
+      recoverPhoto: async (): Promise<PhotoPickResult> => ({ status: 'cancelled' }),
       pickPhoto: async (): Promise<PhotoPickResult> => ({
         status: 'picked',
         jpegBase64: SAMPLE_JPEG_BASE64,

@@ -17,7 +17,9 @@ export function DataSettings(): ReactNode {
   const router = useRouter()
   const isPremium = useAccountState(selectIsPremium)
   const isOnline = useAccountState((state) => state.isOnline)
-  const pendingActionCount = useAccountState((state) => state.pendingActionCount)
+  const unsyncedCount = useAccountState(
+    (state) => state.pendingActionCount + state.rejectedRecordCount,
+  )
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
 
@@ -45,7 +47,7 @@ export function DataSettings(): ReactNode {
       </ListCard>
       {openSheet === 'signOut' && (
         <SignOutSheet
-          pendingActionCount={pendingActionCount}
+          unsyncedCount={unsyncedCount}
           onConfirm={() => signOut(app, account)}
           onClose={closeSheet}
         />

@@ -10,6 +10,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }))
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -104,4 +105,16 @@ it('picks from the gallery without the camera permission', async () => {
   picker.launchImageLibraryAsync.mockImplementation(pickOriginal)
 
   expect(await nativePhotoPicker.pickPhoto('gallery')).toEqual(SMALL_JPEG_RESULT)
+})
+
+it('recovers the photo that Android kept', async () => {
+  picker.getPendingResultAsync.mockImplementation(pickOriginal)
+
+  expect(await nativePhotoPicker.recoverPhoto()).toEqual(SMALL_JPEG_RESULT)
+})
+
+it('recovers nothing without a pending result', async () => {
+  picker.getPendingResultAsync.mockResolvedValue(null)
+
+  expect(await nativePhotoPicker.recoverPhoto()).toEqual({ status: 'cancelled' })
 })

@@ -1,12 +1,14 @@
 import { File } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
+import type { ImagePickerResult } from 'expo-image-picker'
 
-import type { PhotoPicker } from '../photoPicker'
+import type { PhotoPicker, PhotoPickResult } from '../photoPicker'
 
 interface JpegOptions {
   maxEdgePixels: number
@@ -32,17 +34,25 @@ export const nativePhotoPicker: PhotoPicker = {
     }
 
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync
-    const { assets } = await launchPicker({ mediaTypes: 'images' })
-    const asset = assets?.[0]
-    if (!asset) return { status: 'cancelled' }
-
-    try {
-      return { status: 'picked', jpegBase64: await encodeJpegBase64(asset.uri) }
-    } finally {
-      // `asset.uri` is the picker's copy in the cache, never the gallery's original.
-      new File(asset.uri).delete()
-    }
+    return readPickerResult(await launchPicker({ mediaTypes: 'images' }))
   },
+
+  async recoverPhoto() {
+    const result = await getPendingResultAsync()
+    return result && 'assets' in result ? readPickerResult(result) : { status: 'cancelled' }
+  },
+}
+
+async function readPickerResult({ assets }: ImagePickerResult): Promise<PhotoPickResult> {
+  const asset = assets?.[0]
+  if (!asset) return { status: 'cancelled' }
+
+  try {
+    return { status: 'picked', jpegBase64: await encodeJpegBase64(asset.uri) }
+  } finally {
+    // `asset.uri` is the picker's copy in the cache, never the gallery's original.
+    new File(asset.uri).delete()
+  }
 }
 
 async function encodeJpegBase64(sourceUri: string): Promise<string> {

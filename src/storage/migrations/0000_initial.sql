@@ -5,6 +5,7 @@ CREATE TABLE `local_state` (
 	`last_synced_at` integer,
 	`premium_expires_at` integer,
 	`unverified_receipt` text,
+	`photo_topic_id` text,
 	`timer` text
 );
 --> statement-breakpoint
