@@ -7,7 +7,6 @@ import type { LocalState } from '../storage/localState'
 import { getOutboxCounts } from '../storage/outbox'
 import { saveChanges } from '../storage/recordWrites'
 import type { RecordChanges } from '../storage/recordWrites'
-import type { StudyTimer } from '../study/timer'
 import type { LocalDate, Timestamp } from '../time/localDate'
 import type { Account, AccountState, SnackbarMessage } from './account'
 import { findMilestone } from './findMilestone'
@@ -25,7 +24,7 @@ export interface ActionContext {
 
 export interface ActionResult extends RecordChanges {
   localState?: Partial<LocalState>
-  /** Shown in the snackbar, with Undo when the action changed records. */
+  /** Shown in the snackbar, with Undo when the action changed records or the timer. */
   message?: Omit<SnackbarMessage, 'undo'>
 }
 
@@ -110,10 +109,11 @@ async function applyAction(
     changes.localState = { ...state.localState, ...result.localState }
   }
   if (result.message) {
-    const timerChange = { before: selectTimer(state), after: result.localState?.timer }
-    const undo = (): Promise<boolean> => undoAction(account, inverseChanges, timerChange)
-    changes.snackbar = savedRecords.length > 0 ? { ...result.message, undo } : result.message
-    changes.milestone = findMilestone(state, { ...state, ...changes }, savedRecords)
+    const nextState = { ...state, ...changes }
+    const undo = (): Promise<boolean> => undoAction(account, inverseChanges, state, nextState)
+    const canUndo = savedRecords.length > 0 || selectTimer(nextState) !== selectTimer(state)
+    changes.snackbar = canUndo ? { ...result.message, undo } : result.message
+    changes.milestone = findMilestone(state, nextState, savedRecords)
   }
   return changes
 }
@@ -122,11 +122,12 @@ async function applyAction(
 function undoAction(
   account: Account,
   inverseChanges: RecordChanges,
-  timerChange: { before: StudyTimer | null; after: StudyTimer | null | undefined },
+  previousState: AccountState,
+  nextState: AccountState,
 ): Promise<boolean> {
   return runAction(account, ({ state }) =>
-    isEqual(selectTimer(state), timerChange.after)
-      ? { ...inverseChanges, localState: { timer: timerChange.before } }
+    isEqual(selectTimer(state), selectTimer(nextState))
+      ? { ...inverseChanges, localState: { timer: selectTimer(previousState) } }
       : inverseChanges,
   )
 }

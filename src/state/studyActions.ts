@@ -48,7 +48,14 @@ export function saveTimer(account: Account, correctedMinutes?: number): Promise<
 }
 
 export function discardTimer(account: Account): Promise<boolean> {
-  return runAction(account, () => ({ localState: { timer: null } }))
+  return runAction(account, ({ state }) => {
+    const timer = selectTimer(state)
+    if (!timer) return null
+    return {
+      localState: { timer: null },
+      message: { title: getStudyTitle(timer.topicId), detail: 'Timer discarded' },
+    }
+  })
 }
 
 /** The caller supplies the id, so saving twice writes one study session. */

@@ -53,7 +53,7 @@ describe('stopping the timer', () => {
 
     await stopTimer(device.account)
 
-    expect(device.getState().snackbar).toEqual({
+    expect(device.getState().snackbar).toMatchObject({
       title: 'Impulse',
       detail: 'Under a minute, so nothing was saved',
     })
@@ -197,6 +197,15 @@ describe('the 10-hour cap', () => {
     await saveTimer(device.account, minutes)
 
     expect(getMinutesByDate(device)).toEqual({ '2027-01-09': minutes })
+  })
+
+  it('restores a discarded timer on Undo', async () => {
+    const device = await runTimer(3000)
+    await discardTimer(device.account)
+
+    await undoLastAction(device)
+
+    expect(selectTimer(device.getState())).toMatchObject({ topicId: IMPULSE.id })
   })
 
   it('removes a discarded timer without saving it', async () => {
