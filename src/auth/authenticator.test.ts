@@ -45,6 +45,14 @@ it('reports a 403 as a missing premium plan', async () => {
   expect(listeners.onPremiumRequired).toHaveBeenCalledOnce()
 })
 
+it('ignores a 403 from a proxy', async () => {
+  interceptNextRequest(services, PULL, () => new Response('Forbidden', { status: 403 }))
+
+  await sendPull()
+
+  expect(listeners.onPremiumRequired).not.toHaveBeenCalled()
+})
+
 it('returns a 410 whose body is not JSON as a failed response', async () => {
   interceptNextRequest(services, PULL, () => new Response('Gone', { status: 410 }))
 

@@ -50,11 +50,10 @@ export function createAuthenticator(
   async function sendWithToken(request: HttpRequest): Promise<Response> {
     const headers = { ...request.headers, authorization: `Bearer ${credentials.accessToken}` }
     const response = await sendRequest(services.network, { ...request, headers })
-    if (response.status === 403 && !isClosed) listeners.onPremiumRequired()
-    if (response.status === 410) {
-      const [, body] = await attemptAsync<ErrorBody, unknown>(() => response.clone().json())
-      reportDeletion(body?.accountId)
+    if (response.status === 403 && (await readErrorBody(response)) && !isClosed) {
+      listeners.onPremiumRequired()
     }
+    if (response.status === 410) reportDeletion((await readErrorBody(response))?.accountId)
     return response
   }
 
@@ -86,4 +85,10 @@ export function createAuthenticator(
       return storageMutex.waitForUnlock()
     },
   }
+}
+
+/** `null` when the body is not JSON, as in a response from a proxy. */
+async function readErrorBody(response: Response): Promise<Partial<ErrorBody> | null> {
+  const [, body] = await attemptAsync<Partial<ErrorBody>, unknown>(() => response.clone().json())
+  return body
 }
