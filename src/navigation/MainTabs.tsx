@@ -19,7 +19,6 @@ export function MainTabs(): ReactNode {
     <Tab.Navigator
       initialRouteName="HomeTab"
       backBehavior="initialRoute"
-      // With `freezeOnBlur`, react-native-progress would miss changes made on another screen.
       screenOptions={{ headerShown: false }}
       // Android can blur the screens only from outside them, so `TabLayout` draws the tab bar.
       tabBar={() => null}

@@ -17,12 +17,17 @@ import { StudyTimeScreen } from '../screens/StudyTimeScreen'
 import { SyllabusScreen } from '../screens/SyllabusScreen'
 import { TopicScreen } from '../screens/TopicScreen'
 import { UpcomingTestScreen } from '../screens/UpcomingTestScreen'
+import { FocusedUpdates } from './FocusedUpdates'
 
 const Stack = createNativeStackNavigator<StackParams>()
 
 export function TabStack({ firstScreen }: { firstScreen: TabScreenName }): ReactNode {
   return (
-    <Stack.Navigator initialRouteName={firstScreen} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={firstScreen}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <FocusedUpdates>{children}</FocusedUpdates>}
+    >
       <Stack.Screen name="Syllabus" component={SyllabusScreen} />
       <Stack.Screen name="Revisions" component={RevisionsScreen} />
       <Stack.Screen name="Home" component={HomeScreen} />

@@ -1,14 +1,18 @@
 import { invariant } from 'es-toolkit'
-import { createContext, use, useEffect, useState } from 'react'
-import { useStore } from 'zustand'
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react'
 
 import type { RecordType } from '../api/types'
+import type { Unsubscribe } from '../services/device'
 import type { Queries } from '../storage/database'
 import type { Account, AccountState } from './account'
 import type { AppInstance } from './app'
 
 export const AppContext = createContext<AppInstance | null>(null)
 export const AccountContext = createContext<Account | null>(null)
+/** Replaces `store.subscribe` for the components below its provider. */
+export const StoreSubscriptionContext = createContext<
+  ((listener: () => void) => Unsubscribe) | null
+>(null)
 
 export function useApp(): AppInstance {
   const app = use(AppContext)
@@ -23,7 +27,9 @@ export function useAccount(): Account {
 }
 
 export function useAccountState<Value>(selector: (state: AccountState) => Value): Value {
-  return useStore(useAccount().store, selector)
+  const { store } = useAccount()
+  const subscribe = use(StoreSubscriptionContext) ?? store.subscribe
+  return useSyncExternalStore(subscribe, () => selector(store.getState()))
 }
 
 /** One id for the lifetime of a form, so that submitting it twice writes one record. */

@@ -32,6 +32,15 @@ it('renders no other topic or chapter row for a tick and its sync', async () => 
   expect(texts).not.toContain('Gravitation')
 })
 
+it('renders nothing on another tab for a tick', async () => {
+  await renderSignedInApp()
+  await openLawsOfMotionChapter()
+
+  const texts = await listRenderedTexts(() => pressControl('checkbox', 'Impulse'))
+
+  expect(texts).not.toContain('Level 1')
+})
+
 it('renders no other revision row for Done', async () => {
   await renderSignedInApp({
     arrange: (device) => completeTopicsOn(device, '2027-01-08', [IMPULSE, BUFFER_SOLUTIONS]),
