@@ -31,7 +31,7 @@ const LAYERS = [
   ['theme', 'text', 'time'],
 ]
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**']
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'playwright.config.ts']
 
 function toPaths(directories) {
   return directories.map((directory) => `src/${directory}`)

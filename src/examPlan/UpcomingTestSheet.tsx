@@ -26,9 +26,11 @@ export function UpcomingTestSheet({
   onClose,
 }: UpcomingTestSheetProps): ReactNode {
   const { name = '', scheduledOn = addDays(today, 7), chapterIds = [] } = test ?? {}
+  // A test whose date has passed may keep that date.
+  const minimumDate = scheduledOn < today ? scheduledOn : today
   const form = useForm<UpcomingTestDetails>({
     defaultValues: { name, scheduledOn, chapterIds },
-    resolver: yupResolver(createUpcomingTestSchema(today)),
+    resolver: yupResolver(createUpcomingTestSchema(minimumDate)),
   })
   return (
     <FormSheet
@@ -45,7 +47,7 @@ export function UpcomingTestSheet({
         name="scheduledOn"
         label="Date"
         mode="date"
-        minimumDate={today}
+        minimumDate={minimumDate}
         formatValue={(date) => formatRelativeDate(date, today)}
       />
       <ChaptersField form={form} name="chapterIds" label="Chapters" />

@@ -6,11 +6,13 @@ import { testNameSchema } from '../mockTests/mockTestForm'
 import { createFieldSchema } from '../text/fieldSchemas'
 import type { LocalDate } from '../time/localDate'
 
-export function createUpcomingTestSchema(today: LocalDate): ObjectSchema<UpcomingTestDetails> {
+export function createUpcomingTestSchema(
+  minimumDate: LocalDate,
+): ObjectSchema<UpcomingTestDetails> {
   return object({
     name: testNameSchema,
     scheduledOn: createFieldSchema((date) =>
-      date >= today ? null : 'Pick today or a later date.',
+      date >= minimumDate ? null : 'Pick today or a later date.',
     ),
     chapterIds: array(string().defined()).defined().min(1, 'Pick at least one chapter.'),
   })
