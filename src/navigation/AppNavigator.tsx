@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
 
-import { ErrorScreen } from '../screens/ErrorScreen'
+import { StorageErrorScreen } from '../screens/StorageErrorScreen'
 import { WelcomeScreen } from '../screens/WelcomeScreen'
-import { retryStartup } from '../state/authActions'
 import { AccountContext, useApp } from '../state/hooks'
 import { Backdrop } from '../ui/Backdrop'
+import { HeroBackdrop } from '../ui/HeroBackdrop'
 import { AccountNavigator } from './AccountNavigator'
 
 export function AppNavigator(): ReactNode {
@@ -16,10 +16,12 @@ export function AppNavigator(): ReactNode {
     case 'starting':
       return <Backdrop />
     case 'storage_failed':
-      return <ErrorScreen title="Your data could not be opened" onRetry={() => retryStartup(app)} />
+      return <StorageErrorScreen />
     case 'signed_out':
       return <WelcomeScreen reason={phase.reason} isBusy={false} />
-    case 'switching':
+    case 'signing_out':
+      return <HeroBackdrop />
+    case 'signing_in':
       return <WelcomeScreen reason={null} isBusy />
     case 'signed_in':
       return (

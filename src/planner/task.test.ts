@@ -30,13 +30,13 @@ it('ignores a status record whose task has not arrived', () => {
 })
 
 it('reads the due time in the local time zone', () => {
-  expect(getDueTimestamp(createTask({ dueTime: '18:00' }))).toBe(
+  expect(getDueTimestamp(createTask({ dueTime: '18:00' }), '00:00')).toBe(
     Date.parse('2027-01-09T18:00+05:30'),
   )
 })
 
 it('has no due timestamp without a time', () => {
-  expect(getDueTimestamp(createTask({ dueTime: null }))).toBeNull()
+  expect(getDueTimestamp(createTask({ dueTime: null }), '00:00')).toBeNull()
 })
 
 it.each([
@@ -44,4 +44,10 @@ it.each([
   ['done', false],
 ] as const)('matches the title of a task with status %s: %s', (status, expected) => {
   expect(hasOpenTask([createTask({ title: 'Optics', status })], 'Optics')).toBe(expected)
+})
+
+it('is due after midnight when its time is before the day start', () => {
+  const task = createTask({ dueOn: '2027-01-09', dueTime: '02:00' })
+
+  expect(getDueTimestamp(task, '04:00')).toBe(Date.parse('2027-01-10T02:00+05:30'))
 })

@@ -1,6 +1,6 @@
 import type { RecordOf, TaskDetails, TaskStatus } from '../api/types'
-import { toTimestamp } from '../time/localDate'
-import type { Timestamp } from '../time/localDate'
+import { addDays, toTimestamp } from '../time/localDate'
+import type { LocalTime, Timestamp } from '../time/localDate'
 
 export interface Task extends TaskDetails, TaskStatus {
   id: string
@@ -24,9 +24,13 @@ export function buildTasks(
   }))
 }
 
-/** `null` unless the task has both a date and a time. */
-export function getDueTimestamp({ dueOn, dueTime }: Task): Timestamp | null {
-  return dueOn !== null && dueTime !== null ? toTimestamp(dueOn, dueTime) : null
+/** `null` without a date and a time. A time before `dayStartTime` falls at the end of `dueOn`. */
+export function getDueTimestamp(
+  { dueOn, dueTime }: Task,
+  dayStartTime: LocalTime,
+): Timestamp | null {
+  if (dueOn === null || dueTime === null) return null
+  return toTimestamp(dueTime < dayStartTime ? addDays(dueOn, 1) : dueOn, dueTime)
 }
 
 export function hasOpenTask(tasks: Task[], title: string): boolean {

@@ -1,17 +1,19 @@
 import { differenceBy, differenceWith, isEqual } from 'es-toolkit'
 
 import type { Notifier, ScheduledNotification } from '../services/notifier'
+import type { Timestamp } from '../time/localDate'
 
-/** Makes the pending notifications equal `reminders`, touching only those that differ. */
+/** Cancels what `reminders` omits, and schedules each future reminder that is new or changed. */
 export async function reconcileReminders(
   notifier: Notifier,
   reminders: ScheduledNotification[],
+  now: Timestamp,
 ): Promise<void> {
   const pendingReminders = await notifier.listScheduled()
   for (const { id } of differenceBy(pendingReminders, reminders, (reminder) => reminder.id)) {
     await notifier.cancel(id)
   }
   for (const { id, at, title, body } of differenceWith(reminders, pendingReminders, isEqual)) {
-    await notifier.schedule(id, at, title, body)
+    if (at > now) await notifier.schedule(id, at, title, body)
   }
 }

@@ -117,7 +117,11 @@ describe('task reminders', () => {
     ])
   })
 
-  it.each<Partial<Task>>([{ status: 'done' }, { dueTime: null }, { dueTime: '10:30' }])(
+  it('keeps a reminder listed until its task is due', () => {
+    expect(listRemindersAt('10:00', { tasks: [createTask({ dueTime: '10:15' })] })).toHaveLength(1)
+  })
+
+  it.each<Partial<Task>>([{ status: 'done' }, { dueTime: null }, { dueTime: '10:00' }])(
     'lists none at 10:00 for a task with %j',
     (overrides) => {
       expect(listRemindersAt('10:00', { tasks: [createTask(overrides)] })).toEqual([])

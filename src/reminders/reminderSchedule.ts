@@ -27,8 +27,8 @@ export interface ReminderInput {
 
 /** Every reminder that should be pending, assuming that the app is not opened again. */
 export function listReminders(input: ReminderInput, now: Timestamp): ScheduledNotification[] {
-  const reminders = [...listDailyReminders(input, now), ...listTaskReminders(input.tasks)]
-  return reminders.filter(({ at }) => at > now).slice(0, MAX_REMINDER_COUNT)
+  const dailyReminders = listDailyReminders(input, now).filter(({ at }) => at > now)
+  return [...dailyReminders, ...listTaskReminders(input, now)].slice(0, MAX_REMINDER_COUNT)
 }
 
 export function isTaskReminder(reminderId: string): boolean {
@@ -52,15 +52,19 @@ function listDailyReminders(input: ReminderInput, now: Timestamp): ScheduledNoti
   })
 }
 
-function listTaskReminders(tasks: Task[]): ScheduledNotification[] {
+// Android can deliver late, so a reminder stays listed until its task is due, and its text names
+// the clock time instead of the time left.
+function listTaskReminders(
+  { tasks, dayStartTime }: ReminderInput,
+  now: Timestamp,
+): ScheduledNotification[] {
   const reminders = tasks.flatMap((task) => {
-    const dueAt = getDueTimestamp(task)
-    if (task.status === 'done' || dueAt === null) return []
+    const dueAt = getDueTimestamp(task, dayStartTime)
+    if (task.status === 'done' || dueAt === null || dueAt <= now) return []
     return {
       id: TASK_ID_PREFIX + task.id,
       at: dueAt - TASK_LEAD_MINUTES * MS_PER_MINUTE,
       title: task.title,
-      // Android can deliver late, so the text names the clock time, not the time left.
       body: `Due at ${formatTime(toLocalTime(dueAt))}`,
     }
   })

@@ -3,13 +3,25 @@ import type { ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { StatusScreen } from '../ui/StatusScreen'
 
-export function ErrorScreen({ title, onRetry }: { title: string; onRetry(): void }): ReactNode {
+interface ErrorScreenProps {
+  title: string
+  /** Further actions, below Retry. */
+  children?: ReactNode
+  onRetry(): void
+}
+
+export function ErrorScreen({ title, children, onRetry }: ErrorScreenProps): ReactNode {
   return (
     <StatusScreen
       illustration="warning"
       title={title}
-      message="Nothing you saved is lost. If trying again does not help, restart your phone."
-      action={<Button icon="refresh" label="Retry" onPress={onRetry} />}
+      message="Nothing has been deleted. If trying again does not help, restart your phone."
+      action={
+        <>
+          <Button icon="refresh" label="Retry" onPress={onRetry} />
+          {children}
+        </>
+      }
     />
   )
 }

@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar'
-import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -40,16 +39,8 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
     { backgroundColor: colors.heroFill, borderColor: colors.heroTrack },
   ]
   const message = reason ? REASON_MESSAGES[reason] : undefined
-  const [hasStartedSignIn, setHasStartedSignIn] = useState(false)
   useAnnouncement(message)
 
-  function startSignIn(): void {
-    setHasStartedSignIn(true)
-    void signIn(app)
-  }
-
-  // A sign-out is in progress, and its reason is not known yet.
-  if (isBusy && !hasStartedSignIn) return <HeroBackdrop />
   return (
     <View style={styles.fill}>
       <StatusBar style="light" />
@@ -78,11 +69,11 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
                 {message}
               </AppText>
               {reason !== 'account_deleted' && (
-                <Button variant="onHero" size="small" label="Retry" onPress={startSignIn} />
+                <Button variant="onHero" size="small" label="Retry" onPress={() => signIn(app)} />
               )}
             </Row>
           )}
-          <GoogleButton isBusy={isBusy} onPress={startSignIn} />
+          <GoogleButton isBusy={isBusy} onPress={() => signIn(app)} />
           <Row gap="xs" justify="center" canWrap>
             <AppText variant="detail" color="onHero" isCentered>
               Works offline. Your data is never shared.

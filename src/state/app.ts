@@ -12,8 +12,8 @@ export type AppPhase =
   | { name: 'starting' }
   | { name: 'storage_failed' }
   | { name: 'signed_out'; reason: SignOutReason | null }
-  /** A sign-in or a sign-out is in progress. */
-  | { name: 'switching' }
+  | { name: 'signing_in' }
+  | { name: 'signing_out' }
   | { name: 'signed_in'; account: Account }
 
 /** The state that exists with or without an account. */

@@ -35,9 +35,20 @@ export async function retryStartup(app: AppInstance): Promise<void> {
   await restoreSignIn(app)
 }
 
+/** For a database file that cannot be opened. The first sync refills the new one. */
+export async function replaceLocalDatabase(app: AppInstance): Promise<void> {
+  if (app.store.getState().phase.name !== 'storage_failed') return
+  setPhase(app, { name: 'starting' })
+  await runTransition(app, async () => {
+    const credentials = await loadCredentials(app.services.secureStorage)
+    if (credentials) await deleteLocalAccount(app.services, credentials.accountId)
+  })
+  await restoreSignIn(app)
+}
+
 export async function signIn(app: AppInstance): Promise<void> {
   if (app.store.getState().phase.name !== 'signed_out') return
-  setPhase(app, { name: 'switching' })
+  setPhase(app, { name: 'signing_in' })
   try {
     await signInWithGoogle(app.services)
   } catch (error) {
@@ -45,7 +56,7 @@ export async function signIn(app: AppInstance): Promise<void> {
     return setPhase(app, { name: 'signed_out', reason })
   }
   // Android can destroy the activity, which closes this instance, while Google's page is open.
-  if (app.store.getState().phase.name === 'switching') await restoreSignIn(app)
+  if (app.store.getState().phase.name === 'signing_in') await restoreSignIn(app)
 }
 
 /** Keeps the database: it holds pending changes, and history that the free backup has trimmed. */
@@ -80,10 +91,10 @@ function endSignIn(
       return deleteLocalAccount(services, accountId).catch(console.error)
     }
 
-    setPhase(app, { name: 'switching' })
+    setPhase(app, { name: 'signing_out' })
     await phase.account.close()
     // A failing notification service must not keep the account on the phone.
-    await reconcileReminders(services.notifier, []).catch(console.error)
+    await reconcileReminders(services.notifier, [], services.clock.now()).catch(console.error)
     await services.fileExporter.deleteExports()
     if (reason === 'account_deleted') await deleteLocalAccount(services, accountId)
     // Last, so that an interrupted deletion meets the 410 again at the next start.

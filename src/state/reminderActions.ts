@@ -9,10 +9,9 @@ export async function updateReminders({ services, store }: Account): Promise<voi
   const notificationPermission = await notifier.permission()
   store.setState({ notificationPermission })
   if (notificationPermission !== 'granted') return
-  await reconcileReminders(
-    notifier,
-    listReminders(selectReminderInput(store.getState()), clock.now()),
-  )
+  const now = clock.now()
+  const reminders = listReminders(selectReminderInput(store.getState()), now)
+  await reconcileReminders(notifier, reminders, now)
 }
 
 /** Prompts only when the system still allows a prompt. */

@@ -73,6 +73,19 @@ describe('a secure store that fails at launch', () => {
   })
 })
 
+it('replaces an unreadable database with the backup after a confirmation', async () => {
+  allowConsoleMessage(/file is not a database/)
+  const services = createTestServices()
+  await (await openDevice(services)).close()
+  for (const file of services.databaseFiles.filesByName.values()) file.key = 'another key'
+  await renderApp(services)
+
+  await pressButton('Start again from my backup')
+  await pressButton('Replace')
+
+  expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+})
+
 describe('a screen that throws', () => {
   beforeEach(async () => {
     allowConsoleMessage(/ad slot crashed/)

@@ -56,7 +56,7 @@ export function createNativeNotifier(clock: Clock): Notifier {
   async function listScheduled(): Promise<ScheduledNotification[]> {
     // A force stop cancels Android's alarms, but expo-notifications still lists them as pending.
     if (shouldRestoreAlarms) {
-      const notifications = await readPendingNotifications()
+      const notifications = (await readPendingNotifications()).filter(({ at }) => at > clock.now())
       await Promise.all(
         notifications.map(({ id, at, title, body }) => schedule(id, at, title, body)),
       )

@@ -1,0 +1,34 @@
+import { useState } from 'react'
+import type { ReactNode } from 'react'
+
+import { replaceLocalDatabase, retryStartup } from '../state/authActions'
+import { useApp } from '../state/hooks'
+import { ConfirmPanel } from '../ui/sheets/ConfirmPanel'
+import { ModalLayer } from '../ui/sheets/ModalLayer'
+import { TextButton } from '../ui/TextButton'
+import { ErrorScreen } from './ErrorScreen'
+
+export function StorageErrorScreen(): ReactNode {
+  const app = useApp()
+  const [isConfirming, setIsConfirming] = useState(false)
+  const closeConfirmation = (): void => setIsConfirming(false)
+  return (
+    <>
+      <ErrorScreen title="Your data could not be opened" onRetry={() => retryStartup(app)}>
+        <TextButton label="Start again from my backup" onPress={() => setIsConfirming(true)} />
+      </ErrorScreen>
+      {isConfirming && (
+        <ModalLayer onRequestClose={closeConfirmation}>
+          <ConfirmPanel
+            title="Replace this phone’s copy?"
+            message="Try this only if restarting did not help. Anything that is not in your backup is lost."
+            cancelLabel="Keep it"
+            confirmLabel="Replace"
+            controller={{ isClosing: false, close: closeConfirmation }}
+            onConfirm={() => replaceLocalDatabase(app)}
+          />
+        </ModalLayer>
+      )}
+    </>
+  )
+}
