@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
-import { weakMapMemoize } from 'reselect'
 
 import { countDaysBetween, toTimestamp } from './localDate'
 import type { LocalDate, LocalTime } from './localDate'
@@ -15,11 +14,9 @@ const DATE_PATTERNS = {
   full: 'EEEE d MMMM yyyy', // Saturday 9 January 2027
 }
 
-/** Memoized, because the planner labels every past date again after each change to a task. */
-export const formatDate = weakMapMemoize(
-  (date: LocalDate, style: keyof typeof DATE_PATTERNS): string =>
-    format(parseISO(date), DATE_PATTERNS[style]),
-)
+export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS): string {
+  return format(parseISO(date), DATE_PATTERNS[style])
+}
 
 /** `9 Jan`, with the year when the date is far enough from `today` to be ambiguous. */
 export function formatShortDate(date: LocalDate, today: LocalDate): string {
