@@ -1,8 +1,4 @@
-import type {
-  NotificationPermission,
-  Notifier,
-  ScheduledNotification,
-} from '../../src/services/notifier'
+import type { NotificationPermission, Notifier, Reminder } from '../../src/services/notifier'
 import { createEmitter } from './emitter'
 
 export interface FakeNotifier extends Notifier {
@@ -15,7 +11,7 @@ export interface FakeNotifier extends Notifier {
 }
 
 export function createFakeNotifier(): FakeNotifier {
-  const notificationsById = new Map<string, ScheduledNotification>()
+  const notificationsById = new Map<string, Reminder>()
   const taps = createEmitter<string>()
   const notifier: FakeNotifier = {
     currentPermission: 'granted',

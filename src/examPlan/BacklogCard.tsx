@@ -9,11 +9,11 @@ import type { DailyPlan } from './dailyPlan'
 
 export function BacklogCard({ plan, onOpen }: { plan: DailyPlan; onOpen(): void }): ReactNode {
   const dueCount = plan.dueRevisions.length
-  const isAfterBreak = plan.overdueCount > dueCount / 2
+  const isMostlyOverdue = plan.overdueCount > dueCount / 2
   return (
     <HeroCard>
       <AppText role="heading" variant="figure" color="onHero">
-        {isAfterBreak ? 'Welcome back' : 'A full day'}
+        {isMostlyOverdue ? 'Welcome back' : 'A full day'}
       </AppText>
       <Row gap="md" canWrap>
         <AppText color="onHero" style={styles.message}>

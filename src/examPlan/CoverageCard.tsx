@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { MeterRow } from '../ui/MeterRow'
-import { countRecentlyReviewed, countRoundDays, FINAL_ROUND_DAYS } from './finalRound'
+import { countRecentlyReviewedTopics, countRoundDays, FINAL_ROUND_DAYS } from './finalRound'
 import type { PlanInput } from './planInput'
 
 export function CoverageCard({ input }: { input: PlanInput }): ReactNode {
@@ -17,12 +17,15 @@ export function CoverageCard({ input }: { input: PlanInput }): ReactNode {
     <GlassCard>
       <Figure
         label={`Studied or revised in the last ${FINAL_ROUND_DAYS} days`}
-        value={String(countRecentlyReviewed(completedTopics, today))}
+        value={String(countRecentlyReviewedTopics(completedTopics, today))}
         unit={`of ${formatCount(completedTopics.length, 'completed topic')}`}
       />
       {SUBJECT_IDS.map((subjectId) => {
         const subjectTopics = completedTopics.filter(({ topic }) => topic.subjectId === subjectId)
-        const ratio = getRatio(countRecentlyReviewed(subjectTopics, today), subjectTopics.length)
+        const ratio = getRatio(
+          countRecentlyReviewedTopics(subjectTopics, today),
+          subjectTopics.length,
+        )
         return (
           subjectTopics.length > 0 && (
             <MeterRow

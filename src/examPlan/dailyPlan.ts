@@ -36,8 +36,8 @@ export function buildDailyPlan(input: PlanInput): DailyPlan {
   const dueRevisions = listDueRevisions(completedTopics, today)
   const dueMinutes = sumRevisionMinutes(dueRevisions)
   const revisedMinutes = sumMinutesRevisedOn(completedTopics, today)
-  const freeMinutes = limitMinutes - revisedMinutes - dueMinutes
-  const extraRevisions = listExtraRevisions(input, freeMinutes)
+  const availableMinutes = limitMinutes - revisedMinutes - dueMinutes
+  const extraRevisions = listExtraRevisions(input, availableMinutes)
   return {
     dueRevisions,
     extraRevisions,
@@ -45,7 +45,7 @@ export function buildDailyPlan(input: PlanInput): DailyPlan {
     remainingMinutes: dueMinutes + sumRevisionMinutes(extraRevisions),
     overdueCount: dueRevisions.filter(({ dueOn }) => dueOn < today).length,
     revisedMinutes,
-    hasBacklog: dueRevisions.length > 0 && freeMinutes < 0,
+    hasBacklog: dueRevisions.length > 0 && availableMinutes < 0,
   }
 }
 

@@ -25,9 +25,9 @@ interface CandidateGroup {
 }
 
 /** Ranks the eligible topics, then takes them in order until the next one does not fit. */
-export function listExtraRevisions(input: PlanInput, freeMinutes: number): ExtraRevision[] {
+export function listExtraRevisions(input: PlanInput, availableMinutes: number): ExtraRevision[] {
   const { today, examDate, pendingTests } = input
-  if (today >= examDate || freeMinutes <= 0) return []
+  if (today >= examDate || availableMinutes <= 0) return []
 
   const latestReviewDate = addDays(today, -MIN_DAYS_SINCE_REVIEW)
   const candidates = listCandidates(input).filter(
@@ -44,7 +44,7 @@ export function listExtraRevisions(input: PlanInput, freeMinutes: number): Extra
       const isListed = revisions.some((revision) => revision.topic === topic)
       if (isListed || wasRevisedOn(progress, today)) continue
       usedMinutes += getRevisionMinutes(topic)
-      if (usedMinutes > freeMinutes) return revisions
+      if (usedMinutes > availableMinutes) return revisions
       revisions.push({ topic, progress, reason: group.reason })
     }
   }

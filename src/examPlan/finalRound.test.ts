@@ -13,7 +13,7 @@ import { getChapter, TOPICS } from '../syllabus/syllabus'
 import { addDays } from '../time/localDate'
 import { buildDailyPlan } from './dailyPlan'
 import {
-  countRecentlyReviewed,
+  countRecentlyReviewedTopics,
   countRoundDays,
   findRoundShortfall,
   getFinalRoundStartDate,
@@ -70,18 +70,18 @@ describe('countRoundDays', () => {
   })
 })
 
-describe('countRecentlyReviewed', () => {
+describe('countRecentlyReviewedTopics', () => {
   it.each([
     [60, '2026-11-10', 1],
     [61, '2026-11-09', 0],
   ])('counts a review %i days ago (%s) as %i', (_, date, expectedCount) => {
     const topics = [createMasteredTopic(IMPULSE, date)]
 
-    expect(countRecentlyReviewed(topics, '2027-01-09')).toBe(expectedCount)
+    expect(countRecentlyReviewedTopics(topics, '2027-01-09')).toBe(expectedCount)
   })
 
   it('does not count prior study', () => {
-    expect(countRecentlyReviewed(IMPORTED_TOPICS, '2027-01-09')).toBe(0)
+    expect(countRecentlyReviewedTopics(IMPORTED_TOPICS, '2027-01-09')).toBe(0)
   })
 })
 

@@ -36,19 +36,22 @@ export function countRoundDays(
   if (items.length === 0) return 0
 
   let dayCount = 1
-  let freeMinutes = limitMinutes - revisedMinutes
+  let availableMinutes = limitMinutes - revisedMinutes
   for (const { topic } of items) {
     const minutes = getRevisionMinutes(topic)
-    if (minutes > freeMinutes) {
+    if (minutes > availableMinutes) {
       dayCount += 1
-      freeMinutes = limitMinutes
+      availableMinutes = limitMinutes
     }
-    freeMinutes -= minutes
+    availableMinutes -= minutes
   }
   return dayCount
 }
 
-export function countRecentlyReviewed(completedTopics: CompletedTopic[], today: LocalDate): number {
+export function countRecentlyReviewedTopics(
+  completedTopics: CompletedTopic[],
+  today: LocalDate,
+): number {
   const startDate = addDays(today, -FINAL_ROUND_DAYS)
   return completedTopics.filter(({ progress }) => wasReviewedSince(progress, startDate, today))
     .length

@@ -36,8 +36,8 @@ export function listSuggestions(input: SuggestionInput): Suggestion[] {
       .slice(0, MAX_SUGGESTIONS_PER_DAY)
       .map((topic, index) => ({ kind, topic, rank: responseCount + index }))
   })
-  const freeCount = Math.max(0, MAX_SUGGESTIONS_PER_DAY - input.responses.length)
-  const selectedCandidates = sortBy(candidates, ['rank']).slice(0, freeCount)
+  const availableCount = Math.max(0, MAX_SUGGESTIONS_PER_DAY - input.responses.length)
+  const selectedCandidates = sortBy(candidates, ['rank']).slice(0, availableCount)
   return candidates
     .filter((candidate) => selectedCandidates.includes(candidate))
     .map(({ kind, topic }) => ({ kind, topic }))

@@ -72,11 +72,11 @@ export function isPriorStudy(progress: TopicProgress): boolean {
 /** A schedule that was recorded under a wrong clock is due today. */
 export function getDueDate(progress: TopicProgress, today: LocalDate): LocalDate | null {
   const { nextReviewOn, recordedOn } = progress
-  return nextReviewOn !== null && isFromWrongClock(recordedOn, today) ? today : nextReviewOn
+  return nextReviewOn !== null && isFutureDated(recordedOn, today) ? today : nextReviewOn
 }
 
 export function getLastReviewDate(progress: TopicProgress, today: LocalDate): LocalDate | null {
-  return progress.reviewDates.findLast((date) => !isFromWrongClock(date, today)) ?? null
+  return progress.reviewDates.findLast((date) => !isFutureDated(date, today)) ?? null
 }
 
 export function wasReviewedSince(
@@ -123,7 +123,7 @@ export function listRemainingTopics(
 }
 
 // Tomorrow is valid: a later day start or a change of time zone moves `today` back by one day.
-function isFromWrongClock(recordedOn: LocalDate, today: LocalDate): boolean {
+function isFutureDated(recordedOn: LocalDate, today: LocalDate): boolean {
   return recordedOn > today && countDaysBetween(today, recordedOn) > 1
 }
 

@@ -1,12 +1,12 @@
 import { differenceBy, differenceWith, isEqual } from 'es-toolkit'
 
-import type { Notifier, ScheduledNotification } from '../services/notifier'
+import type { Notifier, Reminder } from '../services/notifier'
 import type { Timestamp } from '../time/localDate'
 
 /** Cancels what `reminders` omits, and schedules each future reminder that is new or changed. */
 export async function reconcileReminders(
   notifier: Notifier,
-  reminders: ScheduledNotification[],
+  reminders: Reminder[],
   now: Timestamp,
 ): Promise<void> {
   const pendingReminders = await notifier.listScheduled()

@@ -4,7 +4,7 @@ import { buildDailyPlan } from '../examPlan/dailyPlan'
 import type { PlanInput } from '../examPlan/planInput'
 import { getDueTimestamp } from '../planner/task'
 import type { Task } from '../planner/task'
-import type { ScheduledNotification } from '../services/notifier'
+import type { Reminder } from '../services/notifier'
 import { formatDuration } from '../text/duration'
 import { formatCount } from '../text/formatNumber'
 import { formatTime } from '../time/formatDate'
@@ -26,7 +26,7 @@ export interface ReminderInput {
 }
 
 /** Every reminder that should be pending, assuming that the app is not opened again. */
-export function listReminders(input: ReminderInput, now: Timestamp): ScheduledNotification[] {
+export function listReminders(input: ReminderInput, now: Timestamp): Reminder[] {
   const dailyReminders = listDailyReminders(input, now).filter(({ at }) => at > now)
   return [...dailyReminders, ...listTaskReminders(input, now)].slice(0, MAX_REMINDER_COUNT)
 }
@@ -35,7 +35,7 @@ export function isTaskReminder(reminderId: string): boolean {
   return reminderId.startsWith(TASK_ID_PREFIX)
 }
 
-function listDailyReminders(input: ReminderInput, now: Timestamp): ScheduledNotification[] {
+function listDailyReminders(input: ReminderInput, now: Timestamp): Reminder[] {
   return range(DAILY_REMINDER_DAYS).flatMap((dayOffset) => {
     const date = addDays(toLocalDate(now), dayOffset)
     const at = toTimestamp(date, input.reminderTime)
@@ -54,10 +54,7 @@ function listDailyReminders(input: ReminderInput, now: Timestamp): ScheduledNoti
 
 // Android can deliver late, so a reminder stays listed until its task is due, and its text names
 // the clock time instead of the time left.
-function listTaskReminders(
-  { tasks, dayStartTime }: ReminderInput,
-  now: Timestamp,
-): ScheduledNotification[] {
+function listTaskReminders({ tasks, dayStartTime }: ReminderInput, now: Timestamp): Reminder[] {
   const reminders = tasks.flatMap((task) => {
     const dueAt = getDueTimestamp(task, dayStartTime)
     if (task.status === 'done' || dueAt === null || dueAt <= now) return []

@@ -17,7 +17,7 @@ import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
-import { LeaveScreen } from './containers/LeaveScreen'
+import { DeletedRecordRedirect } from './containers/DeletedRecordRedirect'
 import { MockTestEditor } from './containers/MockTestEditor'
 import { WeakAreaList } from './containers/WeakAreaList'
 import type { ScreenProps } from './routes'
@@ -30,7 +30,7 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
   const [isEditing, setIsEditing] = useState(false)
   const index = tests.findIndex(({ id }) => id === route.params.testId)
   const test = tests[index]
-  if (!test) return <LeaveScreen />
+  if (!test) return <DeletedRecordRedirect />
 
   const ratio = test.score / test.maxScore
   const weakAreas = listReportedWeakAreas(test)

@@ -12,7 +12,7 @@ import { CLASS_LEVEL_OPTIONS, DAILY_GOAL_OPTIONS } from '../profile/settingOptio
 import { signOut } from '../state/authActions'
 import { useAccount, useAccountState, useApp } from '../state/hooks'
 import { completeOnboarding } from '../state/profileActions'
-import { requestNotificationPermission } from '../state/reminderActions'
+import { promptForNotifications } from '../state/reminderActions'
 import { selectToday } from '../state/selectors'
 import { formatDuration, parseDuration } from '../text/duration'
 import { formatTime } from '../time/formatDate'
@@ -55,7 +55,7 @@ export function OnboardingScreen(): ReactNode {
       ...answers,
       dailyGoalMin: parseDuration(dailyGoal),
     })
-    if (isSaved) await requestNotificationPermission(account)
+    if (isSaved) await promptForNotifications(account)
     return isSaved
   }
 

@@ -27,13 +27,13 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
   const hasTests = useAccountState((state) => state.mockTests.length > 0)
   const [isAddingTest, setIsAddingTest] = useState(false)
   const section = route.params?.section ?? 'analytics'
-  const addTest = (): void => setIsAddingTest(true)
+  const openTestEditor = (): void => setIsAddingTest(true)
 
   const actions = (
     <>
       <SyncBadge isCompact />
       {section === 'mockTests' && hasTests && (
-        <Chip icon="add" label="Add test" onPress={addTest} />
+        <Chip icon="add" label="Add test" onPress={openTestEditor} />
       )}
     </>
   )
@@ -61,7 +61,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
               illustration="trend"
               title="Add your first mock test"
               message="See your score trend and the subjects that cost you the most marks."
-              action={<Button icon="add" label="Add test" onPress={addTest} />}
+              action={<Button icon="add" label="Add test" onPress={openTestEditor} />}
             />
           )}
           <WeakAreasSection />

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { getReadiness, getReadinessDayCount } from '../examPlan/upcomingTests'
+import { TestActions } from '../mockTests/TestActions'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteUpcomingTest } from '../state/mockTestActions'
 import { selectPendingTests, selectProgress, selectToday } from '../state/selectors'
@@ -19,8 +20,7 @@ import { ListRow } from '../ui/ListRow'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
-import { TestActions } from '../mockTests/TestActions'
-import { LeaveScreen } from './containers/LeaveScreen'
+import { DeletedRecordRedirect } from './containers/DeletedRecordRedirect'
 import { MockTestEditor } from './containers/MockTestEditor'
 import { UpcomingTestEditor } from './containers/UpcomingTestEditor'
 import type { ScreenProps } from './routes'
@@ -33,7 +33,7 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
   const progressByTopicId = useAccountState(selectProgress)
   const test = useAccountState(selectPendingTests).find(({ id }) => id === route.params.testId)
   const [openEditor, setOpenEditor] = useState<'test' | 'score' | null>(null)
-  if (!test) return <LeaveScreen />
+  if (!test) return <DeletedRecordRedirect />
 
   const { readyTopicCount, topicCount } = getReadiness(test, progressByTopicId, today)
   return (

@@ -4,7 +4,7 @@ import type { Unsubscribe } from './device'
 /** `undetermined` means that a prompt can still be shown; `denied` needs the system settings. */
 export type NotificationPermission = 'granted' | 'undetermined' | 'denied'
 
-export interface ScheduledNotification {
+export interface Reminder {
   id: string
   at: Timestamp
   title: string
@@ -15,7 +15,7 @@ export interface Notifier {
   /** Replaces a pending notification that has the same `id`. */
   schedule(id: string, at: Timestamp, title: string, body: string): Promise<void>
   cancel(id: string): Promise<void>
-  listScheduled(): Promise<ScheduledNotification[]>
+  listScheduled(): Promise<Reminder[]>
   /** Never prompts. */
   permission(): Promise<NotificationPermission>
   requestPermission(): Promise<NotificationPermission>

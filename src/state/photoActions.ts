@@ -88,5 +88,5 @@ async function storePhoto(account: Account, topicId: string, jpegBase64: string)
     return {}
   })
   notifyPhotosChanged(account)
-  if (account.store.getState().isOnline) account.jobs.photos.request()
+  if (account.store.getState().isOnline) account.jobs.photos.requestRun()
 }

@@ -29,12 +29,12 @@ export async function transferPhotos(account: Account): Promise<void> {
 
 async function uploadPhotos(account: Account): Promise<void> {
   for (const { id, uploadStatus } of await account.database.read(listPhotoStatuses)) {
-    const canRetry = uploadStatus === 'over_quota' && (await hasFreeQuota(account))
+    const canRetry = uploadStatus === 'over_quota' && (await hasRemainingQuota(account))
     if (uploadStatus === 'pending' || canRetry) await uploadPhoto(account, id)
   }
 }
 
-async function hasFreeQuota({ database, store }: Account): Promise<boolean> {
+async function hasRemainingQuota({ database, store }: Account): Promise<boolean> {
   const records = await database.read((queries) => listRecords(queries, 'topic_photo'))
   return selectIsPremium(store.getState()) || records.length < FREE_PHOTO_QUOTA
 }

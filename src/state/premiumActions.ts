@@ -40,7 +40,7 @@ async function completePurchase(
     return await verifyReceipt(account, result.receipt)
   } catch (error) {
     logUnexpectedError(error)
-    account.jobs.purchase.request()
+    account.jobs.purchase.requestRun()
     return 'unverified'
   }
 }

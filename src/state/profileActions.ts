@@ -9,13 +9,13 @@ import { runAction } from './runAction'
 // The server's limit, in UTF-16 code units. A Google account name can be longer.
 const MAX_DISPLAY_NAME_LENGTH = 120
 
-interface OnboardingAnswers {
+interface OnboardingInput {
   classLevel: ClassLevel
   examDate: LocalDate
   dailyGoalMin: number
 }
 
-export function completeOnboarding(account: Account, answers: OnboardingAnswers): Promise<boolean> {
+export function completeOnboarding(account: Account, answers: OnboardingInput): Promise<boolean> {
   const { displayName } = account.authenticator.getCredentials()
   const settings: ProfileSetting[] = [
     { name: 'classLevel', value: answers.classLevel },

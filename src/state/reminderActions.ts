@@ -1,5 +1,5 @@
-import { listReminders } from '../reminders/reminderSchedule'
 import { reconcileReminders } from '../reminders/reconcileReminders'
+import { listReminders } from '../reminders/reminderSchedule'
 import type { Account } from './account'
 import { selectReminderInput } from './selectors'
 
@@ -15,7 +15,7 @@ export async function updateReminders({ services, store }: Account): Promise<voi
 }
 
 /** Prompts only when the system still allows a prompt. */
-export async function requestNotificationPermission({ services, jobs }: Account): Promise<void> {
+export async function promptForNotifications({ services, jobs }: Account): Promise<void> {
   if ((await services.notifier.permission()) !== 'undetermined') return
   await services.notifier.requestPermission()
   await jobs.reminders.runNow()
@@ -23,7 +23,5 @@ export async function requestNotificationPermission({ services, jobs }: Account)
 
 export function enableNotifications(account: Account): Promise<void> {
   const isDenied = account.store.getState().notificationPermission === 'denied'
-  return isDenied
-    ? account.services.notifier.openSystemSettings()
-    : requestNotificationPermission(account)
+  return isDenied ? account.services.notifier.openSystemSettings() : promptForNotifications(account)
 }

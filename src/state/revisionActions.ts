@@ -17,13 +17,13 @@ import { selectPlanInput } from './selectors'
 /** Skips topics that cannot take a revision today. */
 export function completeRevisions(account: Account, topics: Topic[]): Promise<boolean> {
   return runAction(account, (context) =>
-    recordRevisions(context, topics, createReviseEvent, 'Revised'),
+    createRevisionResult(context, topics, createReviseEvent, 'Revised'),
   )
 }
 
 export function resetRevisionCycle(account: Account, topic: Topic): Promise<boolean> {
   return runAction(account, (context) =>
-    recordRevisions(context, [topic], createResetEvent, 'Starting again'),
+    createRevisionResult(context, [topic], createResetEvent, 'Starting again'),
   )
 }
 
@@ -63,7 +63,7 @@ export function rescheduleBacklog(account: Account): Promise<boolean> {
   })
 }
 
-function recordRevisions(
+function createRevisionResult(
   context: ActionContext,
   topics: Topic[],
   createEvent: (state: TopicState, schedule: Schedule) => TopicEvent,

@@ -53,7 +53,7 @@ export function runAction(account: Account, action: Action): Promise<boolean> {
       return false
     }
     const { isOnline, pendingActionCount } = store.getState()
-    if (isOnline && pendingActionCount > 0) jobs.sync.request()
+    if (isOnline && pendingActionCount > 0) jobs.sync.requestRun()
     return true
   })
 }

@@ -12,7 +12,7 @@ const REMINDER_DEBOUNCE_MS = 500
 
 /** Connects an account to the clock, the network and notifications. */
 export function startSubscriptions(account: Account): Unsubscribe {
-  return combine([
+  return combineSubscriptions([
     subscribeToClock(account),
     subscribeToReminders(account),
     // Last, so an account that fails to open sends no request.
@@ -35,7 +35,7 @@ function subscribeToClock({ services, store }: Account): Unsubscribe {
   }
 
   refreshClock()
-  return combine([
+  return combineSubscriptions([
     lifecycle.subscribe(refreshClock),
     store.subscribe(({ profile }, previousState) => {
       if (profile.dayStartTime !== previousState.profile.dayStartTime) refreshClock()
@@ -63,7 +63,7 @@ function subscribeToNetwork({ authenticator, jobs, services, store }: Account): 
     })
   }
 
-  return combine([
+  return combineSubscriptions([
     network.subscribe((isOnline) => {
       store.setState({ isOnline })
       updateConnection()
@@ -77,21 +77,22 @@ function subscribeToNetwork({ authenticator, jobs, services, store }: Account): 
 }
 
 function subscribeToReminders({ jobs, services, store }: Account): Unsubscribe {
-  const requestUpdateSoon = debounce(() => jobs.reminders.request(), REMINDER_DEBOUNCE_MS)
+  const requestDebouncedUpdate = debounce(() => jobs.reminders.requestRun(), REMINDER_DEBOUNCE_MS)
 
-  jobs.reminders.request()
-  return combine([
+  jobs.reminders.requestRun()
+  return combineSubscriptions([
     store.subscribe((state, previousState) => {
-      if (selectReminderInput(state) !== selectReminderInput(previousState)) requestUpdateSoon()
+      if (selectReminderInput(state) !== selectReminderInput(previousState))
+        requestDebouncedUpdate()
     }),
     services.lifecycle.subscribe(() => void jobs.reminders.runNow()),
     services.notifier.subscribeToTaps((id) => {
       store.setState({ requestedScreen: isTaskReminder(id) ? 'Planner' : 'Revisions' })
     }),
-    requestUpdateSoon.cancel,
+    requestDebouncedUpdate.cancel,
   ])
 }
 
-function combine(subscriptions: Unsubscribe[]): Unsubscribe {
+function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe())
 }

@@ -21,7 +21,7 @@ export async function syncAccount(account: Account, timeoutCount: number): Promi
   } finally {
     await publishSyncResult(account, pulledRecords, hasSyncFailed)
   }
-  jobs.photos.request()
+  jobs.photos.requestRun()
 }
 
 function publishSyncResult(

@@ -8,7 +8,7 @@ import type { TaskInput } from '../planner/task'
 import { selectTasks } from './selectors'
 import {
   acceptSuggestion,
-  addQuickTask,
+  addTaskForToday,
   deleteTask,
   dismissSuggestion,
   saveTask,
@@ -156,16 +156,19 @@ describe('a one-tap task', () => {
   const task = { title: 'Practise Chemistry questions', topicId: null, estMinutes: 60 }
 
   it('is added once on a double tap', async () => {
-    await Promise.all([addQuickTask(device.account, task), addQuickTask(device.account, task)])
+    await Promise.all([
+      addTaskForToday(device.account, task),
+      addTaskForToday(device.account, task),
+    ])
 
     expect(listTasks()).toMatchObject([{ ...task, dueOn: '2027-01-09' }])
   })
 
   it('can be added again once it is done', async () => {
-    await addQuickTask(device.account, task)
+    await addTaskForToday(device.account, task)
     await setTaskDone(device.account, listTasks()[0]!.id, true)
 
-    await addQuickTask(device.account, task)
+    await addTaskForToday(device.account, task)
 
     expect(listTasks()).toHaveLength(2)
   })

@@ -45,19 +45,24 @@ export function deleteTask(account: Account, id: string): Promise<boolean> {
 }
 
 /** Adds a task for today, unless the same one is already open. */
-export function addQuickTask(
+export function addTaskForToday(
   account: Account,
   task: Pick<TaskInput, 'title' | 'topicId' | 'estMinutes'>,
 ): Promise<boolean> {
   return runAction(account, (context) =>
-    addSuggestedTask(context, { ...task, dueOn: context.today, dueTime: null, priority: 'high' }),
+    createSuggestedTaskResult(context, {
+      ...task,
+      dueOn: context.today,
+      dueTime: null,
+      priority: 'high',
+    }),
   )
 }
 
 export function acceptSuggestion(account: Account, suggestion: Suggestion): Promise<boolean> {
   return runAction(account, (context) => {
     const responseRecord = createResponseRecord(context, suggestion, 'added')
-    return addSuggestedTask(context, createSuggestedTask(suggestion, context.today), [
+    return createSuggestedTaskResult(context, createSuggestedTask(suggestion, context.today), [
       responseRecord,
     ])
   })
@@ -75,7 +80,7 @@ export function dismissSuggestion(account: Account, suggestion: Suggestion): Pro
   })
 }
 
-function addSuggestedTask(
+function createSuggestedTaskResult(
   { state, now, createId }: ActionContext,
   input: TaskInput,
   relatedRecords: RecordDraft[] = [],

@@ -14,7 +14,7 @@ export async function listTopicPhotos(queries: Queries, topicId: string): Promis
   const storedPhotos: Photo[] = await queries
     .select()
     .from(photos)
-    .where(and(eq(photos.topicId, topicId), not(hasTombstone(queries))))
+    .where(and(eq(photos.topicId, topicId), not(buildTombstoneCondition(queries))))
   const photoRecords = await listRecords(queries, 'topic_photo', { topicIds: [topicId] })
   const syncedPhotos = photoRecords.map(({ id, data }): Photo => ({
     id,
@@ -67,10 +67,10 @@ export async function deletePhotoData(queries: Queries, id: string): Promise<voi
 }
 
 export async function deleteTombstonedPhotoData(queries: Queries): Promise<void> {
-  await queries.delete(photos).where(hasTombstone(queries))
+  await queries.delete(photos).where(buildTombstoneCondition(queries))
 }
 
-function hasTombstone(queries: Queries): SQL {
+function buildTombstoneCondition(queries: Queries): SQL {
   const tombstoneIds = queries
     .select({ id: records.id })
     .from(records)

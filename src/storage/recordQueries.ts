@@ -19,9 +19,9 @@ export async function listRecords<Type extends RecordType>(
   { ids, topicIds, dateRange }: RecordFilter = {},
 ): Promise<RecordOf<Type>[]> {
   const condition = and(
-    isLiveRecord(type),
-    ids && isOneOf(records.id, ids),
-    topicIds && isOneOf(records.topicId, topicIds),
+    buildNotDeletedCondition(type),
+    ids && buildInCondition(records.id, ids),
+    topicIds && buildInCondition(records.topicId, topicIds),
     dateRange && between(records.recordedOn, dateRange.startDate, dateRange.endDate),
   )
   return filterByType(await selectRecords(queries, condition), type)
@@ -42,7 +42,12 @@ export async function sumStudyMinutesByDate(
       minutes: sql<number>`sum(${records.body} ->> '$.data.minutes')`,
     })
     .from(records)
-    .where(and(isLiveRecord('study_minutes'), dates && isOneOf(records.recordedOn, dates)))
+    .where(
+      and(
+        buildNotDeletedCondition('study_minutes'),
+        dates && buildInCondition(records.recordedOn, dates),
+      ),
+    )
     .groupBy(records.recordedOn)
   return new Map(rows.map(({ date, minutes }) => [date, minutes]))
 }
@@ -69,10 +74,10 @@ async function selectRecords(queries: Queries, condition: SQL | undefined): Prom
   return JSON.parse(`[${row?.bodies ?? ''}]`)
 }
 
-function isOneOf(column: Column, values: string[]): SQL {
+function buildInCondition(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`
 }
 
-function isLiveRecord(type: RecordType): SQL | undefined {
+function buildNotDeletedCondition(type: RecordType): SQL | undefined {
   return and(eq(records.type, type), eq(records.deleted, false))
 }

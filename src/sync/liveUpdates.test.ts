@@ -12,7 +12,7 @@ beforeEach(() => {
   vi.spyOn(Math, 'random').mockReturnValue(1)
   sockets = []
   accessToken = 'first'
-  syncJob = { request: vi.fn(), runNow: vi.fn() }
+  syncJob = { requestRun: vi.fn(), runNow: vi.fn() }
   disconnect = connectLiveUpdates({
     apiUrl: 'https://localhost',
     network: { openSocket },
@@ -52,7 +52,7 @@ it('authenticates each connection with the current access token', () => {
 it('requests a sync on a message', () => {
   sockets[0].onMessage(MESSAGE)
 
-  expect(syncJob.request).toHaveBeenCalledOnce()
+  expect(syncJob.requestRun).toHaveBeenCalledOnce()
 })
 
 it('skips the sync backoff only on the first message after a reconnect', () => {

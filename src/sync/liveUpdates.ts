@@ -10,7 +10,7 @@ interface LiveUpdateOptions {
   apiUrl: string
   network: Network
   getAccessToken(): string
-  syncJob: Pick<RetryingJob, 'request' | 'runNow'>
+  syncJob: Pick<RetryingJob, 'requestRun' | 'runNow'>
 }
 
 /** Keeps a socket open, over which the server announces that there are changes to pull. */
@@ -27,7 +27,7 @@ export function connectLiveUpdates(options: LiveUpdateOptions): Unsubscribe {
       onMessage() {
         // Only a reconnect skips the backoff: a failing sync is notified of its own pushes.
         if (failureCount > 0) void syncJob.runNow()
-        else syncJob.request()
+        else syncJob.requestRun()
         failureCount = 0
       },
       onClose(code) {

@@ -35,9 +35,9 @@ function createJob(...errors) {
 it('merges the requests made during an attempt into one more attempt', async () => {
   const { job, attemptTimes } = createJob()
 
-  job.request()
-  job.request()
-  job.request()
+  job.requestRun()
+  job.requestRun()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
   expect(attemptTimes).toEqual([0, 0])
@@ -46,7 +46,7 @@ it('merges the requests made during an attempt into one more attempt', async () 
 it('retries with a doubling delay until an attempt succeeds', async () => {
   const { job, attemptTimes } = createJob(CONNECTION_ERROR, CONNECTION_ERROR, CONNECTION_ERROR)
 
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
   expect(attemptTimes).toEqual([0, 2000, 6000, 14_000])
@@ -54,10 +54,10 @@ it('retries with a doubling delay until an attempt succeeds', async () => {
 
 it('resets the delay after a success', async () => {
   const { job, attemptTimes } = createJob(CONNECTION_ERROR, null, CONNECTION_ERROR)
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
   expect(attemptTimes).toEqual([0, 2000, 2000, 4000])
@@ -66,10 +66,10 @@ it('resets the delay after a success', async () => {
 it('keeps the delay when more work is requested', async () => {
   const { job, attemptTimes } = createJob(CONNECTION_ERROR)
 
-  job.request()
-  job.request()
+  job.requestRun()
+  job.requestRun()
   await vi.advanceTimersByTimeAsync(500)
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
   expect(attemptTimes).toEqual([0, 2000])
@@ -77,7 +77,7 @@ it('keeps the delay when more work is requested', async () => {
 
 it('skips the delay on runNow', async () => {
   const { job, attemptTimes } = createJob(CONNECTION_ERROR)
-  job.request()
+  job.requestRun()
   await vi.advanceTimersByTimeAsync(500)
 
   await job.runNow()
@@ -88,7 +88,7 @@ it('skips the delay on runNow', async () => {
 
 it('skips the delay when runNow is called during the failing attempt', async () => {
   const { job, attemptTimes } = createJob(CONNECTION_ERROR)
-  job.request()
+  job.requestRun()
 
   await job.runNow()
   await vi.runAllTimersAsync()
@@ -98,7 +98,7 @@ it('skips the delay when runNow is called during the failing attempt', async () 
 
 it('waits for Retry-After even on runNow', async () => {
   const { job, attemptTimes } = createJob(RATE_LIMIT_ERROR)
-  job.request()
+  job.requestRun()
 
   await job.runNow()
   await job.runNow()
@@ -110,7 +110,7 @@ it('waits for Retry-After even on runNow', async () => {
 it('counts only the timeouts since the last success', async () => {
   const { job, timeoutCounts } = createJob(TIMEOUT_ERROR, CONNECTION_ERROR, TIMEOUT_ERROR)
 
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
   await job.runNow()
 
@@ -122,7 +122,7 @@ it('logs only errors that are not request failures', async () => {
   const defect = new RangeError('index is out of range')
   const { job } = createJob(CONNECTION_ERROR, RATE_LIMIT_ERROR, defect)
 
-  job.request()
+  job.requestRun()
   await vi.runAllTimersAsync()
 
   expect(logError.mock.calls).toEqual([[defect]])
@@ -139,7 +139,7 @@ it('cancels a waiting retry when it stops', async () => {
 
 it('schedules no retry for an attempt that fails after it stops', async () => {
   const { job } = createJob(CONNECTION_ERROR)
-  job.request()
+  job.requestRun()
 
   await job.stop()
 

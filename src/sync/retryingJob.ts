@@ -4,7 +4,7 @@ import { getBackoffMs } from './backoff'
 /** Background work that runs one at a time and retries with backoff. Its promises never reject. */
 export interface RetryingJob {
   /** Runs the job, unless a retry is already waiting. */
-  request(): void
+  requestRun(): void
   /** Skips the backoff, but not a server's `Retry-After`. Resolves when the job is idle again. */
   runNow(): Promise<void>
   /** Resolves when the attempt in progress has ended. */
@@ -66,7 +66,7 @@ export function createRetryingJob(
 
   return {
     runNow,
-    request() {
+    requestRun() {
       if (retryTimer !== undefined) return
       if (!activeRun) void runNow()
       else if (nextAttempt === 'none') nextAttempt = 'after_success'

@@ -7,7 +7,7 @@ import type { ScreenHeaderProps } from './ScreenFrame'
 import { ScrollArea } from './ScrollArea'
 import { useRefreshControl } from './useRefreshControl'
 
-interface ScreenProps extends ScreenHeaderProps {
+interface ScreenLayoutProps extends ScreenHeaderProps {
   footer?: ReactNode
   /** Sheets and other content outside the scrolling area. */
   overlay?: ReactNode
@@ -21,7 +21,7 @@ export function Screen({
   children,
   onRefresh,
   ...headerProps
-}: ScreenProps): ReactNode {
+}: ScreenLayoutProps): ReactNode {
   const { colors } = useTheme()
   const refreshControl = useRefreshControl(onRefresh)
   return (

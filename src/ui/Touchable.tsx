@@ -20,12 +20,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 
 /** The base of every control: a full-size touch target with press feedback. */
 export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
-  const pressedScaleDrop = useReducedMotion() ? 0 : 0.03
-  const restingOpacity = disabled ? 0.5 : 1
+  const pressedScaleDelta = useReducedMotion() ? 0 : 0.03
+  const baseOpacity = disabled ? 0.5 : 1
   const pressProgress = useSharedValue(0)
   const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity - pressProgress.get() * 0.25,
-    transform: [{ scale: 1 - pressProgress.get() * pressedScaleDrop }],
+    opacity: baseOpacity - pressProgress.get() * 0.25,
+    transform: [{ scale: 1 - pressProgress.get() * pressedScaleDelta }],
   }))
 
   return (

@@ -91,9 +91,10 @@ describe('extra revisions', () => {
   it('fit in the minutes that due and completed revisions leave', () => {
     assertForAllInputs((input) => {
       const { dueRevisions, extraRevisions, revisedMinutes } = buildDailyPlan(input)
-      const freeMinutes = input.limitMinutes - revisedMinutes - sumRevisionMinutes(dueRevisions)
+      const availableMinutes =
+        input.limitMinutes - revisedMinutes - sumRevisionMinutes(dueRevisions)
 
-      expect(sumRevisionMinutes(extraRevisions)).toBeLessThanOrEqual(Math.max(0, freeMinutes))
+      expect(sumRevisionMinutes(extraRevisions)).toBeLessThanOrEqual(Math.max(0, availableMinutes))
     })
   })
 

@@ -110,7 +110,7 @@ async function runScenario(steps) {
     const restoredDevice = clients.at(-1).device
     const restoredSnapshot = await readSnapshot(restoredDevice)
     for (const { device } of clients) expect(await readSnapshot(device)).toEqual(restoredSnapshot)
-    await assertNothingLost(restoredDevice, expected)
+    await assertExpectedState(restoredDevice, expected)
   } finally {
     await closeSimulation(simulation)
   }
@@ -128,7 +128,7 @@ async function readSnapshot(device: TestDevice) {
   }
 }
 
-async function assertNothingLost(device: TestDevice, expected: ExpectedState) {
+async function assertExpectedState(device: TestDevice, expected: ExpectedState) {
   for (const topic of TOPICS) {
     const { text } = await readNote(device, topic)
     expect(new Set(text.match(/\w+/g))).toEqual(new Set(listNoteWords(expected, topic.id)))

@@ -16,7 +16,7 @@ import { renderSignedInApp } from '../support/renderApp'
 import type { TestDevice } from '../support/testDevice'
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../support/topics'
 
-async function recordEverything(device: TestDevice) {
+async function seedAllFeatures(device: TestDevice) {
   await completeTopicsOn(device, '2027-01-05', [IMPULSE, BUFFER_SOLUTIONS])
   await addStudySession(device, '2027-01-08', 30, IMPULSE)
   await addStudySession(device, '2027-01-09', 30, IMPULSE)
@@ -46,7 +46,7 @@ it.each([
   ['Exam plan', () => pressButton(/days to go/)],
   ['Settings', () => pressButton('Settings')],
 ])('gives every control on %s a role and a name', async (_screenName, openScreen) => {
-  await renderSignedInApp({ arrange: recordEverything })
+  await renderSignedInApp({ arrange: seedAllFeatures })
 
   await openScreen()
 

@@ -4,7 +4,7 @@ import { AccessibilityInfo, DeviceEventEmitter } from 'react-native'
 import type { TestServices } from './testServices'
 
 // Longer than the exit animation of a sheet.
-const SETTLE_MS = 300
+const ANIMATION_WAIT_MS = 300
 
 type Name = string | RegExp
 
@@ -31,7 +31,7 @@ export async function pressButton(name: Name) {
 
 export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: Name) {
   await userEvent.press(screen.getByRole(role, { name }))
-  await advanceTimers(SETTLE_MS)
+  await advanceTimers(ANIMATION_WAIT_MS)
 }
 
 /** Both taps arrive before the screen has rendered the result of the first. */
@@ -41,7 +41,7 @@ export async function doubleTapButton(name: Name) {
     onClick({})
     onClick({})
   })
-  await advanceTimers(SETTLE_MS)
+  await advanceTimers(ANIMATION_WAIT_MS)
 }
 
 export async function typeText(label: string, text: string) {
@@ -59,18 +59,18 @@ export async function pressSystemBack() {
   const modal = screen.container.queryAll(({ type }) => type === 'Modal').at(-1)
   if (modal) await fireEvent(modal, 'requestClose')
   else await act(() => DeviceEventEmitter.emit('hardwareBackPress'))
-  await advanceTimers(SETTLE_MS)
+  await advanceTimers(ANIMATION_WAIT_MS)
 }
 
 export async function triggerAccessibilityAction(buttonName: Name, actionName: string) {
   await userEvent.accessibilityAction(getButton(buttonName), actionName)
-  await advanceTimers(SETTLE_MS)
+  await advanceTimers(ANIMATION_WAIT_MS)
 }
 
 /** Runs something that happens outside the screens, and lets them show the result. */
 export async function runAndSettle(callback: () => unknown) {
   await act(async () => callback())
-  await advanceTimers(SETTLE_MS)
+  await advanceTimers(ANIMATION_WAIT_MS)
 }
 
 export async function setOnline({ network }: TestServices, isOnline: boolean) {

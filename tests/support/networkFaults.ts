@@ -69,14 +69,14 @@ export function delayNextResponse(owner: NetworkOwner, route: string) {
 
 /** `reached` resolves when `wait` is called, and `wait` resolves after `release`. */
 export function createBarrier() {
-  const arrival = Promise.withResolvers<void>()
-  const departure = Promise.withResolvers<void>()
+  const reachedSignal = Promise.withResolvers<void>()
+  const releaseSignal = Promise.withResolvers<void>()
   return {
-    reached: arrival.promise,
-    release: () => departure.resolve(),
+    reached: reachedSignal.promise,
+    release: () => releaseSignal.resolve(),
     wait() {
-      arrival.resolve()
-      return departure.promise
+      reachedSignal.resolve()
+      return releaseSignal.promise
     },
   }
 }

@@ -25,7 +25,7 @@ export function StudySettings(): ReactNode {
   const intervals = useAccountState(selectIntervals)
   const isPremium = useAccountState(selectIsPremium)
   const { examDate, limitMinutes } = useAccountState(selectPlanInput)
-  const [editedSetting, editSetting] = useState<EditableSetting | null>(null)
+  const [editedSetting, setEditedSetting] = useState<EditableSetting | null>(null)
 
   return (
     <>
@@ -35,25 +35,25 @@ export function StudySettings(): ReactNode {
           icon="school-outline"
           title="Class"
           value={CLASS_NAMES[profile.classLevel]}
-          onPress={() => editSetting('classLevel')}
+          onPress={() => setEditedSetting('classLevel')}
         />
         <SettingRow
           icon="calendar-outline"
           title="Exam date"
           value={formatDate(examDate, 'dayMonthYear')}
-          onPress={() => editSetting('examDate')}
+          onPress={() => setEditedSetting('examDate')}
         />
         <SettingRow
           icon="time-outline"
           title="Daily goal"
           value={formatDuration(profile.dailyGoalMin)}
-          onPress={() => editSetting('dailyGoalMin')}
+          onPress={() => setEditedSetting('dailyGoalMin')}
         />
         <SettingRow
           icon="moon-outline"
           title="My day starts at"
           value={formatTime(profile.dayStartTime)}
-          onPress={() => editSetting('dayStartTime')}
+          onPress={() => setEditedSetting('dayStartTime')}
         />
       </ListCard>
       <SectionHeader title="Revision" />
@@ -62,13 +62,13 @@ export function StudySettings(): ReactNode {
           icon="notifications-outline"
           title="Reminder"
           value={formatTime(profile.reminderTime)}
-          onPress={() => editSetting('reminderTime')}
+          onPress={() => setEditedSetting('reminderTime')}
         />
         <SettingRow
           icon="hourglass-outline"
           title="Daily revision limit"
           value={formatDuration(limitMinutes)}
-          onPress={() => editSetting('dailyRevisionLimitMin')}
+          onPress={() => setEditedSetting('dailyRevisionLimitMin')}
         />
         <SettingRow
           icon="repeat"
@@ -79,7 +79,9 @@ export function StudySettings(): ReactNode {
         />
       </ListCard>
       <ReminderPermission />
-      {editedSetting && <SettingEditor name={editedSetting} onClose={() => editSetting(null)} />}
+      {editedSetting && (
+        <SettingEditor name={editedSetting} onClose={() => setEditedSetting(null)} />
+      )}
     </>
   )
 }

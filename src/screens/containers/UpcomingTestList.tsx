@@ -13,7 +13,7 @@ export function UpcomingTestList({ tests }: { tests: UpcomingTest[] }): ReactNod
   const router = useRouter()
   const today = useAccountState(selectToday)
   const progressByTopicId = useAccountState(selectProgress)
-  const [scoredTest, setScoredTest] = useState<UpcomingTest | null>(null)
+  const [selectedTest, setSelectedTest] = useState<UpcomingTest | null>(null)
   return (
     <>
       {tests.length > 0 && (
@@ -25,13 +25,13 @@ export function UpcomingTestList({ tests }: { tests: UpcomingTest[] }): ReactNod
               progressByTopicId={progressByTopicId}
               today={today}
               onOpen={() => router.navigate('UpcomingTest', { testId: test.id })}
-              onAddScore={() => setScoredTest(test)}
+              onAddScore={() => setSelectedTest(test)}
             />
           ))}
         </ListCard>
       )}
-      {scoredTest && (
-        <MockTestEditor upcomingTest={scoredTest} onClose={() => setScoredTest(null)} />
+      {selectedTest && (
+        <MockTestEditor upcomingTest={selectedTest} onClose={() => setSelectedTest(null)} />
       )}
     </>
   )

@@ -5,7 +5,7 @@ import type { WeakArea } from '../../mockTests/weakAreas'
 import { hasOpenTask } from '../../planner/task'
 import { useAccount, useAccountState } from '../../state/hooks'
 import { selectActiveTasks } from '../../state/selectors'
-import { addQuickTask } from '../../state/taskActions'
+import { addTaskForToday } from '../../state/taskActions'
 import { ListCard } from '../../ui/ListCard'
 
 export function WeakAreaList({ areas }: { areas: WeakArea[] }): ReactNode {
@@ -18,7 +18,7 @@ export function WeakAreaList({ areas }: { areas: WeakArea[] }): ReactNode {
           key={area.id}
           area={area}
           isPlanned={hasOpenTask(tasks, area.task.title)}
-          onPlan={() => addQuickTask(account, area.task)}
+          onPlan={() => addTaskForToday(account, area.task)}
         />
       ))}
     </ListCard>

@@ -17,7 +17,7 @@ import { Linking, Platform } from 'react-native'
 
 import type { Timestamp } from '../../time/localDate'
 import type { Clock, Unsubscribe } from '../device'
-import type { NotificationPermission, Notifier, ScheduledNotification } from '../notifier'
+import type { NotificationPermission, Notifier, Reminder } from '../notifier'
 
 const CHANNEL_ID = 'reminders'
 // iOS rounds a trigger down to whole seconds and rejects one that is not in the future.
@@ -53,7 +53,7 @@ export function createNativeNotifier(clock: Clock): Notifier {
     })
   }
 
-  async function listScheduled(): Promise<ScheduledNotification[]> {
+  async function listScheduled(): Promise<Reminder[]> {
     // A force stop cancels Android's alarms, but expo-notifications still lists them as pending.
     if (shouldRestoreAlarms) {
       const notifications = (await readPendingNotifications()).filter(({ at }) => at > clock.now())
@@ -86,7 +86,7 @@ async function createChannel(): Promise<void> {
   })
 }
 
-async function readPendingNotifications(): Promise<ScheduledNotification[]> {
+async function readPendingNotifications(): Promise<Reminder[]> {
   const requests = await getAllScheduledNotificationsAsync()
   return requests.map(({ identifier, content }) => ({
     id: identifier,

@@ -6,8 +6,8 @@ import { useTheme } from '../../theme/useTheme'
 /** The box that text inputs and picker buttons share. */
 export function useInputBoxStyle(isActive: boolean, hasError: boolean): ViewStyle & TextStyle {
   const { colors } = useTheme()
-  const restingColor = isActive ? colors.accent : colors.inputBorder
-  const borderColor = hasError ? colors.danger : restingColor
+  const baseColor = isActive ? colors.accent : colors.inputBorder
+  const borderColor = hasError ? colors.danger : baseColor
   return {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,

@@ -17,14 +17,14 @@ async function recordTopicWithNote(account: Account) {
 test('a student who buys premium can export a spreadsheet', async ({ phone }) => {
   await phone.openAccount(recordTopicWithNote)
 
-  await phone.tap('Settings')
-  await phone.tap('Upgrade')
-  await phone.tap('Upgrade for ₹499 a year')
-  await phone.tap('Continue')
-  await phone.tap('Export')
+  await phone.pressControl('Settings')
+  await phone.pressControl('Upgrade')
+  await phone.pressControl('Upgrade for ₹499 a year')
+  await phone.pressControl('Continue')
+  await phone.pressControl('Export')
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
-    phone.tap('Export spreadsheet'),
+    phone.pressControl('Export spreadsheet'),
   ])
 
   expect(await readFile(await download.path(), 'utf8')).toContain('Area under the F-t graph')
@@ -33,13 +33,13 @@ test('a student who buys premium can export a spreadsheet', async ({ phone }) =>
 test('signing in after "Delete my data" gives an empty app', async ({ phone }) => {
   await phone.openAccount(recordTopicWithNote)
 
-  await phone.tap('Settings')
-  await phone.tap('Delete my data')
+  await phone.pressControl('Settings')
+  await phone.pressControl('Delete my data')
   await phone.fillField('Type DELETE to confirm', 'DELETE')
-  await phone.tap('Delete everything')
+  await phone.pressControl('Delete everything')
   await phone.getText('Your account and its data have been deleted.').waitFor()
   await phone.signIn()
-  await phone.tap('Save and start')
+  await phone.pressControl('Save and start')
 
   await expect(phone.getControl('Level 1, 0 of 100 XP')).toBeVisible()
 })
@@ -47,8 +47,8 @@ test('signing in after "Delete my data" gives an empty app', async ({ phone }) =
 test('the account chooser opens a sample account with its history', async ({ phone }) => {
   await phone.openApp()
 
-  await phone.tap('Continue with Google')
-  await phone.tap(/^Premium student/)
+  await phone.pressControl('Continue with Google')
+  await phone.pressControl(/^Premium student/)
 
   await expect(phone.getControl(/Part test 7/)).toBeVisible({ timeout: 120_000 })
 })

@@ -6,8 +6,8 @@ import type { Phone } from '../support/phone'
 
 async function openMockTestForm(phone: Phone) {
   await phone.openTab('Progress')
-  await phone.tap('Mock tests', 'radio')
-  await phone.tap('Add test')
+  await phone.pressControl('Mock tests', 'radio')
+  await phone.pressControl('Add test')
 }
 
 test('a topic ticked, then revised the next day, reaches a second phone', async ({
@@ -16,14 +16,14 @@ test('a topic ticked, then revised the next day, reaches a second phone', async 
 }) => {
   await phone.openApp()
   await phone.signIn()
-  await phone.tap('Save and start')
+  await phone.pressControl('Save and start')
 
   await phone.openChapter('Laws of Motion')
-  await phone.tap(/^Impulse/, 'checkbox')
+  await phone.pressControl(/^Impulse/, 'checkbox')
   await expect(phone.getControl(/^Impulse/, 'checkbox')).toBeChecked()
   await phone.advanceDays(1)
   await phone.openTab('Revisions')
-  await phone.tap(/^Done: Impulse/)
+  await phone.pressControl(/^Done: Impulse/)
   await secondPhone.openApp()
   await secondPhone.advanceDays(1)
   await secondPhone.signIn()
@@ -40,12 +40,12 @@ test('a timer, a task and a mock test saved offline reach an open second phone',
   await secondPhone.signIn()
   await phone.setOnline(false)
 
-  await phone.tap('Start timer')
+  await phone.pressControl('Start timer')
   await phone.getControl('Stop timer').waitFor()
   await phone.advanceMinutes(30)
-  await phone.tap('Stop timer')
+  await phone.pressControl('Stop timer')
   await phone.openTab('Planner')
-  await phone.tap('Add task')
+  await phone.pressControl('Add task')
   await phone.fillField('Title', 'Solve 40 questions')
   await phone.closeSheet('Save task')
   await openMockTestForm(phone)
@@ -58,7 +58,7 @@ test('a timer, a task and a mock test saved offline reach an open second phone',
   await expect(secondPhone.getControl(/^Studied today, 30 m/)).toBeVisible()
   await expect(secondPhone.getControl('Solve 40 questions', 'checkbox')).toBeVisible()
   await secondPhone.openTab('Progress')
-  await secondPhone.tap('Mock tests', 'radio')
+  await secondPhone.pressControl('Mock tests', 'radio')
   await expect(secondPhone.getControl(/^Full test 1.*548/)).toBeVisible()
 })
 
@@ -69,7 +69,7 @@ test('a refused Save scrolls its error into view on a small phone', async ({ pag
   await phone.fillField('Name', 'Full test 1')
   await phone.fillField('Physics correct', 'x')
 
-  await phone.tap('Save test')
+  await phone.pressControl('Save test')
 
   await expect(page.getByRole('alert').first()).toBeInViewport({ ratio: 1 })
 })

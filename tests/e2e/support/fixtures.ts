@@ -40,8 +40,8 @@ export const journeyTest = baseTest.extend<{ phone: Phone; secondPhone: Phone }>
 
 export const screenshotTest = baseTest.extend<{
   phone: Phone
-  capture(name: string): Promise<void>
+  captureScreen(name: string): Promise<void>
 }>({
   phone: ({ page }, provide) => provide(new Phone(page, createAccountName())),
-  capture: ({ page }, provide) => provide((name) => captureScreen(page, name)),
+  captureScreen: ({ page }, provide) => provide((name) => captureScreen(page, name)),
 })

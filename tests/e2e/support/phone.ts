@@ -35,7 +35,7 @@ export class Phone {
     await this.page.evaluate((credential) => {
       smaran.googleSignIn.requestCredential = async () => credential
     }, createDevCredential(this.accountName))
-    await this.tap('Continue with Google')
+    await this.pressControl('Continue with Google')
   }
 
   /** Seeds the account, signs in and waits for Home. */
@@ -53,7 +53,7 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true }).first()
   }
 
-  tap(name: string | RegExp, role?: Role) {
+  pressControl(name: string | RegExp, role?: Role) {
     return this.getControl(name, role).click()
   }
 
@@ -62,17 +62,17 @@ export class Phone {
   }
 
   openTab(name: string) {
-    return this.tap(name, 'tab')
+    return this.pressControl(name, 'tab')
   }
 
   async openChapter(title: string) {
     await this.openTab('Syllabus')
-    await this.tap(new RegExp(`^${title},`))
+    await this.pressControl(new RegExp(`^${title},`))
   }
 
   /** Taps the button that closes the open sheet, and waits until the sheet has gone. */
   async closeSheet(buttonName: string | RegExp = 'Close') {
-    await this.tap(buttonName)
+    await this.pressControl(buttonName)
     await this.page.getByRole('dialog').waitFor({ state: 'detached' })
   }
 

@@ -6,7 +6,7 @@ import { Backdrop } from '../../ui/Backdrop'
 import { useRouter } from '../useRouter'
 
 /** Goes back from a screen whose record has been deleted, here or on another device. */
-export function LeaveScreen(): ReactNode {
+export function DeletedRecordRedirect(): ReactNode {
   const { goBack } = useRouter()
   useFocusEffect(useCallback(() => void goBack(), [goBack]))
   return <Backdrop />
