@@ -20,6 +20,7 @@ const FEATURES = [
 
 // A directory may import only from its own layer and the layers after it.
 const LAYERS = [
+  ['native'],
   ['navigation'],
   ['screens'],
   ['state'],

@@ -4,14 +4,14 @@ import { createElement, Fragment } from 'react'
 import { Platform } from 'react-native'
 
 import { App } from '../App'
-import { createNativeServices } from '../src/services/native/createNativeServices'
+import { createNativeServices } from '../src/native/createNativeServices'
 import type { Services } from '../src/services/services'
 import { AccountChooser } from './AccountChooser'
 import { createBrowserServices } from './browser/createBrowserServices'
 import { createDevSignIn } from './devSignIn'
-import { createMovableClock } from './movableClock'
 import { createFakeAdSlot } from './fakes/fakeAdSlot'
 import { createFakeBilling } from './fakes/fakeBilling'
+import { createMovableClock } from './movableClock'
 
 const serverHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1'
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${serverHost}:4000`

@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 
+import { createSqlConnection } from '../../src/native/sqlConnection'
 import type { DatabaseFiles } from '../../src/services/databaseFiles'
-import { createSqlConnection } from '../../src/services/native/sqlConnection'
 import type { SecureStorage } from '../../src/services/secureStorage'
 
 export const browserDatabaseFiles: DatabaseFiles = {

@@ -1,4 +1,4 @@
-import { createNativeServices } from '../../src/services/native/createNativeServices'
+import { createNativeServices } from '../../src/native/createNativeServices'
 import type { Services } from '../../src/services/services'
 import { createFakeNotifier } from '../fakes/fakeNotifier'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest'
 
-import { measureWorstCase } from '../../benchmarks/examPlan/metrics'
-import type { Metrics } from '../../benchmarks/examPlan/metrics'
-import { STUDENTS } from '../../benchmarks/examPlan/students'
+import { measureWorstCase } from './examPlan/metrics'
+import type { Metrics } from './examPlan/metrics'
+import { STUDENTS } from './examPlan/students'
 
 describe.each(STUDENTS)('$description', (student) => {
   let metrics: Metrics

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite'
 
-import type { SqlConnection, SqlValue } from '../databaseFiles'
+import type { SqlConnection, SqlValue } from '../services/databaseFiles'
 
 export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
   return {

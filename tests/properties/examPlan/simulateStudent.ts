@@ -1,32 +1,32 @@
 import { sortBy } from 'es-toolkit'
 import { sample, shuffledSubarray } from 'fast-check'
 
-import type { TopicEvent } from '../../src/api/types'
-import { planBacklog } from '../../src/examPlan/backlog'
-import { buildDailyPlan } from '../../src/examPlan/dailyPlan'
-import { getPace } from '../../src/examPlan/pace'
-import type { PlanInput } from '../../src/examPlan/planInput'
-import { DEFAULT_INTERVALS } from '../../src/profile/profile'
-import { getCompletion } from '../../src/progress/completion'
+import type { TopicEvent } from '../../../src/api/types'
+import { planBacklog } from '../../../src/examPlan/backlog'
+import { buildDailyPlan } from '../../../src/examPlan/dailyPlan'
+import { getPace } from '../../../src/examPlan/pace'
+import type { PlanInput } from '../../../src/examPlan/planInput'
+import { DEFAULT_INTERVALS } from '../../../src/profile/profile'
+import { getCompletion } from '../../../src/progress/completion'
 import {
   createCompleteEvent,
   createImportEvent,
   createInitialState,
   createRescheduleEvent,
   createReviseEvent,
-} from '../../src/progress/topicEvents'
-import type { Schedule } from '../../src/progress/topicEvents'
+} from '../../../src/progress/topicEvents'
+import type { Schedule } from '../../../src/progress/topicEvents'
 import {
   buildTopicProgress,
   listCompletedTopics,
   listRemainingTopics,
-} from '../../src/progress/topicProgress'
-import type { CompletedTopic, TopicProgress } from '../../src/progress/topicProgress'
-import { listDueRevisions } from '../../src/revisions/dueRevisions'
-import { CHAPTERS, listTopics } from '../../src/syllabus/syllabus'
-import type { Topic } from '../../src/syllabus/syllabus'
-import { addDays } from '../../src/time/localDate'
-import type { LocalDate } from '../../src/time/localDate'
+} from '../../../src/progress/topicProgress'
+import type { CompletedTopic, TopicProgress } from '../../../src/progress/topicProgress'
+import { listDueRevisions } from '../../../src/revisions/dueRevisions'
+import { CHAPTERS, listTopics } from '../../../src/syllabus/syllabus'
+import type { Topic } from '../../../src/syllabus/syllabus'
+import { addDays } from '../../../src/time/localDate'
+import type { LocalDate } from '../../../src/time/localDate'
 import { DAILY_GOAL_MINUTES, LIMIT_MINUTES } from './students'
 import type { Student } from './students'
 

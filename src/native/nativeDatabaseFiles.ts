@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 import type { SQLiteDatabase } from 'expo-sqlite'
 
-import type { DatabaseFiles } from '../databaseFiles'
+import type { DatabaseFiles } from '../services/databaseFiles'
 import { createSqlConnection } from './sqlConnection'
 
 const RAW_KEY_PATTERN = /^[0-9a-f]{64}$/i

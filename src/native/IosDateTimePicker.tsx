@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { useTheme } from '../../theme/useTheme'
-import type { DateTimePickerProps } from '../dateTimePicker'
+import type { DateTimePickerProps } from '../services/dateTimePicker'
+import { useTheme } from '../theme/useTheme'
 
 /** Stays open after a change, because each turn of a wheel reports one. Its field closes it. */
 export function IosDateTimePicker({

@@ -1,4 +1,4 @@
-import type { AdSlot } from '../adSlot'
+import type { AdSlot } from '../services/adSlot'
 
 /** The app has no advertising SDK. */
 export const emptyAdSlot: AdSlot = {

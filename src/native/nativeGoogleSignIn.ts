@@ -1,10 +1,10 @@
 import { AuthRequest } from 'expo-auth-session'
 import { randomUUID } from 'expo-crypto'
 
-import { readData } from '../../api/apiError'
-import { createPublicClient } from '../../api/client'
-import type { GoogleSignIn } from '../googleSignIn'
-import type { Network } from '../network'
+import { readData } from '../api/apiError'
+import { createPublicClient } from '../api/client'
+import type { GoogleSignIn } from '../services/googleSignIn'
+import type { Network } from '../services/network'
 
 const REDIRECT_URI = 'smaran://auth'
 

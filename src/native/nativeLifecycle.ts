@@ -1,6 +1,6 @@
 import { AppState } from 'react-native'
 
-import type { AppLifecycle } from '../device'
+import type { AppLifecycle } from '../services/device'
 
 export const nativeLifecycle: AppLifecycle = {
   subscribe(listener) {

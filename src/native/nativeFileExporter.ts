@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 
-import type { FileExporter } from '../fileExporter'
+import type { FileExporter } from '../services/fileExporter'
 
 // In points. Only iOS reads `margins`; Android takes them from the HTML's `@page` rule.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } }

@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker'
 import type { ImagePickerResult } from 'expo-image-picker'
 
-import type { PhotoPicker, PhotoPickResult } from '../photoPicker'
+import type { PhotoPicker, PhotoPickResult } from '../services/photoPicker'
 
 interface JpegOptions {
   maxEdgePixels: number

@@ -1,6 +1,6 @@
 import { Appearance } from 'react-native'
 
-import type { SystemAppearance } from '../device'
+import type { SystemAppearance } from '../services/device'
 
 export const nativeAppearance: SystemAppearance = {
   setColorScheme(colorScheme) {

@@ -1,6 +1,6 @@
 import { getRandomBytesAsync, randomUUID } from 'expo-crypto'
 
-import type { Random } from '../device'
+import type { Random } from '../services/device'
 
 export const nativeRandom: Random = {
   createUuid: randomUUID,

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
-import type { Clock } from '../device'
-import type { Services } from '../services'
+import type { Clock } from '../services/device'
+import type { Services } from '../services/services'
 import { AndroidDateTimePicker } from './AndroidDateTimePicker'
 import { emptyAdSlot } from './emptyAdSlot'
 import { IosDateTimePicker } from './IosDateTimePicker'

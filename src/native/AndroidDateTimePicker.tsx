@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useEffect, useEffectEvent } from 'react'
 
-import { useTheme } from '../../theme/useTheme'
-import type { DateTimePickerProps } from '../dateTimePicker'
+import type { DateTimePickerProps } from '../services/dateTimePicker'
+import { useTheme } from '../theme/useTheme'
 
 /** Opens the dialog once per mount. The library's component resets the selection on re-render. */
 export function AndroidDateTimePicker({

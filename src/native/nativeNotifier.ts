@@ -15,9 +15,9 @@ import {
 import type { NotificationPermissionsStatus } from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 
-import type { Timestamp } from '../../time/localDate'
-import type { Clock, Unsubscribe } from '../device'
-import type { NotificationPermission, Notifier, Reminder } from '../notifier'
+import type { Clock, Unsubscribe } from '../services/device'
+import type { NotificationPermission, Notifier, Reminder } from '../services/notifier'
+import type { Timestamp } from '../time/localDate'
 
 const CHANNEL_ID = 'reminders'
 // iOS rounds a trigger down to whole seconds and rejects one that is not in the future.

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 
-import { DARK_THEME } from '../../theme/themes'
-import { ThemeContext } from '../../theme/useTheme'
+import { DARK_THEME } from '../theme/themes'
+import { ThemeContext } from '../theme/useTheme'
 import { IosDateTimePicker } from './IosDateTimePicker'
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')

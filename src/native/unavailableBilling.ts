@@ -1,4 +1,4 @@
-import type { Billing, BillingResult } from '../billing'
+import type { Billing, BillingResult } from '../services/billing'
 
 const UNAVAILABLE: BillingResult = { isPremium: false, expiresAt: null, reason: 'unavailable' }
 

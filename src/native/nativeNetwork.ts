@@ -1,8 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network'
 import type { NetworkState } from 'expo-network'
 
-import type { Network } from '../network'
-import { openWebSocket } from '../openWebSocket'
+import type { Network } from '../services/network'
+import { openWebSocket } from '../services/openWebSocket'
 
 export const nativeNetwork: Network = {
   fetch: (url, init) => fetch(url, init),

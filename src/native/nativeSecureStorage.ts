@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store'
 
-import type { SecureStorage } from '../secureStorage'
+import type { SecureStorage } from '../services/secureStorage'
 
 // A token refresh can finish after the screen locks, and a backup must not copy secrets to
 // another device.
