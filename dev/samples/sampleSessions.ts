@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit'
 
 import type { StudySessionDetails } from '../../src/api/types'
-import { getRevisionMinutes } from '../../src/revisions/dueRevisions'
+import { getRevisionMinutes } from '../../src/revisions/revisionMinutes'
 import type { Account } from '../../src/state/account'
 import { runAction } from '../../src/state/runAction'
 import { createSessionRecords } from '../../src/study/studySession'

@@ -4,7 +4,7 @@ import { formatDuration } from '../text/duration'
 import type { LocalDate } from '../time/localDate'
 import { BarChart } from '../ui/charts/BarChart'
 import { createDurationPoint } from '../ui/charts/chartPoint'
-import type { DailyLoad } from './dailyPlan'
+import type { DailyLoad } from './forecast'
 
 interface ForecastChartProps {
   forecast: DailyLoad[]

@@ -8,7 +8,7 @@ import {
 } from '../../tests/support/planBuilders'
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
 import type { CompletedTopic } from '../progress/topicProgress'
-import { getRevisionMinutes } from '../revisions/dueRevisions'
+import { getRevisionMinutes } from '../revisions/revisionMinutes'
 import { getTopic, TOPICS } from '../syllabus/syllabus'
 import { planBacklog } from './backlog'
 

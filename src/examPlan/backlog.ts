@@ -1,15 +1,12 @@
 import { sortBy } from 'es-toolkit'
 
-import {
-  getRevisionMinutes,
-  listDueRevisions,
-  sumMinutesRevisedOn,
-} from '../revisions/dueRevisions'
+import { listDueRevisions } from '../revisions/dueRevisions'
 import type { ScheduledRevision } from '../revisions/dueRevisions'
+import { getRevisionMinutes, sumMinutesRevisedOn } from '../revisions/revisionMinutes'
 import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
-import { getFutureMinutesByDate, listForecastDays } from './dailyPlan'
-import type { DailyLoad } from './dailyPlan'
+import { getFutureMinutesByDate, listForecastDays } from './forecast'
+import type { DailyLoad } from './forecast'
 import type { PlanInput } from './planInput'
 
 interface BacklogAssignment extends ScheduledRevision {

@@ -11,7 +11,8 @@ import {
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
 import { buildTopicProgress } from '../progress/topicProgress'
 import { TOPICS } from '../syllabus/syllabus'
-import { buildDailyPlan, buildForecast } from './dailyPlan'
+import { buildDailyPlan } from './dailyPlan'
+import { buildForecast } from './forecast'
 
 // 10, 10 and 15 minutes.
 const DUE_TOPICS = [

@@ -1,6 +1,6 @@
 import { wasRevisedOn } from '../progress/topicProgress'
 import type { CompletedTopic } from '../progress/topicProgress'
-import { getRevisionMinutes } from '../revisions/dueRevisions'
+import { getRevisionMinutes } from '../revisions/revisionMinutes'
 import { addDays } from '../time/localDate'
 import { listCandidates, rankByChapter } from './candidates'
 import type { Candidate } from './candidates'

@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
-import { getRevisionMinutes } from './dueRevisions'
+import { getRevisionMinutes } from './revisionMinutes'
 
 const TWO_ACTION_MIN_WIDTH = 350
 

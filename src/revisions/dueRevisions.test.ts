@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest'
 
 import { createDueTopic, createImportedTopic, listTitles } from '../../tests/support/planBuilders'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
-import { getRevisionMinutes, listDueRevisions } from './dueRevisions'
+import { listDueRevisions } from './dueRevisions'
+import { getRevisionMinutes } from './revisionMinutes'
 
 describe('getRevisionMinutes', () => {
   it.each([

@@ -1,9 +1,7 @@
 import { invariant } from 'es-toolkit'
-import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react'
+import { createContext, use, useState, useSyncExternalStore } from 'react'
 
-import type { RecordType } from '../api/types'
 import type { Unsubscribe } from '../services/device'
-import type { Queries } from '../storage/database'
 import type { Account, AccountState } from './account'
 import type { AppInstance } from './app'
 
@@ -37,28 +35,4 @@ export function useRecordId(existingId: string | undefined): string {
   const { random } = useAccount().services
   const [id] = useState(() => existingId ?? random.createUuid())
   return id
-}
-
-/**
- * Runs `query`, which must be memoized, again whenever a record of `type` changes.
- * The result is `undefined` until the first run ends. A failure reaches the error boundary.
- */
-export function useDatabaseQuery<Result>(
-  type: RecordType,
-  query: (queries: Queries) => Promise<Result>,
-): Result | undefined {
-  const { database } = useAccount()
-  const changeCount = useAccountState((state) => state.changeCountByType[type])
-  const [outcome, setOutcome] = useState<{ result?: Result; error?: unknown }>({})
-
-  // Reads run in order, so the last result to arrive is the current one.
-  useEffect(() => {
-    database.read(query).then(
-      (result) => setOutcome({ result }),
-      (error: unknown) => setOutcome({ error }),
-    )
-  }, [database, query, changeCount])
-
-  if (outcome.error) throw outcome.error
-  return outcome.result
 }

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit'
-import { useCallback, useMemo } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 
 import { listRevisionOutcomes } from '../analytics/adherence'
 import type { RevisionOutcome } from '../analytics/adherence'
@@ -15,7 +15,7 @@ import { listTopicPhotos } from '../storage/photoStore'
 import { listRecords } from '../storage/recordQueries'
 import type { StudySession } from '../study/studySession'
 import type { DateRange } from '../time/localDate'
-import { useAccountState, useDatabaseQuery } from './hooks'
+import { useAccountState } from './hooks'
 import { selectDailyPlan, selectProgress, selectToday } from './selectors'
 
 // Every hook here returns `undefined` until its first query ends.
@@ -68,4 +68,28 @@ export function useProficiencies(): Proficiency[] | undefined {
   const mockTests = useAccountState((state) => state.mockTests)
   const outcomes = useRevisionOutcomes(getPeriodRange(CURRENT_MONTH, today))
   return outcomes && listProficiencies(progressByTopicId, outcomes, mockTests)
+}
+
+/**
+ * Runs `query`, which must be memoized, again whenever a record of `type` changes.
+ * The result is `undefined` until the first run ends. A failure reaches the error boundary.
+ */
+function useDatabaseQuery<Result>(
+  type: RecordType,
+  query: (queries: Queries) => Promise<Result>,
+): Result | undefined {
+  const { database } = useAccount()
+  const changeCount = useAccountState((state) => state.changeCountByType[type])
+  const [outcome, setOutcome] = useState<{ result?: Result; error?: unknown }>({})
+
+  // Reads run in order, so the last result to arrive is the current one.
+  useEffect(() => {
+    database.read(query).then(
+      (result) => setOutcome({ result }),
+      (error: unknown) => setOutcome({ error }),
+    )
+  }, [database, query, changeCount])
+
+  if (outcome.error) throw outcome.error
+  return outcome.result
 }

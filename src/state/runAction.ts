@@ -1,17 +1,15 @@
-import { isEqual, uniq } from 'es-toolkit'
+import { isEqual } from 'es-toolkit'
 
-import type { SyncRecord } from '../api/types'
 import type { Queries } from '../storage/database'
 import { updateLocalState } from '../storage/localState'
 import type { LocalState } from '../storage/localState'
-import { getOutboxCounts } from '../storage/outbox'
 import { saveChanges } from '../storage/recordWrites'
 import type { RecordChanges } from '../storage/recordWrites'
 import type { LocalDate, Timestamp } from '../time/localDate'
 import type { Account, AccountState, SnackbarMessage } from './account'
 import { findMilestone } from './findMilestone'
-import { reloadReadModels } from './readModels'
 import { selectIntervals, selectTimer, selectToday } from './selectors'
+import { readStateChanges } from './stateChanges'
 
 export interface ActionContext {
   state: AccountState
@@ -56,24 +54,6 @@ export function runAction(account: Account, action: Action): Promise<boolean> {
     if (isOnline && pendingActionCount > 0) jobs.sync.requestRun()
     return true
   })
-}
-
-/** The parts of the state that `changedRecords` make stale, read again from the database. */
-export async function readStateChanges(
-  queries: Queries,
-  state: AccountState,
-  changedRecords: SyncRecord[],
-  previousRecords?: SyncRecord[],
-): Promise<Partial<AccountState>> {
-  const changeCountByType = { ...state.changeCountByType }
-  for (const type of uniq(changedRecords.map((record) => record.type))) {
-    changeCountByType[type] = (changeCountByType[type] ?? 0) + 1
-  }
-  return {
-    ...(await reloadReadModels(queries, state, changedRecords, previousRecords)),
-    ...(await getOutboxCounts(queries)),
-    changeCountByType,
-  }
 }
 
 async function applyAction(

@@ -2,7 +2,7 @@ import type { SyncRecord } from '../api/types'
 import { getLocalState } from '../storage/localState'
 import { syncRecords } from '../sync/syncRecords'
 import type { Account } from './account'
-import { readStateChanges } from './runAction'
+import { readStateChanges } from './stateChanges'
 
 /** The attempt of the sync job. Pages pulled before a failure still reach the store. */
 export async function syncAccount(account: Account, timeoutCount: number): Promise<void> {

@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit'
 
 import { getFinalRoundStartDate } from '../../../src/examPlan/finalRound'
 import type { TopicProgress } from '../../../src/progress/topicProgress'
-import { sumRevisionMinutes } from '../../../src/revisions/dueRevisions'
+import { sumRevisionMinutes } from '../../../src/revisions/revisionMinutes'
 import { TOPICS } from '../../../src/syllabus/syllabus'
 import { countDaysBetween } from '../../../src/time/localDate'
 import type { LocalDate } from '../../../src/time/localDate'
