@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit'
+import { compact, sortBy } from 'es-toolkit'
 
 import type { UpcomingTestDetails } from '../api/types'
 import { listCompletedTopics, wasReviewedSince } from '../progress/topicProgress'
@@ -59,4 +59,12 @@ export function listPendingTests(
     upcomingTests.filter((test) => !scoredTestIds.has(test.id)),
     ['scheduledOn', 'id'],
   )
+}
+
+/** The latest test that still needs its score, and the next one to come. */
+export function listNextTests(pendingTests: UpcomingTest[], today: LocalDate): UpcomingTest[] {
+  return compact([
+    pendingTests.findLast((test) => test.scheduledOn < today),
+    pendingTests.find((test) => test.scheduledOn >= today),
+  ])
 }

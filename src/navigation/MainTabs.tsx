@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import type { TabParams } from '../screens/routes'
 import { useRouter } from '../screens/useRouter'
 import { useAccount, useAccountState } from '../state/hooks'
+import { clearRequestedScreen } from '../state/overlayActions'
 import { modalCountStore } from '../ui/sheets/modalCount'
 import { TabLayout } from './TabLayout'
 import { TABS } from './tabs'
@@ -34,7 +35,7 @@ export function MainTabs(): ReactNode {
 }
 
 function useRequestedScreen(): void {
-  const { store } = useAccount()
+  const account = useAccount()
   const router = useRouter()
   const screen = useAccountState((state) => state.requestedScreen)
   // An open sheet would cover the requested screen, and may hold unsaved input.
@@ -42,8 +43,8 @@ function useRequestedScreen(): void {
 
   useEffect(() => {
     if (screen === null || isDeferred) return
-    store.setState({ requestedScreen: null })
+    clearRequestedScreen(account)
     if (screen === 'Paywall') router.navigate(screen)
     else router.openTab({ screen })
-  }, [isDeferred, router, screen, store])
+  }, [account, isDeferred, router, screen])
 }

@@ -115,6 +115,15 @@ export function listCompletedTopics(
   return completedTopics
 }
 
+export function listRevisableTopics(
+  progressByTopicId: ProgressByTopicId,
+  topics: Topic[],
+  today: LocalDate,
+): CompletedTopic[] {
+  const completedTopics = listCompletedTopics(progressByTopicId, topics)
+  return completedTopics.filter(({ progress }) => canRevise(progress, today))
+}
+
 export function listRemainingTopics(
   progressByTopicId: ProgressByTopicId,
   topics: Topic[],

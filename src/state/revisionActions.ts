@@ -3,7 +3,7 @@ import { planBacklog } from '../examPlan/backlog'
 import { createRescheduleEvent, createResetEvent, createReviseEvent } from '../progress/topicEvents'
 import type { Schedule, TopicState } from '../progress/topicEvents'
 import { describeOutcome, describeTopics } from '../progress/topicLabels'
-import { canRevise, isDue, listCompletedTopics, wasRevisedOn } from '../progress/topicProgress'
+import { isDue, listRevisableTopics, wasRevisedOn } from '../progress/topicProgress'
 import { XP_PER_REVISION } from '../progress/xp'
 import { createRevisionRecords } from '../revisions/revisionRecords'
 import type { Topic } from '../syllabus/syllabus'
@@ -70,9 +70,9 @@ function createRevisionResult(
   summary: string,
 ): ActionResult | null {
   const { state, today } = context
-  const revisions = listCompletedTopics(state.progressByTopicId, topics)
-    .filter(({ progress }) => canRevise(progress, today))
-    .map(({ topic, progress }) => ({ topic, progress, event: createEvent(progress, context) }))
+  const revisions = listRevisableTopics(state.progressByTopicId, topics, today).map(
+    ({ topic, progress }) => ({ topic, progress, event: createEvent(progress, context) }),
+  )
   if (revisions.length === 0) return null
 
   const xp =

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 
 import { useAccount, useAccountState } from '../../state/hooks'
+import { dismissSnackbar } from '../../state/overlayActions'
 import { Snackbar } from '../../ui/Snackbar'
 
 export function AccountSnackbar(): ReactNode {
-  const { store } = useAccount()
+  const account = useAccount()
   const message = useAccountState((state) => state.snackbar)
-  return (
-    message && <Snackbar message={message} onDismiss={() => store.setState({ snackbar: null })} />
-  )
+  return message && <Snackbar message={message} onDismiss={() => dismissSnackbar(account)} />
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { canRevise, listCompletedTopics, listRemainingTopics } from '../../progress/topicProgress'
+import { listRemainingTopics, listRevisableTopics } from '../../progress/topicProgress'
 import { useAccount, useAccountState } from '../../state/hooks'
 import { completeRevisions } from '../../state/revisionActions'
 import { selectProgress, selectToday } from '../../state/selectors'
@@ -18,9 +18,7 @@ export function ChapterMenu({ chapter: { title, topics } }: { chapter: Chapter }
   const progressByTopicId = useAccountState(selectProgress)
   const [isOpen, setIsOpen] = useState(false)
   const remainingCount = listRemainingTopics(progressByTopicId, topics).length
-  const revisableCount = listCompletedTopics(progressByTopicId, topics).filter(({ progress }) =>
-    canRevise(progress, today),
-  ).length
+  const revisableCount = listRevisableTopics(progressByTopicId, topics, today).length
 
   const items: MenuItem[] = []
   if (remainingCount > 0) {

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import { useAccount, useAccountState } from '../../state/hooks'
+import { closeTimerConfirmation } from '../../state/overlayActions'
 import { selectTimer } from '../../state/selectors'
 import { discardTimer, saveTimer, setTimerPaused, stopTimer } from '../../state/studyActions'
 import { MAX_SESSION_MINUTES } from '../../study/studySession'
@@ -24,7 +25,7 @@ export function TimerOverlay({ focusedRoute, onNavigate }: TimerOverlayProps): R
   const timerRoute = timer?.topicId
     ? { name: 'Topic', params: { topicId: timer.topicId } }
     : { name: 'StudyTime' }
-  const closeConfirmation = (): void => account.store.setState({ isConfirmingTimer: false })
+  const closeConfirmation = (): void => closeTimerConfirmation(account)
 
   return (
     <>
