@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit'
 import { sumMinutes, sumSubjectMinutes } from '../analytics/studyTime'
 import type { StudySessionDetails } from '../api/types'
 import { sumMarks } from '../mockTests/mockTest'
+import { formatPercentile } from '../mockTests/scoreText'
 import { getStudyTitle } from '../study/studyTitle'
 import { SUBJECT_IDS, SUBJECT_NAMES } from '../syllabus/syllabus'
 import { formatDuration } from '../text/duration'
@@ -39,7 +40,7 @@ export function renderTests({ mockTests }: ExportData): Html[] {
       html`<b>${name}</b>`,
       html`<small>${joinDetails(subjectMarks) || MISSING_VALUE}</small>`,
       html`<b>${score}</b> of ${maxScore}`,
-      percentile ?? MISSING_VALUE,
+      percentile === null ? MISSING_VALUE : formatPercentile(percentile),
     ])
   })
   const headerRow = renderRow('test', ['Date', 'Test', 'Marks by subject', 'Score', 'Percentile'])

@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText'
 import { ListRow } from '../ui/ListRow'
 import { Row } from '../ui/Row'
 import type { MockTest } from './mockTest'
+import { formatPercentile } from './scoreText'
 
 interface MockTestRowProps {
   test: MockTest
@@ -22,7 +23,7 @@ export function MockTestRow({ test, today, onPress }: MockTestRowProps): ReactNo
       title={name}
       detail={joinDetails([
         formatShortDate(takenOn, today),
-        percentile !== null && `${percentile} percentile`,
+        percentile !== null && `${formatPercentile(percentile)} percentile`,
       ])}
       value={
         <Row gap="xs" style={styles.score}>

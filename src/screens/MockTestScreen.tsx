@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { ScoreHeadline } from '../mockTests/ScoreHeadline'
+import { formatPercentile } from '../mockTests/scoreText'
 import { SubjectBreakdown } from '../mockTests/SubjectBreakdown'
 import { TestActions } from '../mockTests/TestActions'
 import { listReportedWeakAreas } from '../mockTests/weakAreas'
@@ -56,7 +57,7 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
         <AppText variant="detail" color="textSecondary">
           {joinDetails([
             `${formatPercent(ratio)} of the marks`,
-            test.percentile !== null && `${test.percentile} percentile`,
+            test.percentile !== null && `${formatPercentile(test.percentile)} percentile`,
           ])}
         </AppText>
       </GlassCard>
