@@ -71,7 +71,11 @@ export function PurchasePanel({
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null)
 
   useEffect(() => {
-    if (isOnline) billing.getOffer().then(setOffer, () => setOffer(null))
+    if (!isOnline) return
+    billing.getOffer().then(setOffer, (error: unknown) => {
+      console.warn(error)
+      setOffer(null)
+    })
   }, [billing, isOnline])
 
   function runRequest(request: 'buy' | 'restore'): Promise<void> {

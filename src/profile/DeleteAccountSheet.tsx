@@ -34,7 +34,14 @@ export function DeleteAccountSheet({
   const sheet = useSheet(onClose)
   const form = useForm({ defaultValues: { confirmation: '' }, resolver: yupResolver(schema) })
   const [hasFailed, setHasFailed] = useState(false)
-  const submitForm = form.handleSubmit(() => onDelete().catch(() => setHasFailed(true)))
+  const submitForm = form.handleSubmit(async () => {
+    try {
+      await onDelete()
+    } catch (error) {
+      console.warn(error)
+      setHasFailed(true)
+    }
+  })
 
   // The field is in the footer, which stays above the keyboard on a small phone.
   const footer = (

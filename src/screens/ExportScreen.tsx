@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { logUnexpectedError } from '../api/apiError'
 import { shareExport } from '../state/exportActions'
 import type { ExportFormat } from '../state/exportActions'
 import { useAccount } from '../state/hooks'
@@ -43,7 +44,12 @@ export function ExportScreen(): ReactNode {
 
   async function exportFile(format: ExportFormat): Promise<void> {
     setHasFailed(false)
-    await shareExport(account, format).catch(() => setHasFailed(true))
+    try {
+      await shareExport(account, format)
+    } catch (error) {
+      logUnexpectedError(error)
+      setHasFailed(true)
+    }
   }
 
   return (

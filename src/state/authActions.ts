@@ -52,6 +52,7 @@ export async function signIn(app: AppInstance): Promise<void> {
   try {
     await signInWithGoogle(app.services)
   } catch (error) {
+    logUnexpectedError(error)
     const reason = error instanceof NetworkError ? 'server_unreachable' : 'sign_in_failed'
     return setPhase(app, { name: 'signed_out', reason })
   }

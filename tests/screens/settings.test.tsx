@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { openBrowserAsync } from 'expo-web-browser'
 
 import { DARK_THEME } from '../../src/theme/themes'
+import { allowConsoleMessage } from '../support/consoleGuard'
 import {
   getButton,
   getHeading,
@@ -126,6 +127,7 @@ describe('Delete my data', () => {
   })
 
   it('deletes nothing when the server does not confirm', async () => {
+    allowConsoleMessage(/no response from/)
     makeRouteUnreachable(services, '/account')
     await typeText('Type DELETE to confirm', 'delete ')
 
