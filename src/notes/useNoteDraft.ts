@@ -5,8 +5,10 @@ import type { Note } from './topicNote'
 
 export type DraftStatus = 'saved' | 'saving' | 'failed'
 
-/** The time before a draft is saved, is saved again, or gives way to the stored note. */
-const DELAYS_MS: Record<DraftStatus, number> = { saving: 600, failed: 10_000, saved: 3000 }
+const AUTOSAVE_INTERVAL_MS = 600
+const RETRY_INTERVAL_MS = 10_000
+/** The time before a saved draft is replaced by the stored note. */
+const DRAFT_RETENTION_MS = 3000
 
 export interface NoteDraftOptions {
   note: Note
@@ -39,11 +41,18 @@ export function useNoteDraft({ note, lifecycle, onSave }: NoteDraftOptions): Not
   })
 
   useEffect(() => {
-    if (!draftStatus) return
-    const interval = setInterval(() => {
-      if (draftStatus === 'saved') setDraft(null)
-      else void saveDraft()
-    }, DELAYS_MS[draftStatus])
+    if (draftStatus !== 'saving' && draftStatus !== 'failed') return
+    const intervalMs = draftStatus === 'saving' ? AUTOSAVE_INTERVAL_MS : RETRY_INTERVAL_MS
+    const interval = setInterval(() => void saveDraft(), intervalMs)
+    return () => clearInterval(interval)
+  }, [draftStatus])
+
+  useEffect(() => {
+    if (draftStatus !== 'saved') return
+    const timeout = setTimeout(() => setDraft(null), DRAFT_RETENTION_MS)
+    return () => clearTimeout(timeout)
+  }, [draftStatus])
+
     return () => clearInterval(interval)
   }, [draftStatus])
   useEffect(() => lifecycle.subscribe(() => void saveDraft()), [lifecycle])

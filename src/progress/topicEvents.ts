@@ -67,6 +67,12 @@ export function createClearEvent(state: TopicState, today: LocalDate): TopicEven
   }
 }
 
+/** `null` when `stage` is past the last interval. */
+export function getReviewDate(stage: number, { today, intervals }: Schedule): LocalDate | null {
+  const interval = intervals[stage]
+  return interval === undefined ? null : addDays(today, interval)
+}
+
 function createNextEvent(
   { topicId, completedOn, cycleIndex, stage, sequence, nextReviewOn }: TopicState,
   action: TopicEvent['action'],
@@ -82,9 +88,4 @@ function createNextEvent(
     sequence: sequence + 1,
     nextReviewOn,
   }
-}
-
-function getReviewDate(stage: number, { today, intervals }: Schedule): LocalDate | null {
-  const interval = intervals[stage]
-  return interval === undefined ? null : addDays(today, interval)
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 
+import { getReviewDate } from '../progress/topicEvents'
 import { describeDueDate, describeLastReview } from '../progress/topicLabels'
 import type { TopicProgress } from '../progress/topicProgress'
 import { KeywordList } from '../syllabus/KeywordList'
 import { getChapter } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
-import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
@@ -44,7 +44,7 @@ export function RevisionSheet({
 }: RevisionSheetProps): ReactNode {
   const sheet = useSheet(onClose)
   const isNarrow = useIsNarrow()
-  const restartDate = describeDueDate(addDays(today, Math.min(...intervals)), today)
+  const restartDate = getReviewDate(0, { today, intervals })
 
   function runAndClose(action: () => void): void {
     sheet.close()
@@ -62,9 +62,11 @@ export function RevisionSheet({
         />
         <Button icon="checkmark" label="Done" onPress={() => runAndClose(onComplete)} />
       </Columns>
-      <AppText variant="detail" color="textSecondary" isCentered>
-        Forgot it? It comes back {restartDate} and starts again.
-      </AppText>
+      {restartDate !== null && (
+        <AppText variant="detail" color="textSecondary" isCentered>
+          Forgot it? It comes back {describeDueDate(restartDate, today)} and starts again.
+        </AppText>
+      )}
     </>
   )
   return (

@@ -23,16 +23,21 @@ export function PriorStudyScreen(): ReactNode {
   const progressByTopicId = useAccountState(selectProgress)
   const { limitMinutes } = useAccountState(selectPlanInput)
   const [chapterIds, setChapterIds] = useState<string[]>([])
-  const [isSaved, setIsSaved] = useState<boolean | null>(null)
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saved' | 'failed'>('idle')
   const topics = listRemainingTopics(progressByTopicId, listTopics(findChapters(chapterIds)))
   const dayCount = countRoundDays(
     topics.map((topic) => ({ topic })),
     limitMinutes,
   )
 
+  async function saveTopics(): Promise<void> {
+    const isSaved = await recordPriorStudy(account, topics)
+    setSaveStatus(isSaved ? 'saved' : 'failed')
+  }
+
   const footer = (
     <>
-      {isSaved === false && <SaveFailure />}
+      {saveStatus === 'failed' && <SaveFailure />}
       {topics.length > 0 && (
         <AppText variant="detail" color="textSecondary" isCentered>
           {formatCount(chapterIds.length, 'chapter')} · about {formatCount(dayCount, 'day')} to
@@ -46,7 +51,7 @@ export function PriorStudyScreen(): ReactNode {
             : 'Pick chapters to continue'
         }
         isDisabled={topics.length === 0}
-        onPress={() => recordPriorStudy(account, topics).then(setIsSaved)}
+        onPress={saveTopics}
       />
     </>
   )
@@ -55,7 +60,7 @@ export function PriorStudyScreen(): ReactNode {
       title="Already studied"
       onBack={router.goBack}
       footer={footer}
-      overlay={<DiscardGuard isDirty={topics.length > 0} isSaved={isSaved === true} />}
+      overlay={<DiscardGuard isDirty={topics.length > 0} isSaved={saveStatus === 'saved'} />}
     >
       <AppText variant="paragraph" color="textSecondary">
         Pick what you have covered before. It comes back for revision a little each day.

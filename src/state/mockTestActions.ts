@@ -1,15 +1,14 @@
-import { isEqual } from 'es-toolkit'
-
 import type { UpcomingTestDetails } from '../api/types'
 import type { MockTestInput } from '../mockTests/mockTest'
 import type { Account } from './account'
+import { isUnchanged } from './isUnchanged'
 import { runAction } from './runAction'
 
 /** The caller supplies the id, so saving twice writes one test. */
 export function saveMockTest(account: Account, id: string, input: MockTestInput): Promise<boolean> {
   return runAction(account, ({ state, now }) => {
     const test = state.mockTests.find((candidate) => candidate.id === id)
-    if (isEqual(test, { ...test, ...input })) return null
+    if (isUnchanged(test, input)) return null
     const createdAt = test?.createdAt ?? now
     return {
       upserts: [{ type: 'mock_test', id, data: { ...input, createdAt } }],
@@ -35,8 +34,9 @@ export function saveUpcomingTest(
   data: UpcomingTestDetails,
 ): Promise<boolean> {
   return runAction(account, ({ state }) => {
-    const isUnchanged = state.upcomingTests.some((test) => isEqual(test, { id, ...data }))
-    return isUnchanged ? null : { upserts: [{ type: 'upcoming_test', id, data }] }
+    const test = state.upcomingTests.find((candidate) => candidate.id === id)
+    if (isUnchanged(test, data)) return null
+    return { upserts: [{ type: 'upcoming_test', id, data }] }
   })
 }
 

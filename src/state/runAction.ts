@@ -47,6 +47,7 @@ export function runAction(account: Account, action: Action): Promise<boolean> {
       store.setState(await database.write((queries) => applyAction(account, queries, action)))
     } catch (error) {
       console.error(error)
+      // A new object restarts the snackbar's timeout.
       store.setState({ snackbar: { ...SAVE_FAILED_MESSAGE } })
       return false
     }

@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit'
-
 import type { RecordDraft, SuggestionResponse } from '../api/types'
 import { createSuggestedTask } from '../planner/suggestions'
 import type { Suggestion } from '../planner/suggestions'
@@ -7,6 +5,7 @@ import { hasOpenTask } from '../planner/task'
 import type { TaskInput } from '../planner/task'
 import { listRecords } from '../storage/recordQueries'
 import type { Account } from './account'
+import { isUnchanged } from './isUnchanged'
 import { runAction } from './runAction'
 import type { ActionContext, ActionResult } from './runAction'
 import { selectActiveTasks } from './selectors'
@@ -15,7 +14,7 @@ import { selectActiveTasks } from './selectors'
 export function saveTask(account: Account, id: string, input: TaskInput): Promise<boolean> {
   return runAction(account, ({ state, now }) => {
     const task = state.tasksById.get(id)
-    if (isEqual(task, { ...task, ...input })) return null
+    if (isUnchanged(task, input)) return null
     const { suggested = false, createdAt = now } = task ?? {}
     return { upserts: [{ type: 'task', id, data: { ...input, suggested, createdAt } }] }
   })

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { cloneDeepWith } from 'es-toolkit'
+import { cloneDeepWith, compact } from 'es-toolkit'
 
 import type { RecordDraft, RecordKey, SyncRecord } from '../api/types'
 import type { Timestamp } from '../time/localDate'
@@ -39,9 +39,12 @@ export async function saveChanges(
     return Math.max(now, (previousByKey.get(formatKey(key))?.updatedAt ?? 0) + 1)
   }
 
-  const deletedRecords = deletions.flatMap<RecordDraft>(
-    (key) => previousByKey.get(formatKey(key)) ?? ('data' in key ? key : []),
-  )
+  function findDeletedRecord(key: RecordKey | RecordDraft): RecordDraft | undefined {
+    const draft = 'data' in key ? key : undefined
+    return previousByKey.get(formatKey(key)) ?? draft
+  }
+
+  const deletedRecords = compact(deletions.map(findDeletedRecord))
   const savedRecords: SyncRecord[] = [
     ...upserts.map((draft) => ({
       ...replaceLoneSurrogates(draft),

@@ -1,4 +1,4 @@
-import { deburr, uniq } from 'es-toolkit'
+import { compact, deburr, uniq } from 'es-toolkit'
 
 import { normalizeInput } from '../text/parseNumber'
 
@@ -27,8 +27,13 @@ export function toIndexText(text: string): string {
 export function listQueryForms(query: string): string[][] {
   const words = normalizeWords(query)
   return uniq([words.replace(/[ -]/g, ''), words.replaceAll('-', ''), words.replaceAll('-', ' ')])
-    .map((form) => ` ${form}`.match(/ \S+/g)?.map(removeFinalS))
-    .filter((terms) => terms !== undefined)
+    .map(splitIntoTerms)
+    .filter((terms) => terms.length > 0)
+}
+
+/** Each term starts with a space, as each word of the index text does. */
+function splitIntoTerms(form: string): string[] {
+  return compact(form.split(' ')).map((word) => ` ${removeFinalS(word)}`)
 }
 
 function normalizeWords(text: string): string {

@@ -23,17 +23,15 @@ export function MeterRow({ label, ratio, value, tone }: MeterRowProps): ReactNod
   const { fontScale } = useWindowDimensions()
   const valueText = value ?? formatPercent(ratio)
   const isStacked = useIsNarrow(LARGE_TEXT_WIDTH)
-  const columnScale = isStacked ? 0 : fontScale
+  const labelColumnStyle = { minWidth: LABEL_WIDTH * fontScale }
+  const valueColumnStyle = { minWidth: (value ? LABEL_WIDTH : PERCENT_WIDTH) * fontScale }
   const bar = <ProgressBar ratio={ratio} tone={tone} />
   return (
     <View accessible aria-label={`${label}, ${valueText}`}>
       <Row>
-        <AppText style={{ minWidth: LABEL_WIDTH * columnScale }}>{label}</AppText>
+        <AppText style={!isStacked && labelColumnStyle}>{label}</AppText>
         <View style={styles.bar}>{!isStacked && bar}</View>
-        <AppText
-          variant="bodyStrong"
-          style={[styles.value, { minWidth: (value ? LABEL_WIDTH : PERCENT_WIDTH) * columnScale }]}
-        >
+        <AppText variant="bodyStrong" style={[styles.value, !isStacked && valueColumnStyle]}>
           {valueText}
         </AppText>
       </Row>
