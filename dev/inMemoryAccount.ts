@@ -1,9 +1,8 @@
 import type { SyncRecord } from '../src/api/types'
 import type { SocketHandlers } from '../src/services/network'
 import type { Timestamp } from '../src/time/localDate'
+import { SUBSCRIPTION_PERIOD_MS } from './fakes/fakeBilling'
 import { createErrorResponse } from './inMemoryErrors'
-
-const MS_PER_YEAR = 365 * 86_400_000
 
 export interface ServerAccount {
   id: string
@@ -47,7 +46,7 @@ export function verifyPurchase(
   }
   if (account.premiumExpiresAt === null) account.syncEpoch = crypto.randomUUID()
   account.purchaseTokens.add(purchaseToken)
-  account.premiumExpiresAt = now + MS_PER_YEAR
+  account.premiumExpiresAt = now + SUBSCRIPTION_PERIOD_MS
   return Response.json({ premiumExpiresAt: account.premiumExpiresAt })
 }
 

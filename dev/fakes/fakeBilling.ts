@@ -1,7 +1,7 @@
 import type { Billing, BillingFailure, BillingResult, Offer } from '../../src/services/billing'
 import type { Services } from '../../src/services/services'
 
-const MS_PER_YEAR = 365 * 86_400_000
+export const SUBSCRIPTION_PERIOD_MS = 365 * 86_400_000
 
 export interface FakeBilling extends Billing {
   offer: Offer | null
@@ -23,7 +23,11 @@ export function createFakeBilling({
     async buy() {
       if (billing.failure) return { isPremium: false, expiresAt: null, reason: billing.failure }
       const receipt = { store: 'google_play', purchaseToken: `dev:${random.createUuid()}` } as const
-      billing.purchase = { isPremium: true, expiresAt: clock.now() + MS_PER_YEAR, receipt }
+      billing.purchase = {
+        isPremium: true,
+        expiresAt: clock.now() + SUBSCRIPTION_PERIOD_MS,
+        receipt,
+      }
       return billing.purchase
     },
     restore: async () =>

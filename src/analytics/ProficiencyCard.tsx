@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { RECENT_TEST_COUNT } from '../mockTests/mockTest'
 import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import { formatPercent } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
@@ -11,13 +12,14 @@ import { GlassCard } from '../ui/GlassCard'
 import { MeterRow } from '../ui/MeterRow'
 import { SectionHeader } from '../ui/SectionHeader'
 import { TextButton } from '../ui/TextButton'
+import { DAYS_PER_PERIOD } from './period'
 import { PROFICIENCY_WEIGHTS } from './proficiency'
 import type { Proficiency } from './proficiency'
 
 const EXPLANATION =
   `Topics completed count for ${formatPercent(PROFICIENCY_WEIGHTS.completion)}, ` +
-  `revisions on time in 30 days for ${formatPercent(PROFICIENCY_WEIGHTS.adherence)}, ` +
-  `and accuracy in your last 3 tests for ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)}. ` +
+  `revisions on time in ${DAYS_PER_PERIOD.month} days for ${formatPercent(PROFICIENCY_WEIGHTS.adherence)}, ` +
+  `and accuracy in your last ${RECENT_TEST_COUNT} tests for ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)}. ` +
   'A part with no data counts as 0.'
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {

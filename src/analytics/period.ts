@@ -2,7 +2,7 @@ import { addDays } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 import { getWeekStart } from './calendarWeeks'
 
-const DAYS_PER_PERIOD = { week: 7, month: 30 }
+export const DAYS_PER_PERIOD = { week: 7, month: 30 }
 
 export interface Period {
   unit: 'week' | 'month'

@@ -1,6 +1,5 @@
-import { sumBy } from 'es-toolkit'
-
 import type { StudySessionDetails } from '../api/types'
+import { sumMinutes } from '../study/studySession'
 import { findTopic, SUBJECT_IDS } from '../syllabus/syllabus'
 import type { SubjectId } from '../syllabus/syllabus'
 import { listDates } from '../time/localDate'
@@ -41,8 +40,4 @@ export function summarizeStudyTime(
 
 export function sumSubjectMinutes(sessions: StudySessionDetails[], subjectId: SubjectId): number {
   return sumMinutes(sessions.filter(({ topicId }) => findTopic(topicId)?.subjectId === subjectId))
-}
-
-export function sumMinutes(items: { minutes: number }[]): number {
-  return sumBy(items, (item) => item.minutes)
 }

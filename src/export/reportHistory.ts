@@ -1,9 +1,10 @@
 import { groupBy } from 'es-toolkit'
 
-import { sumMinutes, sumSubjectMinutes } from '../analytics/studyTime'
+import { sumSubjectMinutes } from '../analytics/studyTime'
 import type { StudySessionDetails } from '../api/types'
 import { sumMarks } from '../mockTests/mockTest'
 import { formatPercentile } from '../mockTests/scoreText'
+import { sumMinutes } from '../study/studySession'
 import { getStudyTitle } from '../study/studyTitle'
 import { SUBJECT_IDS, SUBJECT_NAMES } from '../syllabus/syllabus'
 import { formatDuration } from '../text/duration'

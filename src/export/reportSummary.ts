@@ -4,6 +4,7 @@ import { sumSubjectMinutes } from '../analytics/studyTime'
 import { getRecentAccuracy } from '../mockTests/mockTest'
 import { CLASS_NAMES } from '../profile/profile'
 import { getCompletion } from '../progress/completion'
+import { countRevisions } from '../progress/topicProgress'
 import { getLevel } from '../progress/xp'
 import { SUBJECT_IDS, SUBJECT_NAMES, TOPICS, TOPICS_BY_SUBJECT_ID } from '../syllabus/syllabus'
 import { formatCompactDuration, formatDuration } from '../text/duration'
@@ -43,10 +44,7 @@ export function renderHeader({ profile, progressByTopicId, today }: ExportData):
 export function renderFigures(data: ExportData): Html {
   const { progressByTopicId, studyMinutesByDate, streak, totalXp } = data
   const { completedCount, totalCount } = getCompletion(progressByTopicId, TOPICS)
-  const revisionCount = sumBy(
-    [...progressByTopicId.values()],
-    ({ revisionDates }) => revisionDates.length,
-  )
+  const revisionCount = countRevisions(progressByTopicId)
   const studyTime = formatCompactDuration(sum([...studyMinutesByDate.values()]))
   const figures = [
     renderFigure(String(completedCount), `of ${totalCount} topics done`),

@@ -14,9 +14,7 @@ import { HeroCard } from '../ui/HeroCard'
 import { ProgressRing } from '../ui/ProgressRing'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
-import { useIsNarrow } from '../ui/useIsNarrow'
-
-const MIN_INLINE_WIDTH = 384
+import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from '../ui/useIsNarrow'
 
 interface CountdownCardProps {
   today: LocalDate
@@ -39,7 +37,7 @@ export function CountdownCard({
 }: CountdownCardProps): ReactNode {
   const dayCount = countDaysBetween(today, examDate)
   const hasPassed = dayCount < 0
-  const isNarrow = useIsNarrow(MIN_INLINE_WIDTH)
+  const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
 
   const nextStep = (
     <Row>

@@ -10,9 +10,8 @@ import { AppText } from '../ui/AppText'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressRing } from '../ui/ProgressRing'
 import { Touchable } from '../ui/Touchable'
-import { useIsNarrow } from '../ui/useIsNarrow'
+import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from '../ui/useIsNarrow'
 
-const MIN_INLINE_WIDTH = 384
 const { physics, chemistry, botany, zoology } = TOPICS_BY_SUBJECT_ID
 const RINGS = [
   { id: 'physics', subjectId: 'physics', topics: physics },
@@ -26,7 +25,7 @@ interface SubjectRingsProps {
 }
 
 export function SubjectRings({ progressByTopicId, onOpenSubject }: SubjectRingsProps): ReactNode {
-  const flexDirection = useIsNarrow(MIN_INLINE_WIDTH) ? 'column' : 'row'
+  const flexDirection = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH) ? 'column' : 'row'
   return (
     <GlassCard style={styles.card}>
       {RINGS.map(({ id, subjectId, topics }) => {

@@ -10,7 +10,7 @@ import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Row } from '../ui/Row'
 import { SectionHeader } from '../ui/SectionHeader'
-import { getAccuracy, getLostMarks, sumMarks } from './mockTest'
+import { getAccuracy, getLostMarks, LOST_MARKS_PER_QUESTION, sumMarks } from './mockTest'
 
 export function SubjectBreakdown({ results }: { results: SubjectResult[] }): ReactNode {
   const { incorrect, unattempted } = getLostMarks(results)
@@ -19,10 +19,18 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
       <SectionHeader title="Marks lost" />
       <Columns>
         <GlassCard>
-          <Figure label="Wrong answers" value={String(incorrect)} unit="marks, 5 each" />
+          <Figure
+            label="Wrong answers"
+            value={String(incorrect)}
+            unit={`marks, ${LOST_MARKS_PER_QUESTION.incorrect} each`}
+          />
         </GlassCard>
         <GlassCard>
-          <Figure label="Unattempted" value={String(unattempted)} unit="marks, 4 each" />
+          <Figure
+            label="Unattempted"
+            value={String(unattempted)}
+            unit={`marks, ${LOST_MARKS_PER_QUESTION.unattempted} each`}
+          />
         </GlassCard>
       </Columns>
       <SectionHeader title="By subject" />

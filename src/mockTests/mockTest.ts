@@ -7,6 +7,12 @@ export const RECENT_TEST_COUNT = 3
 const MARKS_PER_CORRECT_ANSWER = 4
 const PENALTY_PER_INCORRECT_ANSWER = 1
 
+/** An incorrect answer costs the marks it would have earned plus the penalty. */
+export const LOST_MARKS_PER_QUESTION = {
+  incorrect: MARKS_PER_CORRECT_ANSWER + PENALTY_PER_INCORRECT_ANSWER,
+  unattempted: MARKS_PER_CORRECT_ANSWER,
+}
+
 export interface MockTest extends MockTestDetails {
   id: string
 }
@@ -33,13 +39,11 @@ export function sumMarks(results: SubjectResult[]): number {
   )
 }
 
-/** An incorrect answer costs the marks it would have earned plus the penalty. */
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
   return {
-    incorrect:
-      sumBy(results, (result) => result.incorrect) *
-      (MARKS_PER_CORRECT_ANSWER + PENALTY_PER_INCORRECT_ANSWER),
-    unattempted: sumBy(results, (result) => result.unattempted) * MARKS_PER_CORRECT_ANSWER,
+    incorrect: sumBy(results, (result) => result.incorrect) * LOST_MARKS_PER_QUESTION.incorrect,
+    unattempted:
+      sumBy(results, (result) => result.unattempted) * LOST_MARKS_PER_QUESTION.unattempted,
   }
 }
 

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit'
 
 import type { ClassLevel } from '../api/types'
-import type { TaskInput } from '../planner/task'
+import type { TaskTemplate } from '../planner/task'
 import { getCompletion } from '../progress/completion'
 import { listRemainingTopics } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
@@ -17,7 +17,7 @@ import { getRecentAccuracy, RECENT_TEST_COUNT } from './mockTest'
 import type { MockTest } from './mockTest'
 
 const MAX_WEAK_AREA_COUNT = 5
-const WEAK_ACCURACY_RATIO = 0.6
+export const WEAK_ACCURACY_RATIO = 0.6
 const WEAK_COMPLETION_RATIO = 0.3
 const PRACTICE_MINUTES = 60
 
@@ -26,7 +26,7 @@ export interface WeakArea {
   subjectId: SubjectId
   title: string
   reason: string
-  task: Pick<TaskInput, 'title' | 'topicId' | 'estMinutes'>
+  task: TaskTemplate
 }
 
 export function listWeakAreas(

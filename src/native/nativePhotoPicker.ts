@@ -8,14 +8,13 @@ import {
 } from 'expo-image-picker'
 import type { ImagePickerResult } from 'expo-image-picker'
 
+import { MAX_PHOTO_BYTES } from '../services/photoPicker'
 import type { PhotoPicker, PhotoPickResult } from '../services/photoPicker'
 
 interface JpegOptions {
   maxEdgePixels: number
   quality: number
 }
-
-const MAX_JPEG_BYTES = 1024 * 1024
 
 // Tried in order. Quality drops before resolution, which matters more for small handwriting.
 const JPEG_ATTEMPTS: JpegOptions[] = [
@@ -59,12 +58,12 @@ async function encodeJpegBase64(sourceUri: string): Promise<string> {
   for (const options of JPEG_ATTEMPTS) {
     const file = await saveJpeg(sourceUri, options)
     try {
-      if (file.size <= MAX_JPEG_BYTES) return await file.base64()
+      if (file.size <= MAX_PHOTO_BYTES) return await file.base64()
     } finally {
       file.delete()
     }
   }
-  throw new Error(`JPEG exceeds ${MAX_JPEG_BYTES} bytes at the lowest resolution`)
+  throw new Error(`JPEG exceeds ${MAX_PHOTO_BYTES} bytes at the lowest resolution`)
 }
 
 /** Encodes the decoded pixels, which applies the EXIF orientation and drops all metadata. */

@@ -9,6 +9,9 @@ export interface Task extends TaskDetails, TaskStatus {
 /** The fields that the student edits. */
 export type TaskInput = Omit<TaskDetails, 'suggested' | 'createdAt'>
 
+/** A task that has no date or priority yet. */
+export type TaskTemplate = Pick<TaskInput, 'title' | 'topicId' | 'estMinutes'>
+
 const OPEN_STATUS: TaskStatus = { status: 'open', doneAt: null }
 
 /** A task without a status record is open. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { MAX_INTERVAL_COUNT } from '../revisions/intervals'
 import type { IconName } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
@@ -14,7 +15,7 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'options-outline',
     title: 'Your own revision schedule',
-    detail: 'Up to 8 steps instead of 1-7-30',
+    detail: `Up to ${MAX_INTERVAL_COUNT} steps instead of 1-7-30`,
   },
   {
     icon: 'cloud-done-outline',

@@ -5,8 +5,7 @@ import { AppText } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
 import type { IconName } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
-
-const MIN_INLINE_WIDTH = 350
+import { DEFAULT_MIN_WIDTH } from '../ui/useIsNarrow'
 
 interface SettingRowProps {
   icon: IconName
@@ -33,7 +32,7 @@ export function SettingRow({
       titleColor={isDestructive ? 'danger' : 'text'}
       trailing={isLocked && <Icon name="lock-closed" size={14} color="textSecondary" />}
       value={value !== undefined && <AppText color="textSecondary">{value}</AppText>}
-      minInlineWidth={MIN_INLINE_WIDTH}
+      minInlineWidth={DEFAULT_MIN_WIDTH}
       hasChevron={!isDestructive}
       onPress={onPress}
     />

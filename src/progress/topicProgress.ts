@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit'
+import { sortBy, sumBy, uniq } from 'es-toolkit'
 
 import type { RecordOf, TopicEvent } from '../api/types'
 import { TOPICS } from '../syllabus/syllabus'
@@ -129,6 +129,10 @@ export function listRemainingTopics(
   topics: Topic[],
 ): Topic[] {
   return topics.filter((topic) => !isCompleted(progressByTopicId.get(topic.id)))
+}
+
+export function countRevisions(progressByTopicId: ProgressByTopicId): number {
+  return sumBy([...progressByTopicId.values()], (progress) => progress.revisionDates.length)
 }
 
 // Tomorrow is valid: a later day start or a change of time zone moves `today` back by one day.

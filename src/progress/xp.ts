@@ -1,6 +1,7 @@
-import { sum, sumBy } from 'es-toolkit'
+import { sum } from 'es-toolkit'
 
 import type { LocalDate } from '../time/localDate'
+import { countRevisions } from './topicProgress'
 import type { ProgressByTopicId } from './topicProgress'
 
 export const XP_PER_TOPIC = 10
@@ -11,10 +12,7 @@ export function getTotalXp(
   progressByTopicId: ProgressByTopicId,
   studyMinutesByDate: ReadonlyMap<LocalDate, number>,
 ): number {
-  const revisionCount = sumBy(
-    [...progressByTopicId.values()],
-    (progress) => progress.revisionDates.length,
-  )
+  const revisionCount = countRevisions(progressByTopicId)
   const studyMinutes = sum([...studyMinutesByDate.values()])
   return (
     progressByTopicId.size * XP_PER_TOPIC +

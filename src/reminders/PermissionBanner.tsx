@@ -4,8 +4,7 @@ import { Button } from '../ui/Button'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
-
-const MIN_INLINE_WIDTH = 384
+import { WIDE_LAYOUT_MIN_WIDTH } from '../ui/useIsNarrow'
 
 interface PermissionBannerProps {
   permission: 'undetermined' | 'denied'
@@ -24,7 +23,7 @@ export function PermissionBanner({ permission, onEnable }: PermissionBannerProps
             ? 'Allow notifications for Smaran in your phone’s settings.'
             : 'Allow notifications to hear when revisions are due.'
         }
-        minInlineWidth={MIN_INLINE_WIDTH}
+        minInlineWidth={WIDE_LAYOUT_MIN_WIDTH}
         trailingControl={
           <Button
             variant="tonal"

@@ -9,9 +9,8 @@ import { Icon } from '../ui/Icon'
 import { ListRow } from '../ui/ListRow'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
+import { DEFAULT_MIN_WIDTH } from '../ui/useIsNarrow'
 import { getRevisionMinutes } from './revisionMinutes'
-
-const TWO_ACTION_MIN_WIDTH = 350
 
 export interface RevisionHandlers {
   onOpen(topic: Topic): void
@@ -61,7 +60,7 @@ export const RevisionRow = memo(function RevisionRow({
       title={topic.title}
       detail={`${status} · ${getRevisionMinutes(topic)} min`}
       trailingControl={actions}
-      minInlineWidth={canSnooze ? TWO_ACTION_MIN_WIDTH : undefined}
+      minInlineWidth={canSnooze ? DEFAULT_MIN_WIDTH : undefined}
       onPress={() => handlers.onOpen(topic)}
     />
   )

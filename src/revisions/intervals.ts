@@ -5,7 +5,7 @@ import { normalizeInput } from '../text/parseNumber'
 import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 
-const MAX_INTERVAL_COUNT = 8
+export const MAX_INTERVAL_COUNT = 8
 const MAX_INTERVAL_DAYS = 365
 
 export const intervalsSchema = object({ intervals: createFieldSchema(getIntervalsError) })

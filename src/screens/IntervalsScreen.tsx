@@ -4,7 +4,12 @@ import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 
 import { IntervalPreview } from '../revisions/IntervalPreview'
-import { getIntervalsError, intervalsSchema, parseIntervals } from '../revisions/intervals'
+import {
+  getIntervalsError,
+  intervalsSchema,
+  MAX_INTERVAL_COUNT,
+  parseIntervals,
+} from '../revisions/intervals'
 import { useAccount, useAccountState } from '../state/hooks'
 import { saveSetting } from '../state/profileActions'
 import { selectIntervals, selectToday } from '../state/selectors'
@@ -55,8 +60,8 @@ export function IntervalsScreen(): ReactNode {
       overlay={<DiscardGuard isDirty={fieldState.isDirty} isSaved={isSaved} />}
     >
       <AppText variant="paragraph" color="textSecondary">
-        Choose up to 8 gaps, each longer than the last. Revisions already scheduled keep their
-        dates.
+        Choose up to {MAX_INTERVAL_COUNT} gaps, each longer than the last. Revisions already
+        scheduled keep their dates.
       </AppText>
       <GlassCard>
         <TextField

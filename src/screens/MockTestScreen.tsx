@@ -8,6 +8,7 @@ import { TestActions } from '../mockTests/TestActions'
 import { listReportedWeakAreas } from '../mockTests/weakAreas'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteMockTest } from '../state/mockTestActions'
+import { selectMockTests } from '../state/selectors'
 import { formatPercent } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
 import { formatDate } from '../time/formatDate'
@@ -27,7 +28,7 @@ import { useRouter } from './useRouter'
 export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
   const account = useAccount()
   const router = useRouter()
-  const tests = useAccountState((state) => state.mockTests)
+  const tests = useAccountState(selectMockTests)
   const [isEditing, setIsEditing] = useState(false)
   const index = tests.findIndex(({ id }) => id === route.params.testId)
   const test = tests[index]

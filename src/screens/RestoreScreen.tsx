@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { signOut } from '../state/authActions'
 import { useAccount, useAccountState, useApp } from '../state/hooks'
+import { selectIsDisconnected } from '../state/selectors'
 import { formatCount } from '../text/formatNumber'
 import { Button } from '../ui/Button'
 import { Spinner } from '../ui/Spinner'
@@ -14,7 +15,7 @@ export function RestoreScreen(): ReactNode {
   const account = useAccount()
   const pulledRecordCount = useAccountState((state) => state.pulledRecordCount)
   const isSyncing = useAccountState((state) => state.isSyncing)
-  const isDisconnected = useAccountState((state) => state.hasSyncFailed || !state.isOnline)
+  const isDisconnected = useAccountState(selectIsDisconnected)
   const isReceiving = isSyncing && pulledRecordCount > 0
 
   if (isDisconnected && !isReceiving) {

@@ -1,3 +1,6 @@
+/** The largest JPEG that the server accepts. */
+export const MAX_PHOTO_BYTES = 1024 * 1024
+
 export type PhotoSource = 'camera' | 'gallery'
 
 export type PhotoPickResult =

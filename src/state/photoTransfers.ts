@@ -1,6 +1,7 @@
 import { hasStatus } from '../api/apiError'
 import { FREE_PHOTO_QUOTA } from '../notes/photo'
 import type { UploadStatus } from '../notes/photo'
+import { MAX_PHOTO_BYTES } from '../services/photoPicker'
 import {
   deleteTombstonedPhotoData,
   findPhoto,
@@ -14,8 +15,6 @@ import type { Account } from './account'
 import { createPhotoRecord, notifyPhotosChanged } from './photoActions'
 import { runAction } from './runAction'
 import { selectIsPremium } from './selectors'
-
-const MAX_PHOTO_BYTES = 1024 * 1024
 
 /** Runs as its own job, so a slow or failed transfer never delays record sync. */
 export async function transferPhotos(account: Account): Promise<void> {

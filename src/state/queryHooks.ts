@@ -16,7 +16,7 @@ import { listRecords } from '../storage/recordQueries'
 import type { StudySession } from '../study/studySession'
 import type { DateRange } from '../time/localDate'
 import { useAccountState } from './hooks'
-import { selectDailyPlan, selectProgress, selectToday } from './selectors'
+import { selectDailyPlan, selectMockTests, selectProgress, selectToday } from './selectors'
 
 // Every hook here returns `undefined` until its first query ends.
 
@@ -65,7 +65,7 @@ export function useRevisionOutcomes(range: DateRange): RevisionOutcome[] | undef
 export function useProficiencies(): Proficiency[] | undefined {
   const today = useAccountState(selectToday)
   const progressByTopicId = useAccountState(selectProgress)
-  const mockTests = useAccountState((state) => state.mockTests)
+  const mockTests = useAccountState(selectMockTests)
   const outcomes = useRevisionOutcomes(getPeriodRange(CURRENT_MONTH, today))
   return outcomes && listProficiencies(progressByTopicId, outcomes, mockTests)
 }

@@ -5,6 +5,7 @@ import { updateLocalState } from '../storage/localState'
 import type { LocalState } from '../storage/localState'
 import { saveChanges } from '../storage/recordWrites'
 import type { RecordChanges } from '../storage/recordWrites'
+import { SAVE_FAILED_MESSAGE } from '../text/saveFailedMessage'
 import type { LocalDate, Timestamp } from '../time/localDate'
 import type { Account, AccountState, SnackbarMessage } from './account'
 import { findMilestone } from './findMilestone'
@@ -28,11 +29,6 @@ export interface ActionResult extends RecordChanges {
 
 /** Returns `null` when there is nothing to do, as on the second tap of a double tap. */
 type Action = (context: ActionContext) => ActionResult | null | Promise<ActionResult | null>
-
-const SAVE_FAILED_MESSAGE = {
-  title: 'That could not be saved',
-  detail: 'Check that your phone has free space, then try again.',
-}
 
 /**
  * Runs one user action as one transaction, and updates the store only after it commits.

@@ -5,6 +5,7 @@ import { buildDailyPlan } from '../examPlan/dailyPlan'
 import { getPace } from '../examPlan/pace'
 import type { PlanInput } from '../examPlan/planInput'
 import { listPendingTests } from '../examPlan/upcomingTests'
+import type { MockTest } from '../mockTests/mockTest'
 import {
   listActiveSections,
   listActiveTasks,
@@ -37,6 +38,14 @@ export function selectProgress(state: AccountState): ProgressByTopicId {
 
 export function selectStudyMinutes(state: AccountState): ReadonlyMap<LocalDate, number> {
   return state.studyMinutesByDate
+}
+
+export function selectMockTests(state: AccountState): MockTest[] {
+  return state.mockTests
+}
+
+export function selectIsDisconnected(state: AccountState): boolean {
+  return !state.isOnline || state.hasSyncFailed
 }
 
 export function selectTimer(state: AccountState): StudyTimer | null {
@@ -85,7 +94,7 @@ export const selectStreak = createStateSelector([selectActiveDates, selectToday]
 export const selectLongestStreak = createStateSelector([selectActiveDates], getLongestStreak)
 
 export const selectPendingTests = createStateSelector(
-  [(state) => state.upcomingTests, (state) => state.mockTests],
+  [(state) => state.upcomingTests, selectMockTests],
   listPendingTests,
 )
 

@@ -1,12 +1,12 @@
-import { isEqual, sumBy } from 'es-toolkit'
+import { isEqual } from 'es-toolkit'
 
 import { listRecords } from '../storage/recordQueries'
-import { createSessionRecords, listSessionKeys } from '../study/studySession'
+import { createSessionRecords, listSessionKeys, sumMinutes } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
+import { getStudyTitle } from '../study/studyTitle'
 import { createTimer, isTimerCapped, pauseTimer, resumeTimer } from '../study/timer'
 import type { StudyTimer } from '../study/timer'
 import { listTimerSessions } from '../study/timerSessions'
-import { getStudyTitle } from '../study/studyTitle'
 import { formatDuration } from '../text/duration'
 import type { Account } from './account'
 import { runAction } from './runAction'
@@ -98,7 +98,7 @@ function createStopResult(
 ): ActionResult {
   const { dayStartTime } = state.profile
   const sessions = listTimerSessions(timer, { now, dayStartTime, correctedMinutes })
-  const minutes = sumBy(sessions, (session) => session.minutes)
+  const minutes = sumMinutes(sessions)
   return {
     upserts: sessions.flatMap((session) => createSessionRecords({ id: createId(), ...session })),
     localState: { timer: null },

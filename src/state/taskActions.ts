@@ -2,7 +2,7 @@ import type { RecordDraft, SuggestionResponse } from '../api/types'
 import { createSuggestedTask } from '../planner/suggestions'
 import type { Suggestion } from '../planner/suggestions'
 import { hasOpenTask } from '../planner/task'
-import type { TaskInput } from '../planner/task'
+import type { TaskInput, TaskTemplate } from '../planner/task'
 import { listRecords } from '../storage/recordQueries'
 import type { Account } from './account'
 import { isUnchanged } from './isUnchanged'
@@ -44,10 +44,7 @@ export function deleteTask(account: Account, id: string): Promise<boolean> {
 }
 
 /** Adds a task for today, unless the same one is already open. */
-export function addTaskForToday(
-  account: Account,
-  task: Pick<TaskInput, 'title' | 'topicId' | 'estMinutes'>,
-): Promise<boolean> {
+export function addTaskForToday(account: Account, task: TaskTemplate): Promise<boolean> {
   return runAction(account, (context) =>
     createSuggestedTaskResult(context, {
       ...task,

@@ -1,9 +1,9 @@
-import { sumBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import { formatDuration } from '../text/duration'
 import { ListCard } from '../ui/ListCard'
 import { SectionHeader } from '../ui/SectionHeader'
+import { sumMinutes } from './studySession'
 import type { StudySession } from './studySession'
 import { StudySessionRow } from './StudySessionRow'
 
@@ -20,7 +20,7 @@ export function StudySessionList({
   getRowTitle,
   onEdit,
 }: StudySessionListProps): ReactNode {
-  const totalMinutes = sumBy(sessions, (session) => session.minutes)
+  const totalMinutes = sumMinutes(sessions)
   return (
     <>
       <SectionHeader title={`${title} · ${formatDuration(totalMinutes)}`} />

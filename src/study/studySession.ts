@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit'
+
 import type { RecordDraft, RecordKey, StudySessionDetails } from '../api/types'
 
 export interface StudySession extends StudySessionDetails {
@@ -20,4 +22,8 @@ export function listSessionKeys(id: string): RecordKey[] {
     { type: 'study_session', id },
     { type: 'study_minutes', id },
   ]
+}
+
+export function sumMinutes(items: { minutes: number }[]): number {
+  return sumBy(items, (item) => item.minutes)
 }

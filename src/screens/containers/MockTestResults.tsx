@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { MockTestRow } from '../../mockTests/MockTestRow'
 import { ScoreTrendCard } from '../../mockTests/ScoreTrendCard'
 import { useAccountState } from '../../state/hooks'
-import { selectToday } from '../../state/selectors'
+import { selectMockTests, selectToday } from '../../state/selectors'
 import { ListCard } from '../../ui/ListCard'
 import { TextButton } from '../../ui/TextButton'
 import { useRouter } from '../useRouter'
@@ -15,7 +15,7 @@ const TESTS_PER_PAGE = 20
 export function MockTestResults(): ReactNode {
   const router = useRouter()
   const today = useAccountState(selectToday)
-  const tests = useAccountState((state) => state.mockTests)
+  const tests = useAccountState(selectMockTests)
   const [visibleCount, setVisibleCount] = useState(INITIAL_TEST_COUNT)
 
   return (

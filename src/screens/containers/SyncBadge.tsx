@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { useAccountState } from '../../state/hooks'
+import { selectIsDisconnected } from '../../state/selectors'
 import { formatCount } from '../../text/formatNumber'
 import { Chip } from '../../ui/Chip'
 import { IconButton } from '../../ui/IconButton'
@@ -10,7 +11,7 @@ import { useRouter } from '../useRouter'
 /** Hidden while sync works, so that it does not flash after every tap. */
 export function SyncBadge({ isCompact }: { isCompact?: boolean }): ReactNode {
   const router = useRouter()
-  const isDisconnected = useAccountState((state) => !state.isOnline || state.hasSyncFailed)
+  const isDisconnected = useAccountState(selectIsDisconnected)
   const pendingCount = useAccountState((state) => (isDisconnected ? state.pendingActionCount : 0))
   const isShortened = useIsNarrow() || isCompact
   const openSettings = (): void => router.navigate('Settings')

@@ -1,10 +1,10 @@
-import { sumBy } from 'es-toolkit'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { useAccountState } from '../../state/hooks'
 import { useStudySessions } from '../../state/queryHooks'
 import { selectToday } from '../../state/selectors'
+import { sumMinutes } from '../../study/studySession'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
 import { getTopic } from '../../syllabus/syllabus'
@@ -20,7 +20,7 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
   const sessions = useStudySessions({ topicId }) ?? []
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
   const { estMinutes } = getTopic(topicId)
-  const totalMinutes = sumBy(sessions, (session) => session.minutes)
+  const totalMinutes = sumMinutes(sessions)
   return (
     <>
       {sessions.length > 0 && (

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react'
 
-import { listWeakAreas } from '../../mockTests/weakAreas'
+import { listWeakAreas, WEAK_ACCURACY_RATIO } from '../../mockTests/weakAreas'
 import { useAccountState } from '../../state/hooks'
-import { selectProfile, selectProgress } from '../../state/selectors'
+import { selectMockTests, selectProfile, selectProgress } from '../../state/selectors'
+import { formatPercent } from '../../text/formatNumber'
 import { Callout } from '../../ui/Callout'
 import { SectionHeader } from '../../ui/SectionHeader'
 import { WeakAreaList } from './WeakAreaList'
 
 export function WeakAreasSection(): ReactNode {
-  const tests = useAccountState((state) => state.mockTests)
+  const tests = useAccountState(selectMockTests)
   const progressByTopicId = useAccountState(selectProgress)
   const { classLevel } = useAccountState(selectProfile)
   // With nothing recorded, every chapter would count as weak.
@@ -23,7 +24,7 @@ export function WeakAreasSection(): ReactNode {
       ) : (
         <Callout
           icon="checkmark-circle"
-          message="Nothing stands out. No subject is under 60% accuracy, and every chapter is under way."
+          message={`Nothing stands out. No subject is under ${formatPercent(WEAK_ACCURACY_RATIO)} accuracy, and every chapter is under way.`}
         />
       )}
     </>
