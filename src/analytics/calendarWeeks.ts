@@ -1,6 +1,8 @@
+import { parseISO } from 'date-fns/parseISO'
+import { startOfISOWeek } from 'date-fns/startOfISOWeek'
 import { chunk } from 'es-toolkit'
 
-import { addDays, listDates } from '../time/localDate'
+import { addDays, listDates, toLocalDate } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 
 /** Consecutive active days within one week. */
@@ -17,8 +19,7 @@ export function listCalendarWeeks(range: DateRange): LocalDate[][] {
 }
 
 export function getWeekStart(date: LocalDate): LocalDate {
-  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7
-  return addDays(date, -daysSinceMonday)
+  return toLocalDate(startOfISOWeek(parseISO(date)).getTime())
 }
 
 export function listActiveRuns(

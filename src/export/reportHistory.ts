@@ -19,12 +19,6 @@ import { MISSING_VALUE, prependHeading, renderRow, renderTableHeading } from './
 // A month of daily rows fills a page, so earlier months show only their totals.
 const DETAILED_MONTH_COUNT = 4
 
-const MONTH_FORMAT = new Intl.DateTimeFormat('en-IN', {
-  month: 'long',
-  year: 'numeric',
-  timeZone: 'UTC',
-})
-
 interface StudyMonth {
   title: string
   sessions: StudySessionDetails[]
@@ -52,7 +46,7 @@ export function renderTests({ mockTests }: ExportData): Html[] {
 export function renderSessions({ sessions }: ExportData): Html[] {
   const months = Object.entries(groupBy(sessions, ({ recordedOn }) => recordedOn.slice(0, 7)))
     .map(([month, group]) => ({
-      title: MONTH_FORMAT.format(new Date(`${month}-01`)),
+      title: formatDate(`${month}-01`, 'monthYear'),
       sessions: group,
     }))
     .reverse()

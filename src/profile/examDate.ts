@@ -1,5 +1,8 @@
+import { nextSunday } from 'date-fns/nextSunday'
+import { parseISO } from 'date-fns/parseISO'
+
 import type { ClassLevel } from '../api/types'
-import { addDays } from '../time/localDate'
+import { toLocalDate } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 
 /** NEET is usually on the first Sunday of May, after Class 12. The school year starts in April. */
@@ -13,6 +16,5 @@ export function estimateExamDate(classLevel: ClassLevel, today: LocalDate): Loca
 }
 
 function getFirstSundayOfMay(year: number): LocalDate {
-  const firstOfMay = `${year}-05-01`
-  return addDays(firstOfMay, (7 - new Date(firstOfMay).getUTCDay()) % 7)
+  return toLocalDate(nextSunday(parseISO(`${year}-04-30`)).getTime())
 }

@@ -9,6 +9,7 @@ const DATE_PATTERNS = {
   weekdayName: 'EEEE', // Saturday
   dayOfMonth: 'd', // 9
   dayMonth: 'd MMM', // 9 Jan
+  monthYear: 'MMMM yyyy', // January 2027
   weekdayDayMonth: 'EEE d MMM', // Sat 9 Jan
   dayMonthYear: 'd MMM yyyy', // 9 Jan 2027
   full: 'EEEE d MMMM yyyy', // Saturday 9 January 2027
