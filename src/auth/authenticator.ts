@@ -12,6 +12,7 @@ import type { Credentials } from './credentials'
 export interface AuthListeners {
   onRefreshRefused(): void
   onAccountDeleted(): void
+  /** Called for a 403 with a JSON body. No route of the server sends one. */
   onPremiumRequired(): void
 }
 
@@ -64,7 +65,7 @@ export function createAuthenticator(
     if (result.response.status === 401) listeners.onRefreshRefused()
     if (result.response.status === 410) reportDeletion(result.error?.accountId)
 
-    // Using the new refresh token retires the old one, so it must be stored before it is used.
+    // Using the new refresh token revokes the old one, so it must be stored before it is used.
     const refreshedCredentials = { ...credentials, ...readData(result) }
     await storageMutex.runExclusive(() =>
       saveCredentials(services.secureStorage, refreshedCredentials),
@@ -72,7 +73,7 @@ export function createAuthenticator(
     credentials = refreshedCredentials
   }
 
-  // Deletion wipes the phone, so a 410 that does not name this account is only a failed request.
+  // Deletion removes the local database, so a 410 without this `accountId` is only a failed request.
   function reportDeletion(accountId: string | undefined): void {
     if (accountId === credentials.accountId && !isClosed) listeners.onAccountDeleted()
   }

@@ -20,7 +20,7 @@ export interface BacklogPlan {
   forecast: DailyLoad[]
 }
 
-/** Gives each due revision, lowest stage first, the earliest date with room under the limit. */
+/** Assigns due revisions in stage order, each to the first date that stays within `limitMinutes`. */
 export function planBacklog(input: PlanInput): BacklogPlan {
   const { today, completedTopics, limitMinutes } = input
   const minutesByDate = getFutureMinutesByDate(input)
@@ -32,7 +32,7 @@ export function planBacklog(input: PlanInput): BacklogPlan {
   for (const revision of queue) {
     const minutes = getRevisionMinutes(revision.topic)
     let date = today
-    // This ends, because the lowest limit equals the longest revision.
+    // Terminates because `limitMinutes` is at least `MAX_REVISION_MINUTES`.
     while ((minutesByDate.get(date) ?? 0) + minutes > limitMinutes) date = addDays(date, 1)
     minutesByDate.set(date, (minutesByDate.get(date) ?? 0) + minutes)
     assignments.push({ ...revision, assignedDate: date })

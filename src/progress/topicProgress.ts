@@ -8,7 +8,7 @@ import type { LocalDate, Timestamp } from '../time/localDate'
 
 type TopicEventRecord = RecordOf<'topic_event'>
 
-/** A topic's current event, with what its other events add. */
+/** A topic's current event, plus the dates derived from all its events. */
 export interface TopicProgress extends TopicEvent {
   status: 'not_started' | 'completed'
   completedAt: Timestamp | null

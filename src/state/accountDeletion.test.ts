@@ -101,7 +101,7 @@ it('succeeds when it is repeated after a lost response', async () => {
   expect(hasDatabase(device)).toBe(false)
 })
 
-it('finishes an interrupted wipe at the next start', async () => {
+it('finishes an interrupted deletion at the next start', async () => {
   muteConsole('error')
   vi.spyOn(device.services.databaseFiles, 'delete').mockRejectedValueOnce(new Error('I/O error'))
   await requestDeletion()
@@ -113,7 +113,7 @@ it('finishes an interrupted wipe at the next start', async () => {
   expect(hasDatabase(device)).toBe(false)
 })
 
-it('wipes only its own account when another has signed in during the request', async () => {
+it('deletes only its own account when another has signed in during the request', async () => {
   const barrier = delayNextRequest(device.services, 'DELETE /account')
   const deletion = requestDeletion()
   await signOut(device.app, device.account)
@@ -127,7 +127,7 @@ it('wipes only its own account when another has signed in during the request', a
   expect(hasDatabase(device)).toBe(false)
 })
 
-it('wipes another phone that is online', async () => {
+it('deletes the database of another phone that is online', async () => {
   const otherDevice = await startDevice({ server })
 
   await requestDeletion()
@@ -136,7 +136,7 @@ it('wipes another phone that is online', async () => {
   expect(hasDatabase(otherDevice)).toBe(false)
 })
 
-it('wipes another phone that reconnects with an expired access token', async () => {
+it('deletes the database of another phone that reconnects with an expired access token', async () => {
   const otherDevice = await startDevice({ server })
   otherDevice.services.network.setOnline(false)
   await requestDeletion()
@@ -148,7 +148,7 @@ it('wipes another phone that reconnects with an expired access token', async () 
   expect(hasDatabase(otherDevice)).toBe(false)
 })
 
-it('wipes a signed-out phone when any account signs in on it', async () => {
+it('deletes the database of a signed-out phone when any account signs in on it', async () => {
   const otherDevice = await startDevice({ server })
   await signOut(otherDevice.app, otherDevice.account)
   await requestDeletion()

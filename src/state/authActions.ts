@@ -98,7 +98,7 @@ function endSignIn(
     await reconcileReminders(services.notifier, [], services.clock.now()).catch(console.error)
     await services.fileExporter.deleteExports()
     if (reason === 'account_deleted') await deleteLocalAccount(services, accountId)
-    // Last, so that an interrupted deletion meets the 410 again at the next start.
+    // Last, so that an interrupted deletion receives the 410 again at the next start.
     await deleteCredentials(services.secureStorage)
     setPhase(app, { name: 'signed_out', reason })
   })

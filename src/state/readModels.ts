@@ -37,7 +37,7 @@ export async function loadReadModels(queries: Queries): Promise<ReadModels> {
   }
 }
 
-/** Reloads only what `changedRecords` affect. A pull does not know its `previousRecords`. */
+/** Reloads only what `changedRecords` affect. `previousRecords` is undefined after a pull. */
 export async function reloadReadModels(
   queries: Queries,
   models: ReadModels,

@@ -7,7 +7,7 @@ import { getNextDayStart } from '../time/studyDay'
 import type { Account } from './account'
 import { selectReminderInput } from './selectors'
 
-// Keeps the derivation of 15 daily plans out of the frame that answers a tap.
+// Keeps the derivation of 15 daily plans out of the render after an action.
 const REMINDER_DEBOUNCE_MS = 500
 
 /** Connects an account to the clock, the network and notifications. */

@@ -24,7 +24,7 @@ interface SwipeActionPanelProps {
   progress: SharedValue<number>
 }
 
-/** Slides in beside the row. Rows are translucent, so it cannot wait underneath. */
+/** Slides in beside the row. Rows are translucent, so it would be visible underneath. */
 export function SwipeActionPanel({ action, side, progress }: SwipeActionPanelProps): ReactNode {
   const backgroundColor = useTheme().colors[action.tone]
   const hiddenOffset = side === 'left' ? -PANEL_WIDTH : PANEL_WIDTH

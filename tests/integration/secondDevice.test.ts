@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
+import { startHeadlessApp } from '../../dev/headlessApp'
 import { deleteAccount } from '../../src/state/authActions'
 import { selectMinutesToday, selectTasks } from '../../src/state/selectors'
 import { completeTopics } from '../../src/state/topicActions'
-import { startHeadlessApp } from '../../dev/headlessApp'
 import { addStudySession, addTask } from '../support/arrangeAccount'
 import { getPhase, getProgress, reconnectDevice } from '../support/syncDevices'
 import { IMPULSE } from '../support/topics'
@@ -85,7 +85,7 @@ describe('Delete my data', () => {
     expect([...progressByTopicId, ...studyMinutesByDate, ...tasksById]).toEqual([])
   })
 
-  it('wipes a second device over the WebSocket', async () => {
+  it('deletes the database of a second device over the WebSocket', async () => {
     await waitUntil(() => expect(getPhase(second.app)).toEqual(deletedPhase))
 
     expect(second.services.databaseFiles.filesByName.size).toBe(0)
