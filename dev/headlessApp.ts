@@ -6,7 +6,7 @@ import { createAppInstance } from '../src/state/app'
 import type { AppInstance } from '../src/state/app'
 import { restoreSignIn, signIn } from '../src/state/authActions'
 
-export interface HeadlessApp {
+interface HeadlessApp {
   app: AppInstance
   account: Account
 }

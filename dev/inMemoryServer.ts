@@ -18,7 +18,7 @@ import { CHANGED_MESSAGE, pullRecords, pushRecords } from './inMemorySync'
 const UNAUTHORIZED_CLOSE_CODE = 4401
 const ACCOUNT_DELETED_CLOSE_CODE = 4410
 
-export interface InMemoryServer extends Transport {
+interface InMemoryServer extends Transport {
   apiUrl: string
   /** What `POST /suggest/rephrase` answers. `null` means that rephrasing is off. */
   suggestionNote: string | null

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../src/services/device'
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe
   emit(value: Value): void
 }

@@ -1,6 +1,6 @@
 import type { Ad, AdSlot } from '../../src/services/adSlot'
 
-export interface FakeAdSlot extends AdSlot {
+interface FakeAdSlot extends AdSlot {
   ad: Ad | null
 }
 

@@ -1,6 +1,6 @@
 import type { GoogleCredential, GoogleSignIn } from '../../src/services/googleSignIn'
 
-export interface FakeGoogleSignIn extends GoogleSignIn {
+interface FakeGoogleSignIn extends GoogleSignIn {
   /** `null` cancels the sign-in. */
   accountName: string | null
 }

@@ -3,7 +3,7 @@ import { createEmitter } from './emitter'
 
 export type Transport = Pick<Network, 'fetch' | 'openSocket'>
 
-export interface FakeNetwork extends Network {
+interface FakeNetwork extends Network {
   setOnline(isOnline: boolean): void
 }
 

@@ -1,6 +1,6 @@
 import type { SecureStorage } from '../../src/services/secureStorage'
 
-export interface FakeSecureStorage extends SecureStorage {
+interface FakeSecureStorage extends SecureStorage {
   items: Map<string, string>
 }
 

@@ -13,7 +13,7 @@ interface BacklogAssignment extends ScheduledRevision {
   assignedDate: LocalDate
 }
 
-export interface BacklogPlan {
+interface BacklogPlan {
   assignments: BacklogAssignment[]
   todayCount: number
   lastDate: LocalDate

@@ -9,7 +9,7 @@ import type { Task } from './task'
 
 const PRIORITY_RANKS: Record<TaskPriority, number> = { high: 0, medium: 1, low: 2 }
 
-export interface TaskSection {
+interface TaskSection {
   title: string
   tasks: Task[]
 }

@@ -6,7 +6,7 @@ import type { DateRange, LocalDate } from '../time/localDate'
 import type { Queries } from './database'
 import { records } from './schema'
 
-export interface RecordFilter {
+interface RecordFilter {
   ids?: string[]
   topicIds?: string[]
   dateRange?: DateRange

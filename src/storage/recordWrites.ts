@@ -17,7 +17,7 @@ export interface RecordChanges {
   deletions?: (RecordKey | RecordDraft)[]
 }
 
-export interface SavedChanges {
+interface SavedChanges {
   savedRecords: SyncRecord[]
   /** The stored versions that `savedRecords` replaced. */
   previousRecords: SyncRecord[]

@@ -1,6 +1,6 @@
 import type { Tone } from '../theme/themes'
 
-export interface SelectionOption<Value> {
+interface SelectionOption<Value> {
   value: Value
   label: string
   tone?: Tone

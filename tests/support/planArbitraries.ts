@@ -10,7 +10,7 @@ import { addDays } from '../../src/time/localDate'
 import { createEventRecords, createPlanInput } from './planBuilders'
 import type { TopicStep } from './planBuilders'
 
-export interface PlanState extends Pick<PlanInput, 'examDate' | 'limitMinutes' | 'pendingTests'> {
+interface PlanState extends Pick<PlanInput, 'examDate' | 'limitMinutes' | 'pendingTests'> {
   records: RecordOf<'topic_event'>[]
 }
 

@@ -3,7 +3,7 @@ import type { Database } from 'sql.js'
 
 import type { DatabaseFiles } from '../../src/services/databaseFiles'
 
-export interface SqlJsDatabaseFiles extends DatabaseFiles {
+interface SqlJsDatabaseFiles extends DatabaseFiles {
   filesByName: Map<string, { key: string; database: Database; connectionCount: number }>
   /** Makes every commit fail, as a full disk does. */
   isDiskFull: boolean

@@ -1,4 +1,4 @@
-export interface PercentAxis {
+interface PercentAxis {
   min: number
   max: number
 }
