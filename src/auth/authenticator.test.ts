@@ -10,8 +10,8 @@ import {
   recordRequests,
   waitForAbort,
 } from '../../tests/support/networkFaults'
-import { createServer, flushPromises } from '../../tests/support/syncDevices'
-import { createTestServices } from '../../tests/support/testServices'
+import { createServer, createTestServices } from '../../tests/support/testServices'
+import { flushPromises } from '../../tests/support/vitestDevice'
 import { createAuthenticator } from './authenticator'
 import { loadCredentials } from './credentials'
 import { signInWithGoogle } from './signInRequests'

@@ -6,13 +6,11 @@ import {
   createMasteredTopic,
   createPlanInput,
 } from '../../tests/support/planBuilders'
-import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
-import { getTopic } from '../syllabus/syllabus'
+import { DNA_REPLICATION, FRICTION, IMPULSE } from '../../tests/support/topics'
 import { listCandidates, rankByChapter } from './candidates'
 import type { PlanInput } from './planInput'
 
 // Follows IMPULSE in its chapter, which has 7 past questions. DNA_REPLICATION's chapter has 20.
-const FRICTION = getTopic('physics-laws-of-motion-friction')
 
 const INTERLEAVED_INPUT = createPlanInput({
   completedTopics: [

@@ -9,13 +9,11 @@ import {
   createUpcomingTest,
   listTitles,
 } from '../../tests/support/planBuilders'
-import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
+import { BUFFER_SOLUTIONS, DNA_REPLICATION, FRICTION, IMPULSE } from '../../tests/support/topics'
 import { CHAPTERS, getTopic } from '../syllabus/syllabus'
 import { buildDailyPlan } from './dailyPlan'
 import type { PlanInput } from './planInput'
 import { listRevisionGroups } from './revisionGroups'
-
-const FRICTION = getTopic('physics-laws-of-motion-friction')
 
 /** Each group as its section title, then its topic titles. */
 function describeGroups(overrides: Partial<PlanInput>) {

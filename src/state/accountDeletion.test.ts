@@ -1,22 +1,21 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 
+import { getPhase, getXp } from '../../tests/support/deviceState'
 import {
   delayNextRequest,
   dropNextResponse,
   failNextRequest,
 } from '../../tests/support/networkFaults'
+import { createServer } from '../../tests/support/testServices'
+import { IMPULSE } from '../../tests/support/topics'
 import {
-  createServer,
   flushPromises,
-  getPhase,
-  getXp,
-  launchDevice,
   muteConsole,
   reconnectDevice,
   restartDevice,
   startDevice,
-} from '../../tests/support/syncDevices'
-import { IMPULSE } from '../../tests/support/topics'
+  startDeviceFromServices,
+} from '../../tests/support/vitestDevice'
 import { deleteAccount, retryStartup, signIn, signOut } from './authActions'
 import { completeTopics } from './topicActions'
 
@@ -154,7 +153,7 @@ it('deletes the database of a signed-out phone when any account signs in on it',
   await requestDeletion()
 
   otherDevice.services.googleSignIn.accountName = 'Second account'
-  await launchDevice(otherDevice.services)
+  await startDeviceFromServices(otherDevice.services)
 
   expect(hasDatabase(otherDevice)).toBe(false)
 })

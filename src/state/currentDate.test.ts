@@ -1,10 +1,10 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { addStudySession } from '../../tests/support/arrangeAccount'
-import { resumeOn } from '../../tests/support/deviceClock'
-import { getProgress, startDevice } from '../../tests/support/syncDevices'
+import { addStudySession, resumeOn } from '../../tests/support/arrangeAccount'
+import { getProgress } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { listDates } from '../time/localDate'
 import { saveSetting } from './profileActions'
 import { completeRevisions, snoozeRevision } from './revisionActions'

@@ -1,10 +1,16 @@
 import Papa from 'papaparse'
 import { beforeEach, expect, it } from 'vitest'
 
-import { addMockTest, addStudySession, addTask } from '../../tests/support/arrangeAccount'
-import { startDevice, undoLastAction, writeNote } from '../../tests/support/syncDevices'
+import {
+  addMockTest,
+  addStudySession,
+  addTask,
+  undoLastAction,
+  writeNote,
+} from '../../tests/support/arrangeAccount'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { shareExport } from './exportActions'
 import type { ExportFormat } from './exportActions'
 import { completeTopics } from './topicActions'

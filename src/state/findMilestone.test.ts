@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest'
 
-import { resumeOn } from '../../tests/support/deviceClock'
-import { startDevice } from '../../tests/support/syncDevices'
+import { resumeOn } from '../../tests/support/arrangeAccount'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { getChapter } from '../syllabus/syllabus'
 import { completeRevisions, snoozeRevision } from './revisionActions'
 import { completeTopics, recordPriorStudy } from './topicActions'

@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit'
 import { beforeEach, describe, expect, it } from 'vitest'
 
+import { undoLastAction } from '../../tests/support/arrangeAccount'
 import { createMockTest } from '../../tests/support/studyBuilders'
-import { startDevice, undoLastAction } from '../../tests/support/syncDevices'
 import type { TestDevice } from '../../tests/support/testDevice'
+import { startDevice } from '../../tests/support/vitestDevice'
 import {
   deleteMockTest,
   deleteUpcomingTest,

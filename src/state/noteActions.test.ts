@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest'
 
+import { writeNote } from '../../tests/support/arrangeAccount'
+import { readNote } from '../../tests/support/deviceState'
+import { createServer } from '../../tests/support/testServices'
+import { IMPULSE } from '../../tests/support/topics'
 import {
-  createServer,
   muteConsole,
-  readNote,
   restartDevice,
   startDevice,
   syncDevices,
-  writeNote,
-} from '../../tests/support/syncDevices'
-import { IMPULSE } from '../../tests/support/topics'
+} from '../../tests/support/vitestDevice'
 import { saveNote } from './noteActions'
 
 it('stores a note exactly as typed across a restart', async () => {

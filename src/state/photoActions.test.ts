@@ -1,15 +1,11 @@
 import { range } from 'es-toolkit'
 import { beforeEach, expect, it, vi } from 'vitest'
 
-import {
-  muteConsole,
-  pickPhoto,
-  readPhotos,
-  restartDevice,
-  startDevice,
-} from '../../tests/support/syncDevices'
-import { SAMPLE_JPEG_BASE64 } from '../../tests/support/testServices'
+import { addPhotoFromGallery } from '../../tests/support/arrangeAccount'
+import { readPhotos } from '../../tests/support/deviceState'
+import { SAMPLE_JPEG_BASE64 } from '../../tests/support/studyBuilders'
 import { IMPULSE } from '../../tests/support/topics'
+import { muteConsole, restartDevice, startDevice } from '../../tests/support/vitestDevice'
 import { addPhoto, deletePhoto } from './photoActions'
 
 let device
@@ -20,7 +16,7 @@ beforeEach(async () => {
 })
 
 it('keeps a photo that is added offline across a restart', async () => {
-  await pickPhoto(device)
+  await addPhotoFromGallery(device)
 
   expect(await readPhotos(await restartDevice(device))).toMatchObject([
     { uploadStatus: 'pending', jpegBase64: SAMPLE_JPEG_BASE64 },
@@ -28,14 +24,14 @@ it('keeps a photo that is added offline across a restart', async () => {
 })
 
 it('refuses a seventh photo on a topic', async () => {
-  await Promise.all(range(7).map(() => pickPhoto(device)))
+  await Promise.all(range(7).map(() => addPhotoFromGallery(device)))
 
   expect(await readPhotos(device)).toHaveLength(6)
   expect(device.getState().snackbar.title).toBe('A topic holds 6 photos')
 })
 
 it('deletes a photo offline', async () => {
-  await pickPhoto(device)
+  await addPhotoFromGallery(device)
   const [photo] = await readPhotos(device)
 
   await deletePhoto(device.account, photo.id)
@@ -63,7 +59,7 @@ it('explains an unreadable image', async () => {
 })
 
 it('counts a photo that is waiting to upload as a pending change', async () => {
-  await pickPhoto(device)
+  await addPhotoFromGallery(device)
 
   expect(device.getState().pendingActionCount).toBe(1)
 })

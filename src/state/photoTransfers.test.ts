@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { addPhotoFromGallery } from '../../tests/support/arrangeAccount'
+import { getXp, readPhotos } from '../../tests/support/deviceState'
 import {
   delayNextRequest,
   delayNextResponse,
@@ -8,17 +10,10 @@ import {
   installFakeTimeouts,
   recordRequests,
 } from '../../tests/support/networkFaults'
-import {
-  createJpegBase64,
-  createServer,
-  flushPromises,
-  getXp,
-  pickPhoto,
-  readPhotos,
-  startDevice,
-} from '../../tests/support/syncDevices'
-import { SAMPLE_JPEG_BASE64 } from '../../tests/support/testServices'
+import { createJpegBase64, SAMPLE_JPEG_BASE64 } from '../../tests/support/studyBuilders'
+import { createServer } from '../../tests/support/testServices'
 import { IMPULSE } from '../../tests/support/topics'
+import { flushPromises, startDevice } from '../../tests/support/vitestDevice'
 import { TOPICS } from '../syllabus/syllabus'
 import { deletePhoto } from './photoActions'
 import { buyPremium } from './premiumActions'
@@ -36,7 +31,7 @@ beforeEach(async () => {
 })
 
 async function addPhotoAndSync(jpegBase64?: string) {
-  await pickPhoto(first, jpegBase64)
+  await addPhotoFromGallery(first, jpegBase64)
   await flushPromises()
   return (await readPhotos(first))[0]
 }
@@ -141,7 +136,7 @@ describe('a deleted photo', () => {
   it('disappears from a second phone whose own upload is stalled', async () => {
     const { id } = await addPhotoAndSync()
     delayNextRequest(second.services, UPLOAD)
-    await pickPhoto(second)
+    await addPhotoFromGallery(second)
 
     await deletePhoto(first.account, id)
     await flushPromises()
@@ -155,7 +150,7 @@ describe('the 51st photo of a free account', () => {
 
   beforeEach(async () => {
     await second.close()
-    for (const topic of topics) await pickPhoto(first, SAMPLE_JPEG_BASE64, topic)
+    for (const topic of topics) await addPhotoFromGallery(first, SAMPLE_JPEG_BASE64, topic)
     await flushPromises()
     await addPhotoAndSync()
   })

@@ -7,14 +7,14 @@ import {
   installFakeTimeouts,
   recordRequests,
 } from '../../tests/support/networkFaults'
+import { createServer } from '../../tests/support/testServices'
 import {
-  createServer,
   flushPromises,
-  launchDevice,
   muteConsole,
   restartDevice,
   startDevice,
-} from '../../tests/support/syncDevices'
+  startDeviceFromServices,
+} from '../../tests/support/vitestDevice'
 import { buyPremium, restorePremium } from './premiumActions'
 import { saveSetting } from './profileActions'
 import { selectIntervals, selectIsPremium } from './selectors'
@@ -102,7 +102,7 @@ it('verifies a stored receipt after a restart', async () => {
   await device.close()
 
   services.network.setOnline(true)
-  const restartedDevice = await launchDevice(services)
+  const restartedDevice = await startDeviceFromServices(services)
   await flushPromises()
 
   expect(isPremium(restartedDevice)).toBe(true)

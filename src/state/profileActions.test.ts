@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import { advanceToStageTwo, resumeOn } from '../../tests/support/deviceClock'
-import { getProgress, readRecords, startDevice } from '../../tests/support/syncDevices'
+import { advanceToStageTwo, resumeOn } from '../../tests/support/arrangeAccount'
+import { getProgress, readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { TOPICS } from '../syllabus/syllabus'
 import { buyPremium } from './premiumActions'
 import { completeOnboarding, saveSetting } from './profileActions'

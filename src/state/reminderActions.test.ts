@@ -1,10 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { addTask } from '../../tests/support/arrangeAccount'
-import { resumeOn } from '../../tests/support/deviceClock'
-import { startDevice, undoLastAction } from '../../tests/support/syncDevices'
+import { addTask, resumeOn, undoLastAction } from '../../tests/support/arrangeAccount'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { listDates, toLocalDate, toLocalTime } from '../time/localDate'
 import { saveSetting } from './profileActions'
 import { enableNotifications } from './reminderActions'

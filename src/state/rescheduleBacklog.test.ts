@@ -1,9 +1,10 @@
 import { countBy } from 'es-toolkit'
 import { beforeEach, expect, it } from 'vitest'
 
-import { resumeOn } from '../../tests/support/deviceClock'
-import { readRecords, startDevice, undoLastAction } from '../../tests/support/syncDevices'
+import { resumeOn, undoLastAction } from '../../tests/support/arrangeAccount'
+import { readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
+import { startDevice } from '../../tests/support/vitestDevice'
 import type { CompletedTopic } from '../progress/topicProgress'
 import { getRevisionMinutes } from '../revisions/revisionMinutes'
 import { TOPICS } from '../syllabus/syllabus'

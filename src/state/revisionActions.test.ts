@@ -1,14 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import { resumeOn } from '../../tests/support/deviceClock'
-import {
-  getProgress,
-  readRecords,
-  startDevice,
-  undoLastAction,
-} from '../../tests/support/syncDevices'
+import { resumeOn, undoLastAction } from '../../tests/support/arrangeAccount'
+import { getProgress, readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { getChapter } from '../syllabus/syllabus'
 import { completeRevisions, resetRevisionCycle, snoozeRevision } from './revisionActions'
 import { selectTotalXp } from './selectors'

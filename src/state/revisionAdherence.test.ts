@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest'
 
-import { readRecords, startDevice, undoLastAction } from '../../tests/support/syncDevices'
+import { undoLastAction } from '../../tests/support/arrangeAccount'
+import { readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { getAdherence, listRevisionOutcomes } from '../analytics/adherence'
 import { CURRENT_WEEK, getPeriodRange } from '../analytics/period'
 import { completeRevisions, resetRevisionCycle, snoozeRevision } from './revisionActions'

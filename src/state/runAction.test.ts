@@ -1,15 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import {
-  getProgress,
-  getXp,
-  muteConsole,
-  readRecords,
-  restartDevice,
-  startDevice,
-  undoLastAction,
-} from '../../tests/support/syncDevices'
+import { undoLastAction } from '../../tests/support/arrangeAccount'
+import { getProgress, getXp, readRecords } from '../../tests/support/deviceState'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+import { muteConsole, restartDevice, startDevice } from '../../tests/support/vitestDevice'
 import { selectTimer } from './selectors'
 import { startTimer, stopTimer } from './studyActions'
 import { completeTopics } from './topicActions'

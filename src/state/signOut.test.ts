@@ -1,17 +1,16 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 
+import { getPhase, getXp } from '../../tests/support/deviceState'
 import { delayNextResponse, recordRequests } from '../../tests/support/networkFaults'
-import {
-  createServer,
-  flushPromises,
-  getPhase,
-  getXp,
-  launchApp,
-  launchDevice,
-  muteConsole,
-  startDevice,
-} from '../../tests/support/syncDevices'
+import { createServer } from '../../tests/support/testServices'
 import { IMPULSE } from '../../tests/support/topics'
+import {
+  flushPromises,
+  muteConsole,
+  startAppWithoutSignIn,
+  startDevice,
+  startDeviceFromServices,
+} from '../../tests/support/vitestDevice'
 import { signOut } from './authActions'
 import { addPhoto } from './photoActions'
 import { completeTopics } from './topicActions'
@@ -28,7 +27,10 @@ it('removes the tokens, also offline', async () => {
 
   await signOut(app, account)
 
-  expect(getPhase(await launchApp(services))).toEqual({ name: 'signed_out', reason: null })
+  expect(getPhase(await startAppWithoutSignIn(services))).toEqual({
+    name: 'signed_out',
+    reason: null,
+  })
 })
 
 it('revokes the refresh token', async () => {
@@ -107,7 +109,7 @@ it('is not reversed by a refresh in progress', async () => {
   barrier.release()
   await flushPromises()
 
-  expect(getPhase(await launchApp(services)).name).toBe('signed_out')
+  expect(getPhase(await startAppWithoutSignIn(services)).name).toBe('signed_out')
 })
 
 it('follows a refused refresh', async () => {
@@ -126,7 +128,7 @@ it('keeps the changes behind a refused refresh, and pushes them at the next sign
   await completeTopics(account, [IMPULSE])
   await flushPromises()
 
-  await launchDevice(services)
+  await startDeviceFromServices(services)
 
   expect(getXp(await startDevice({ server }))).toBe(10)
 })

@@ -1,13 +1,18 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { getPhase } from '../../tests/support/deviceState'
 import {
   delayNextRequest,
   failNextRequest,
   recordRequests,
 } from '../../tests/support/networkFaults'
-import { getPhase, launchApp, launchDevice, muteConsole } from '../../tests/support/syncDevices'
 import { createTestServices } from '../../tests/support/testServices'
 import { IMPULSE } from '../../tests/support/topics'
+import {
+  muteConsole,
+  startAppWithoutSignIn,
+  startDeviceFromServices,
+} from '../../tests/support/vitestDevice'
 import { createAppInstance } from './app'
 import { closeApp, restoreSignIn, retryStartup, signIn } from './authActions'
 import { selectTotalXp } from './selectors'
@@ -21,7 +26,7 @@ beforeEach(() => {
 
 describe('signing in', () => {
   async function attemptSignIn() {
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
     await signIn(app)
     return getPhase(app)
   }
@@ -45,7 +50,7 @@ describe('signing in', () => {
   })
 
   it('opens no database when the app has closed meanwhile', async () => {
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
 
     await Promise.all([signIn(app), closeApp(app)])
 
@@ -53,7 +58,7 @@ describe('signing in', () => {
   })
 
   it('sends one request for a double tap', async () => {
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
     const requests = recordRequests(services, 'POST /auth/google')
 
     await Promise.all([signIn(app), signIn(app)])
@@ -66,7 +71,7 @@ describe('a stored sign-in', () => {
   let accountId
 
   beforeEach(async () => {
-    const device = await launchDevice(services)
+    const device = await startDeviceFromServices(services)
     accountId = device.account.authenticator.getCredentials().accountId
     await completeTopics(device.account, [IMPULSE])
     await device.syncNow()
@@ -85,7 +90,7 @@ describe('a stored sign-in', () => {
     services.network.setOnline(false)
     const requests = recordRequests(services)
 
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
 
     expect(getAccountXp(app)).toBe(10)
     expect(requests).toEqual([])
@@ -94,13 +99,13 @@ describe('a stored sign-in', () => {
   it('opens while the server does not answer', async () => {
     delayNextRequest(services, 'GET /sync/pull')
 
-    expect(getAccountXp(await launchApp(services))).toBe(10)
+    expect(getAccountXp(await startAppWithoutSignIn(services))).toBe(10)
   })
 
   it('restores from the server when the database key is absent', async () => {
     services.secureStorage.items.delete(`databaseKey.${accountId}`)
 
-    const { app } = await launchDevice(services)
+    const { app } = await startDeviceFromServices(services)
 
     expect(getAccountXp(app)).toBe(10)
   })
@@ -127,7 +132,7 @@ describe('a stored sign-in', () => {
       vi.spyOn(services[serviceName], methodName).mockImplementationOnce(() => {
         throw new Error(`${serviceName} is unavailable`)
       })
-      app = await launchApp(services)
+      app = await startAppWithoutSignIn(services)
     })
 
     it('reports the failure', () => {

@@ -1,8 +1,10 @@
 import { beforeEach, expect, it } from 'vitest'
 
+import { undoLastAction } from '../../tests/support/arrangeAccount'
+import { readRecords } from '../../tests/support/deviceState'
 import { createSession } from '../../tests/support/studyBuilders'
-import { readRecords, startDevice, undoLastAction } from '../../tests/support/syncDevices'
 import type { TestDevice } from '../../tests/support/testDevice'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { selectMinutesToday } from './selectors'
 import { deleteStudySession, saveStudySession } from './studyActions'
 

@@ -1,15 +1,10 @@
 import { describe, expect, it } from 'vitest'
 
-import {
-  getXp,
-  muteConsole,
-  readRecords,
-  restartDevice,
-  startDevice,
-  undoLastAction,
-} from '../../tests/support/syncDevices'
+import { undoLastAction } from '../../tests/support/arrangeAccount'
+import { getXp, readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
+import { muteConsole, restartDevice, startDevice } from '../../tests/support/vitestDevice'
 import { saveSetting } from './profileActions'
 import { selectMinutesToday, selectTimer } from './selectors'
 import {

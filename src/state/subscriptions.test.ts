@@ -1,12 +1,14 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 
+import { getXp } from '../../tests/support/deviceState'
 import {
   failNextRequest,
   installFakeTimeouts,
   recordRequests,
 } from '../../tests/support/networkFaults'
-import { createServer, flushPromises, getXp, startDevice } from '../../tests/support/syncDevices'
+import { createServer } from '../../tests/support/testServices'
 import { IMPULSE } from '../../tests/support/topics'
+import { flushPromises, startDevice } from '../../tests/support/vitestDevice'
 import { completeTopics } from './topicActions'
 
 let server, device

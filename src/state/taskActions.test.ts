@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
-import { readRecords, startDevice, undoLastAction } from '../../tests/support/syncDevices'
+import { undoLastAction } from '../../tests/support/arrangeAccount'
+import { readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import type { Suggestion } from '../planner/suggestions'
 import type { TaskInput } from '../planner/task'
 import { selectTasks } from './selectors'

@@ -1,14 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import { advanceToStageTwo, resumeOn } from '../../tests/support/deviceClock'
-import {
-  getProgress,
-  readRecords,
-  startDevice,
-  undoLastAction,
-} from '../../tests/support/syncDevices'
+import { advanceToStageTwo, resumeOn, undoLastAction } from '../../tests/support/arrangeAccount'
+import { getProgress, readRecords } from '../../tests/support/deviceState'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { getChapter, TOPICS } from '../syllabus/syllabus'
 import { selectCompletedTopics, selectDailyPlan, selectTotalXp } from './selectors'
 import { clearTopic, completeTopics, recordPriorStudy, setTopicCompleted } from './topicActions'

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest'
 
+import { getProgress } from '../../tests/support/deviceState'
 import { delayNextRequest } from '../../tests/support/networkFaults'
-import { createServer, getProgress, startDevice } from '../../tests/support/syncDevices'
+import { createServer } from '../../tests/support/testServices'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+import { startDevice } from '../../tests/support/vitestDevice'
 import { completeTopics } from '../state/topicActions'
 
 it('does not download the records that it has just pushed', async () => {

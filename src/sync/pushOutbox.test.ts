@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { saveRecords, writeNote } from '../../tests/support/arrangeAccount'
+import { readNote, readRecords } from '../../tests/support/deviceState'
 import {
   delayNextResponse,
   dropNextResponse,
@@ -10,18 +12,10 @@ import {
   recordRequests,
   waitForAbort,
 } from '../../tests/support/networkFaults'
-import {
-  createMinuteDrafts,
-  createServer,
-  flushPromises,
-  readNote,
-  readRecords,
-  restartDevice,
-  saveRecords,
-  startDevice,
-  writeNote,
-} from '../../tests/support/syncDevices'
+import { createMinuteDrafts } from '../../tests/support/studyBuilders'
 import { createNoteDraft } from '../../tests/support/testDatabase'
+import { createServer } from '../../tests/support/testServices'
+import { flushPromises, restartDevice, startDevice } from '../../tests/support/vitestDevice'
 
 const PUSH = 'POST /sync/push'
 const INVALID_DRAFT = { type: 'flashcard', id: 'invalid', data: {} }

@@ -1,6 +1,14 @@
 import { delay } from 'es-toolkit'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { saveRecords, writeNote } from '../../tests/support/arrangeAccount'
+import {
+  getPhase,
+  getProgress,
+  getXp,
+  readNote,
+  readRecords,
+} from '../../tests/support/deviceState'
 import {
   delayNextResponse,
   dropNextRequest,
@@ -8,26 +16,18 @@ import {
   interceptNextRequest,
   recordRequests,
 } from '../../tests/support/networkFaults'
+import { createMinuteDrafts } from '../../tests/support/studyBuilders'
+import { createServer, createTestServices } from '../../tests/support/testServices'
+import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
 import {
-  createMinuteDrafts,
-  createServer,
   flushPromises,
-  getPhase,
-  getProgress,
-  getXp,
-  launchApp,
   muteConsole,
-  readNote,
-  readRecords,
   reconnectDevice,
   restartDevice,
-  saveRecords,
+  startAppWithoutSignIn,
   startDevice,
   syncDevices,
-  writeNote,
-} from '../../tests/support/syncDevices'
-import { createTestServices } from '../../tests/support/testServices'
-import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
+} from '../../tests/support/vitestDevice'
 import { signInWithGoogle } from '../auth/signInRequests'
 import { createImportEvent, createInitialState } from '../progress/topicEvents'
 import { closeApp } from '../state/authActions'
@@ -61,7 +61,7 @@ describe('the restore on a new phone', () => {
     interceptNextRequest(services, PULL, (forward) =>
       forward().finally(() => services.network.setOnline(false)),
     )
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
     await flushPromises()
     return app
   }
@@ -80,7 +80,7 @@ describe('the restore on a new phone', () => {
     services.network.setOnline(true)
     const pulls = recordRequests(services, PULL)
 
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
     await flushPromises()
 
     expect(pulls[0].query.since).toBe('2000')
@@ -94,7 +94,7 @@ describe('the restore on a new phone', () => {
       return Response.json(page)
     }
 
-    const app = await launchApp(services)
+    const app = await startAppWithoutSignIn(services)
     await vi.advanceTimersByTimeAsync(300_000)
 
     expect(getState(app).studyMinutesByDate.get('2027-01-09')).toBe(2500)

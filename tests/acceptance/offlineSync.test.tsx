@@ -9,8 +9,8 @@ import {
   typeText,
 } from '../support/interactions'
 import { openImpulseTopic } from '../support/openScreens'
-import { createServer, renderApp, renderSignedInApp } from '../support/renderApp'
-import { createTestServices } from '../support/testServices'
+import { renderApp, renderSignedInApp } from '../support/renderApp'
+import { createServer, createTestServices } from '../support/testServices'
 import type { TestServices } from '../support/testServices'
 
 describe('adding a task, logging 30 minutes and ticking a topic in flight mode', () => {

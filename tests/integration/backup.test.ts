@@ -6,15 +6,16 @@ import { completeRevisions } from '../../src/state/revisionActions'
 import { selectStreak } from '../../src/state/selectors'
 import { deleteStudySession } from '../../src/state/studyActions'
 import { addDays, toLocalDate } from '../../src/time/localDate'
-import { addStudySession, completeTopicsOn, runOnDate } from '../support/arrangeAccount'
 import {
-  createMinuteDrafts,
-  getXp,
-  readRecords,
+  addStudySession,
+  completeTopicsOn,
+  runOnDate,
   saveRecords,
-  syncDevices,
-} from '../support/syncDevices'
+} from '../support/arrangeAccount'
+import { getXp, readRecords } from '../support/deviceState'
+import { createMinuteDrafts } from '../support/studyBuilders'
 import { IMPULSE } from '../support/topics'
+import { syncDevices } from '../support/vitestDevice'
 import { createDeviceFactory, startSharedServer } from './sharedServer'
 
 const server = await startSharedServer()

@@ -8,18 +8,10 @@ import { saveStudySession } from '../../src/state/studyActions'
 import { saveTask, setTaskDone } from '../../src/state/taskActions'
 import { completeTopics, recordPriorStudy } from '../../src/state/topicActions'
 import { getChapter, TOPICS } from '../../src/syllabus/syllabus'
-import { addStudySession, addTask } from '../support/arrangeAccount'
-import {
-  getProgress,
-  getXp,
-  readNote,
-  readRecords,
-  reconnectDevice,
-  syncDevices,
-  undoLastAction,
-  writeNote,
-} from '../support/syncDevices'
+import { addStudySession, addTask, undoLastAction, writeNote } from '../support/arrangeAccount'
+import { getProgress, getXp, readNote, readRecords } from '../support/deviceState'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
+import { reconnectDevice, syncDevices } from '../support/vitestDevice'
 import { createDeviceFactory, startSharedServer } from './sharedServer'
 
 const server = await startSharedServer()

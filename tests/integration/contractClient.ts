@@ -2,17 +2,15 @@ import { randomUUID } from 'node:crypto'
 import { onTestFinished } from 'vitest'
 
 import { createDevCredential } from '../../dev/fakes/fakeGoogleSignIn'
-import type { Transport } from '../../dev/fakes/fakeNetwork'
 import { sendRequest } from '../../src/api/client'
 import { createPhotoApi } from '../../src/api/photoApi'
-import { createServer } from '../support/syncDevices'
 import { createNoteDraft } from '../support/testDatabase'
+import { createServer } from '../support/testServices'
+import type { TestServer } from '../support/testServices'
 import { startSharedServer } from './sharedServer'
 
-type Server = Transport & { apiUrl: string }
-
 /** The rows for `describe.each`. */
-export async function startContractServers(): Promise<[string, Server][]> {
+export async function startContractServers(): Promise<[string, TestServer][]> {
   return [
     ['the in-memory server', createServer()],
     ['the Rust server', await startSharedServer()],
@@ -20,7 +18,7 @@ export async function startContractServers(): Promise<[string, Server][]> {
 }
 
 /** A string `body` is sent as it is. */
-export async function sendJson(server: Server, route: string, body?: unknown, token?: string) {
+export async function sendJson(server: TestServer, route: string, body?: unknown, token?: string) {
   const [method, path] = route.split(' ')
   const response = await server.fetch(`${server.apiUrl}${path}`, {
     method,
@@ -33,7 +31,7 @@ export async function sendJson(server: Server, route: string, body?: unknown, to
   return { status: response.status, body: JSON.parse((await response.text()) || 'null') }
 }
 
-export async function signInClient(server: Server, name = randomUUID(), localAccountIds = []) {
+export async function signInClient(server: TestServer, name = randomUUID(), localAccountIds = []) {
   const request = { ...createDevCredential(name), localAccountIds }
   const { body: credentials } = await sendJson(server, 'POST /auth/google', request)
   const authorization = `Bearer ${credentials.accessToken}`
@@ -52,7 +50,7 @@ export async function signInClient(server: Server, name = randomUUID(), localAcc
 }
 
 /** The returned array grows with each message, and ends with the close code. */
-export function recordSocketEvents(server: Server, accessToken: string) {
+export function recordSocketEvents(server: TestServer, accessToken: string) {
   const events: (string | number)[] = []
   const socket = server.openSocket(`${server.apiUrl.replace('http', 'ws')}/sync/live`, {
     onOpen: () => socket.send(JSON.stringify({ accessToken })),

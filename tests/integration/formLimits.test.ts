@@ -17,8 +17,8 @@ import { addMockTest, addStudySession, addTask } from '../support/arrangeAccount
 import { startDevServer } from '../support/devServer'
 import type { DevServer } from '../support/devServer'
 import { createResult } from '../support/studyBuilders'
-import { startDevice } from '../support/syncDevices'
 import type { TestDevice } from '../support/testDevice'
+import { startDevice } from '../support/vitestDevice'
 
 const TODAY = '2027-01-09'
 let server: DevServer

@@ -1,8 +1,9 @@
 import { beforeEach, expect, it } from 'vitest'
 
 import { deletePhoto } from '../../src/state/photoActions'
-import { createJpegBase64, pickPhoto, readPhotos } from '../support/syncDevices'
-import { SAMPLE_JPEG_BASE64 } from '../support/testServices'
+import { addPhotoFromGallery } from '../support/arrangeAccount'
+import { readPhotos } from '../support/deviceState'
+import { createJpegBase64, SAMPLE_JPEG_BASE64 } from '../support/studyBuilders'
 import { createDeviceFactory, startSharedServer, waitUntil } from './sharedServer'
 
 const server = await startSharedServer()
@@ -22,7 +23,7 @@ function waitForPhotos(device, expectedPhotos) {
 it('delivers a 1 MiB photo, added offline, to a second device unchanged', async () => {
   const jpegBase64 = createJpegBase64(1_048_576)
   first.services.network.setOnline(false)
-  await pickPhoto(first, jpegBase64)
+  await addPhotoFromGallery(first, jpegBase64)
 
   first.services.network.setOnline(true)
 
@@ -30,7 +31,7 @@ it('delivers a 1 MiB photo, added offline, to a second device unchanged', async 
 })
 
 it('deletes a photo from the server and from the device that added it', async () => {
-  await pickPhoto(first)
+  await addPhotoFromGallery(first)
   await waitForPhotos(second, [{ jpegBase64: SAMPLE_JPEG_BASE64 }])
   const [{ id }] = await readPhotos(second)
 
@@ -44,10 +45,10 @@ it.each([
   ['an oversized photo', createJpegBase64(3_000_000)],
   ['a file that is not an image', btoa('%PDF-1.7')],
 ])('marks %s as not backed up, and uploads the next photo', async (_name, content) => {
-  await pickPhoto(first, content)
+  await addPhotoFromGallery(first, content)
   first.services.clock.advanceMinutes(1)
 
-  await pickPhoto(first)
+  await addPhotoFromGallery(first)
 
   await waitForPhotos(first, [{ uploadStatus: 'rejected' }, { uploadStatus: 'uploaded' }])
   await waitForPhotos(second, [{ jpegBase64: SAMPLE_JPEG_BASE64 }])

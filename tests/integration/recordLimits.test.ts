@@ -25,8 +25,14 @@ import {
 } from '../../src/state/taskActions'
 import { clearTopic, recordPriorStudy } from '../../src/state/topicActions'
 import { CHAPTERS, TOPICS } from '../../src/syllabus/syllabus'
-import { addStudySession, addTask, completeTopicsOn } from '../support/arrangeAccount'
-import { pickPhoto, readAllRecords, writeNote } from '../support/syncDevices'
+import {
+  addPhotoFromGallery,
+  addStudySession,
+  addTask,
+  completeTopicsOn,
+  writeNote,
+} from '../support/arrangeAccount'
+import { readAllRecords } from '../support/deviceState'
 import { IMPULSE } from '../support/topics'
 import { createDeviceFactory, startSharedServer } from './sharedServer'
 
@@ -172,6 +178,6 @@ it('syncs an upcoming test with the longest name and every chapter', () => {
 
 it('syncs the record of a photo', () =>
   expectRoundTrip('topic_photo', async (device) => {
-    await pickPhoto(device)
+    await addPhotoFromGallery(device)
     await device.account.jobs.photos.runNow()
   }))

@@ -5,8 +5,9 @@ import { deleteAccount } from '../../src/state/authActions'
 import { selectMinutesToday, selectTasks } from '../../src/state/selectors'
 import { completeTopics } from '../../src/state/topicActions'
 import { addStudySession, addTask } from '../support/arrangeAccount'
-import { getPhase, getProgress, reconnectDevice } from '../support/syncDevices'
+import { getPhase, getProgress } from '../support/deviceState'
 import { IMPULSE } from '../support/topics'
+import { reconnectDevice } from '../support/vitestDevice'
 import { createDeviceFactory, startSharedServer, waitUntil } from './sharedServer'
 
 const server = await startSharedServer()

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { afterAll, vi } from 'vitest'
 
 import { startDevServer } from '../support/devServer'
-import { startDevice } from '../support/syncDevices'
 import type { TestServiceOptions } from '../support/testServices'
+import { startDevice } from '../support/vitestDevice'
 
 /** One Rust server for a test file. Tests are isolated by using accounts of their own. */
 export async function startSharedServer(environment?: Record<string, string>) {

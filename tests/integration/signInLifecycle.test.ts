@@ -3,9 +3,10 @@ import { beforeEach, describe, expect, it } from 'vitest'
 
 import { signOut } from '../../src/state/authActions'
 import { completeTopics } from '../../src/state/topicActions'
+import { getPhase, getXp } from '../support/deviceState'
 import { dropNextResponse, recordRequests } from '../support/networkFaults'
-import { getPhase, getXp, launchDevice, restartDevice } from '../support/syncDevices'
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../support/topics'
+import { restartDevice, startDeviceFromServices } from '../support/vitestDevice'
 import { sendJson } from './contractClient'
 import { createDeviceFactory, startSharedServer, waitUntil } from './sharedServer'
 
@@ -75,7 +76,7 @@ describe('when a second account signs in after a sign-out with 2 pending changes
     services.network.setOnline(true)
     services.googleSignIn.accountName = randomUUID()
     pushes = recordRequests(services, 'POST /sync/push')
-    secondAccountDevice = await launchDevice(services)
+    secondAccountDevice = await startDeviceFromServices(services)
   })
 
   it('shows none of them', () => {
@@ -92,7 +93,7 @@ describe('when a second account signs in after a sign-out with 2 pending changes
     await signOut(secondAccountDevice.app, secondAccountDevice.account)
     device.services.googleSignIn.accountName = firstAccountName
 
-    await launchDevice(device.services)
+    await startDeviceFromServices(device.services)
 
     expect(getXp(await addDevice())).toBe(20)
   })

@@ -1,8 +1,7 @@
 import { range } from 'es-toolkit'
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import { createJpegBase64 } from '../support/syncDevices'
-import { SAMPLE_JPEG_BASE64 } from '../support/testServices'
+import { createJpegBase64, SAMPLE_JPEG_BASE64 } from '../support/studyBuilders'
 import {
   createRecord,
   recordSocketEvents,

@@ -3,9 +3,10 @@ import * as fc from 'fast-check'
 import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 
 import { isRevision } from '../../src/progress/topicProgress'
-import { flushPromises, getProgress, getXp, readAllRecords, readNote } from '../support/syncDevices'
+import { getProgress, getXp, readAllRecords, readNote } from '../support/deviceState'
 import type { TestDevice } from '../support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
+import { flushPromises } from '../support/vitestDevice'
 import {
   getExpectedXp,
   listAllowedMinutes,

@@ -6,7 +6,7 @@ import {
   addMockTest,
   addStudySession,
   addTask,
-  addTopicPhoto,
+  addUploadedPhoto,
   addUpcomingTest,
   completeTopicsOn,
 } from '../support/arrangeAccount'
@@ -23,7 +23,7 @@ async function seedAllFeatures(device: TestDevice) {
   await addTask(device, { title: 'Read NCERT', topicId: DNA_REPLICATION.id, dueTime: '18:00' })
   await addMockTest(device)
   await addUpcomingTest(device, '2027-01-15')
-  await addTopicPhoto(device, IMPULSE)
+  await addUploadedPhoto(device, IMPULSE)
   await startTimer(device.account, null)
 }
 

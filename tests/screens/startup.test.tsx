@@ -4,9 +4,9 @@ import { noop } from 'es-toolkit'
 import { allowConsoleMessage } from '../support/consoleGuard'
 import { getHeading, pressButton, pressControl } from '../support/interactions'
 import { interceptRoute, makeRouteUnreachable } from '../support/interceptRoute'
-import { createServer, renderApp, renderSignedInApp } from '../support/renderApp'
-import { createDevice, openDevice } from '../support/testDevice'
-import { createTestServices } from '../support/testServices'
+import { renderApp, renderSignedInApp } from '../support/renderApp'
+import { createDevice, createDeviceFromServices } from '../support/testDevice'
+import { createServer, createTestServices } from '../support/testServices'
 import type { TestServices } from '../support/testServices'
 
 describe('restoring on a new phone', () => {
@@ -55,7 +55,7 @@ describe('a secure store that fails at launch', () => {
   beforeEach(async () => {
     allowConsoleMessage(/keychain is locked/)
     const services = createTestServices()
-    await (await openDevice(services)).close()
+    await (await createDeviceFromServices(services)).close()
     jest
       .spyOn(services.secureStorage, 'getItem')
       .mockRejectedValueOnce(new Error('keychain is locked'))
@@ -76,7 +76,7 @@ describe('a secure store that fails at launch', () => {
 it('replaces an unreadable database with the backup after a confirmation', async () => {
   allowConsoleMessage(/file is not a database/)
   const services = createTestServices()
-  await (await openDevice(services)).close()
+  await (await createDeviceFromServices(services)).close()
   for (const file of services.databaseFiles.filesByName.values()) file.key = 'another key'
   await renderApp(services)
 

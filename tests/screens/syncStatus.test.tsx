@@ -1,16 +1,9 @@
-import { screen, userEvent, isHiddenFromAccessibility } from '@testing-library/react-native'
-
 import { addTask } from '../support/arrangeAccount'
-import {
-  advanceTimers,
-  getButton,
-  getCheckbox,
-  pressControl,
-  runAndSettle,
-} from '../support/interactions'
+import { getButton, getCheckbox, pressControl, runAndSettle } from '../support/interactions'
 import { interceptRoute } from '../support/interceptRoute'
-import { createServer, renderSignedInApp } from '../support/renderApp'
+import { renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
+import { createServer } from '../support/testServices'
 
 it.each(['Syllabus', 'Revisions', 'Home', 'Planner', 'Progress'])(
   'syncs when %s is pulled down',
@@ -47,11 +40,3 @@ it('shows the pending badge while the server fails', async () => {
 
   expect(getButton('1 pending change')).toBeOnTheScreen()
 })
-
-async function pullToRefresh() {
-  const [scrollView] = screen.container.queryAll(
-    (element) => element.props.refreshControl && !isHiddenFromAccessibility(element),
-  )
-  await userEvent.pullToRefresh(scrollView)
-  await advanceTimers(300)
-}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 
-import { addStudySession, addTopicPhoto, completeTopicsOn } from '../support/arrangeAccount'
+import { addStudySession, addUploadedPhoto, completeTopicsOn } from '../support/arrangeAccount'
 import {
   doubleTapButton,
   getButton,
@@ -116,7 +116,7 @@ describe('photos', () => {
   })
 
   it('deletes a photo after a confirmation', async () => {
-    await renderTopic({ arrange: (device) => addTopicPhoto(device, IMPULSE) })
+    await renderTopic({ arrange: (device) => addUploadedPhoto(device, IMPULSE) })
     await pressButton(/^Photo 1/)
 
     await pressButton('Delete photo')
@@ -127,7 +127,7 @@ describe('photos', () => {
 
   it('offers no seventh photo', async () => {
     await renderTopic({
-      arrange: (device) => Promise.all(range(6).map(() => addTopicPhoto(device, IMPULSE))),
+      arrange: (device) => Promise.all(range(6).map(() => addUploadedPhoto(device, IMPULSE))),
     })
 
     expect(screen.getByText('A topic holds 6 photos')).toBeOnTheScreen()

@@ -7,9 +7,10 @@ import { saveNote } from '../../src/state/noteActions'
 import { startTimer } from '../../src/state/studyActions'
 import { advanceTimers, pressButton, runAndSettle, typeText } from '../support/interactions'
 import { openImpulseTopic } from '../support/openScreens'
-import { createServer, renderComponent, renderSignedInApp } from '../support/renderApp'
+import { renderComponent, renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
 import type { TestDevice } from '../support/testDevice'
+import { createServer } from '../support/testServices'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
 
 describe('the note editor', () => {

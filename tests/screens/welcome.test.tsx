@@ -11,9 +11,9 @@ import {
   resumeApp,
   runAndSettle,
 } from '../support/interactions'
-import { createServer, renderApp, renderSignedInApp } from '../support/renderApp'
+import { renderApp, renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
-import { createTestServices } from '../support/testServices'
+import { createServer, createTestServices } from '../support/testServices'
 import type { TestServices } from '../support/testServices'
 
 describe('Welcome', () => {

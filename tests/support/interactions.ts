@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  screen,
+  userEvent,
+} from '@testing-library/react-native'
 import { AccessibilityInfo, DeviceEventEmitter } from 'react-native'
 
 import type { TestServices } from './testServices'
@@ -64,6 +70,14 @@ export async function pressSystemBack() {
 
 export async function triggerAccessibilityAction(buttonName: Name, actionName: string) {
   await userEvent.accessibilityAction(getButton(buttonName), actionName)
+  await advanceTimers(ANIMATION_WAIT_MS)
+}
+
+export async function pullToRefresh() {
+  const [scrollView] = screen.container.queryAll(
+    (element) => element.props.refreshControl && !isHiddenFromAccessibility(element),
+  )
+  await userEvent.pullToRefresh(scrollView)
   await advanceTimers(ANIMATION_WAIT_MS)
 }
 

@@ -4,11 +4,9 @@ import { View } from 'react-native'
 import initSqlJs from 'sql.js'
 
 import { App } from '../../App'
-import { createFakeClock } from '../../dev/fakes/fakeClock'
-import { createInMemoryServer } from '../../dev/inMemoryServer'
 import { DateTimePickerContext } from '../../src/ui/fields/dateTimePickerContext'
 import { advanceTimers } from './interactions'
-import { openDevice } from './testDevice'
+import { createDeviceFromServices } from './testDevice'
 import type { TestDevice } from './testDevice'
 import { createTestServices } from './testServices'
 import type { TestServiceOptions, TestServices } from './testServices'
@@ -16,11 +14,6 @@ import type { TestServiceOptions, TestServices } from './testServices'
 export interface RenderOptions extends TestServiceOptions {
   /** Records what the student did before this launch. */
   arrange?(device: TestDevice): unknown
-}
-
-/** For tests that reach into the server, or share it between phones. */
-export function createServer() {
-  return createInMemoryServer(createFakeClock('2027-01-09'))
 }
 
 export async function renderApp(services: TestServices) {
@@ -34,7 +27,7 @@ export async function renderApp(services: TestServices) {
 /** Launches the app on Home, for a signed-in and onboarded student. */
 export async function renderSignedInApp({ arrange, ...options }: RenderOptions = {}) {
   const services = createTestServices(options)
-  const device = await openDevice(services)
+  const device = await createDeviceFromServices(services)
   await arrange?.(device)
   await device.close()
 

@@ -1,33 +1,50 @@
-import type { StudySessionDetails, SubjectResult, TestSubjectId } from '../../src/api/types'
+import { range } from 'es-toolkit'
+import { randomUUID } from 'node:crypto'
+
+import type {
+  RecordDraft,
+  StudySessionDetails,
+  SubjectResult,
+  TestSubjectId,
+} from '../../src/api/types'
 import type { ExportData } from '../../src/export/exportData'
-import type { MockTest } from '../../src/mockTests/mockTest'
-import type { Task } from '../../src/planner/task'
+import type { MockTest, MockTestInput } from '../../src/mockTests/mockTest'
+import type { Task, TaskInput } from '../../src/planner/task'
 import { DEFAULT_PROFILE } from '../../src/profile/profile'
 import type { Topic } from '../../src/syllabus/syllabus'
 import { toTimestamp } from '../../src/time/localDate'
 import { IMPULSE } from './topics'
 
-export function createTask(overrides: Partial<Task> = {}): Task {
+/** A one-pixel JPEG. */
+export const SAMPLE_JPEG_BASE64 =
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAMCAgICAgMCAgIDAwMDBAYEBAQEBAgGBgUGCQgKCgkICQkKDA8MCgsOCwkJDRENDg8QEBEQCgwSExIQEw8QEBD/wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAA//EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AJ//Z'
+
+export function createTaskInput(overrides?: Partial<TaskInput>): TaskInput {
   return {
-    id: 'task-1',
     title: 'Solve 40 questions',
-    status: 'open',
-    doneAt: null,
     priority: 'medium',
     topicId: null,
     dueOn: '2027-01-09',
     dueTime: null,
     estMinutes: null,
+    ...overrides,
+  }
+}
+
+export function createTask(overrides?: Partial<Task>): Task {
+  return {
+    ...createTaskInput(),
+    id: 'task-1',
+    status: 'open',
+    doneAt: null,
     suggested: false,
     createdAt: 0,
     ...overrides,
   }
 }
 
-export function createMockTest(overrides: Partial<MockTest> = {}): MockTest {
+export function createMockTestInput(overrides?: Partial<MockTestInput>): MockTestInput {
   return {
-    id: 'test-1',
-    createdAt: 0,
     takenOn: '2027-01-03',
     name: 'Full test 1',
     score: 548,
@@ -38,6 +55,10 @@ export function createMockTest(overrides: Partial<MockTest> = {}): MockTest {
     weakChapterIds: [],
     ...overrides,
   }
+}
+
+export function createMockTest(overrides?: Partial<MockTest>): MockTest {
+  return { ...createMockTestInput(), id: 'test-1', createdAt: 0, ...overrides }
 }
 
 export function createResult(
@@ -87,4 +108,17 @@ export function createExportDataWithText(text: string) {
     mockTests: [createMockTest({ name: text })],
     tasks: [createTask({ title: text })],
   })
+}
+
+/** Records of one minute each, on 9 January. */
+export function createMinuteDrafts(count: number): RecordDraft[] {
+  const data = { recordedOn: '2027-01-09', minutes: 1 }
+  return range(count).map(() => ({ type: 'study_minutes', id: randomUUID(), data }))
+}
+
+/** The sample JPEG, padded to `byteCount` with every byte value. */
+export function createJpegBase64(byteCount: number) {
+  const bytes = Buffer.alloc(byteCount, Buffer.from(range(256)))
+  bytes.write(SAMPLE_JPEG_BASE64, 'base64')
+  return bytes.toString('base64')
 }

@@ -4,10 +4,10 @@ import { completeOnboarding } from '../../src/state/profileActions'
 import { createTestServices } from './testServices'
 import type { TestServiceOptions, TestServices } from './testServices'
 
-export type TestDevice = Awaited<ReturnType<typeof openDevice>>
+export type TestDevice = Awaited<ReturnType<typeof createDeviceFromServices>>
 
 /** Starts the app without screens on `services`, and onboards an account that is new. */
-export async function openDevice(services: TestServices) {
+export async function createDeviceFromServices(services: TestServices) {
   const { app, account } = await startHeadlessApp(services)
   if (account.store.getState().profile.examDate === null) {
     await completeOnboarding(account, {
@@ -29,5 +29,5 @@ export async function openDevice(services: TestServices) {
 
 /** A new phone on 9 January 2027: Class 12, exam on 2 May, a 6-hour goal. */
 export function createDevice(options?: TestServiceOptions) {
-  return openDevice(createTestServices(options))
+  return createDeviceFromServices(createTestServices(options))
 }

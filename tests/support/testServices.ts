@@ -14,20 +14,24 @@ import { createInMemoryServer } from '../../dev/inMemoryServer'
 import type { PhotoPickResult } from '../../src/services/photoPicker'
 import type { Services } from '../../src/services/services'
 import { createSqlJsDatabaseFiles } from './sqlJsDatabaseFiles'
+import { SAMPLE_JPEG_BASE64 } from './studyBuilders'
 
-/** A one-pixel JPEG. */
-export const SAMPLE_JPEG_BASE64 =
-  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAAMCAgICAgMCAgIDAwMDBAYEBAQEBAgGBgUGCQgKCgkICQkKDA8MCgsOCwkJDRENDg8QEBEQCgwSExIQEw8QEBD/wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAA//EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AJ//Z'
+export type TestServer = Transport & { apiUrl: string }
 
 export interface TestServiceOptions {
   /** Defaults to a new in-memory server. Devices that share one share their accounts. */
-  server?: Transport & { apiUrl: string }
+  server?: TestServer
   accountName?: string
   date?: string
   time?: string
 }
 
 export type TestServices = ReturnType<typeof createTestServices>
+
+/** For tests that inspect the server, or share it between devices. */
+export function createServer() {
+  return createInMemoryServer(createFakeClock('2027-01-09'))
+}
 
 /** One phone. Starting a second app on the same services is reopening the app. */
 export function createTestServices(options: TestServiceOptions = {}) {

@@ -1,9 +1,9 @@
 import type { Note } from '../../../src/notes/topicNote'
 import type { Network } from '../../../src/services/network'
-import { createServer, flushPromises, syncDevices } from '../../support/syncDevices'
-import { openDevice } from '../../support/testDevice'
+import { createDeviceFromServices } from '../../support/testDevice'
 import type { TestDevice } from '../../support/testDevice'
-import { createTestServices } from '../../support/testServices'
+import { createServer, createTestServices } from '../../support/testServices'
+import { flushPromises, syncDevices } from '../../support/vitestDevice'
 import { createExpectedState } from './expectedState'
 
 export const DEVICE_COUNT = 3
@@ -44,7 +44,7 @@ export async function addClient(simulation: Simulation) {
   services.random.createUuid = () => `0-0-0-0-${++simulation.counter}`
   clients.push({
     index: clients.length,
-    device: await openDevice(services),
+    device: await createDeviceFromServices(services),
     originalFetch: services.network.fetch,
     draftsByTopicId: new Map(),
   })

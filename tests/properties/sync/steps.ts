@@ -9,14 +9,14 @@ import { deleteStudySession, saveStudySession } from '../../../src/state/studyAc
 import { clearTopic, completeTopics, recordPriorStudy } from '../../../src/state/topicActions'
 import type { Topic } from '../../../src/syllabus/syllabus'
 import { toLocalDate } from '../../../src/time/localDate'
+import { readNote, readRecords } from '../../support/deviceState'
 import {
   delayNextRequest,
   delayNextResponse,
   dropNextRequest,
   dropNextResponse,
 } from '../../support/networkFaults'
-import { readNote, readRecords } from '../../support/syncDevices'
-import { openDevice } from '../../support/testDevice'
+import { createDeviceFromServices } from '../../support/testDevice'
 import type { TestDevice } from '../../support/testDevice'
 import { recordSessionWrite } from './expectedState'
 import type { Client, Simulation } from './simulation'
@@ -73,9 +73,9 @@ export const STEPS = {
     const { services, getState, close } = client.device
     const { isOnline } = getState()
     await close()
-    // Online, `openDevice` would wait for a sync that a later step has to release.
+    // Online, `createDeviceFromServices` would wait for a sync that a later step has to release.
     services.network.setOnline(false)
-    client.device = await openDevice(services)
+    client.device = await createDeviceFromServices(services)
     services.network.setOnline(isOnline)
     client.draftsByTopicId.clear()
     client.undo = undefined
