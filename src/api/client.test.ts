@@ -1,6 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 
-import { installFakeTimeouts, waitForAbort } from '../../tests/support/networkFaults'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
+import { waitForAbort } from '../../tests/support/networkFaults'
 import { ApiError, readData } from './apiError'
 import { createPublicClient } from './client'
 

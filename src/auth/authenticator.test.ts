@@ -1,11 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import {
   createBarrier,
   delayNextResponse,
   dropNextResponse,
   failNextRequest,
-  installFakeTimeouts,
   interceptNextRequest,
   recordRequests,
   waitForAbort,

@@ -1,7 +1,8 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { addStudySession, resumeOn } from '../../tests/support/arrangeAccount'
 import { getProgress } from '../../tests/support/deviceState'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
 import { startDevice } from '../../tests/support/vitestDevice'
@@ -13,12 +14,11 @@ import { completeTopics } from './topicActions'
 
 let device: TestDevice
 
+beforeEach(installFakeTimeouts)
+
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
   device = await startDevice()
 })
-
-afterEach(() => vi.useRealTimers())
 
 /** Lets time pass while the app stays in the foreground. */
 function advanceMinutes(minutes: number) {

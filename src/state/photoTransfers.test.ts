@@ -2,12 +2,12 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { addPhotoFromGallery } from '../../tests/support/arrangeAccount'
 import { getXp, readPhotos } from '../../tests/support/deviceState'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import {
   delayNextRequest,
   delayNextResponse,
   dropNextResponse,
   failNextRequest,
-  installFakeTimeouts,
   recordRequests,
 } from '../../tests/support/networkFaults'
 import { createJpegBase64, SAMPLE_JPEG_BASE64 } from '../../tests/support/studyBuilders'

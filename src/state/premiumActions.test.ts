@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest'
 
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import {
   delayNextResponse,
   dropNextResponse,
   failNextRequest,
-  installFakeTimeouts,
   recordRequests,
 } from '../../tests/support/networkFaults'
 import { createServer } from '../../tests/support/testServices'

@@ -1,6 +1,7 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { addTask, resumeOn, undoLastAction } from '../../tests/support/arrangeAccount'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import type { TestDevice } from '../../tests/support/testDevice'
 import { IMPULSE } from '../../tests/support/topics'
 import { startDevice } from '../../tests/support/vitestDevice'
@@ -13,12 +14,11 @@ import { clearTopic, completeTopics } from './topicActions'
 
 let device: TestDevice
 
+beforeEach(installFakeTimeouts)
+
 beforeEach(async () => {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
   device = await startDevice()
 })
-
-afterEach(() => vi.useRealTimers())
 
 /** The pending notifications as `YYYY-MM-DD HH:mm`, once the debounced update has run. */
 async function listReminderTimes() {

@@ -1,11 +1,8 @@
 import { beforeEach, expect, it, vi } from 'vitest'
 
 import { getXp } from '../../tests/support/deviceState'
-import {
-  failNextRequest,
-  installFakeTimeouts,
-  recordRequests,
-} from '../../tests/support/networkFaults'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
+import { failNextRequest, recordRequests } from '../../tests/support/networkFaults'
 import { createServer } from '../../tests/support/testServices'
 import { IMPULSE } from '../../tests/support/topics'
 import { flushPromises, startDevice } from '../../tests/support/vitestDevice'

@@ -3,11 +3,11 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { saveRecords, writeNote } from '../../tests/support/arrangeAccount'
 import { readNote, readRecords } from '../../tests/support/deviceState'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import {
   delayNextResponse,
   dropNextResponse,
   failNextRequest,
-  installFakeTimeouts,
   interceptNextRequest,
   recordRequests,
   waitForAbort,

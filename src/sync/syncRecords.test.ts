@@ -9,10 +9,10 @@ import {
   readNote,
   readRecords,
 } from '../../tests/support/deviceState'
+import { installFakeTimeouts } from '../../tests/support/fakeTimeouts'
 import {
   delayNextResponse,
   dropNextRequest,
-  installFakeTimeouts,
   interceptNextRequest,
   recordRequests,
 } from '../../tests/support/networkFaults'

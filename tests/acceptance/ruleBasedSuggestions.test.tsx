@@ -1,6 +1,6 @@
 import { completeTopicsOn } from '../support/arrangeAccount'
 import { getButton, pressControl } from '../support/interactions'
-import { makeRouteUnreachable } from '../support/interceptRoute'
+import { makeRouteUnreachable } from '../support/networkFaults'
 import { renderSignedInApp } from '../support/renderApp'
 import { IMPULSE } from '../support/topics'
 
@@ -8,7 +8,7 @@ it('shows rule-based suggestions in Planner while the AI service is unreachable'
   const services = await renderSignedInApp({
     arrange: (device) => completeTopicsOn(device, '2027-01-05', [IMPULSE]),
   })
-  makeRouteUnreachable(services, '/suggest/rephrase')
+  makeRouteUnreachable(services, 'POST /suggest/rephrase')
 
   await pressControl('tab', 'Planner')
 

@@ -1,9 +1,10 @@
 import { pick, range } from 'es-toolkit'
 import * as fc from 'fast-check'
-import { afterEach, beforeEach, expect, it, vi } from 'vitest'
+import { beforeEach, expect, it } from 'vitest'
 
 import { isRevision } from '../../src/progress/topicProgress'
 import { getProgress, getXp, readAllRecords, readNote } from '../support/deviceState'
+import { installFakeTimeouts } from '../support/fakeTimeouts'
 import type { TestDevice } from '../support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
 import { flushPromises } from '../support/vitestDevice'
@@ -77,8 +78,7 @@ const stepArbitrary = fc.record({
 })
 
 // Retry timers never fire, so only the generated steps decide the order of events.
-beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }))
-afterEach(() => vi.useRealTimers())
+beforeEach(installFakeTimeouts)
 
 it('converges and loses no note, study session, revision or XP', { timeout: 0 }, async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' })

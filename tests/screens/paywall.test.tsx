@@ -7,7 +7,7 @@ import {
   pressControl,
   setOnline,
 } from '../support/interactions'
-import { interceptRoute, makeRouteUnreachable } from '../support/interceptRoute'
+import { interceptRoute, makeRouteUnreachable } from '../support/networkFaults'
 import { renderSignedInApp } from '../support/renderApp'
 import type { TestServices } from '../support/testServices'
 
@@ -28,7 +28,9 @@ it('opens in place of Export on the free plan', async () => {
 
 it('opens when the server answers 403', async () => {
   const body = { code: 'premium_required', message: 'this route requires premium' }
-  interceptRoute(services, '/suggest/rephrase', async () => Response.json(body, { status: 403 }))
+  interceptRoute(services, 'POST /suggest/rephrase', async () =>
+    Response.json(body, { status: 403 }),
+  )
 
   await pressControl('tab', 'Planner')
 
@@ -69,7 +71,7 @@ describe('with an offer', () => {
   })
 
   it('offers no second payment while a purchase waits for verification', async () => {
-    makeRouteUnreachable(services, '/premium/verify')
+    makeRouteUnreachable(services, 'POST /premium/verify')
 
     await pressButton(BUY_LABEL)
 
@@ -78,7 +80,7 @@ describe('with an offer', () => {
   })
 
   it('verifies a waiting purchase by itself once the server answers', async () => {
-    const endInterception = makeRouteUnreachable(services, '/premium/verify')
+    const endInterception = makeRouteUnreachable(services, 'POST /premium/verify')
     await pressButton(BUY_LABEL)
 
     endInterception()

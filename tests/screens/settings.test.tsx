@@ -13,7 +13,7 @@ import {
   setOnline,
   typeText,
 } from '../support/interactions'
-import { makeRouteUnreachable } from '../support/interceptRoute'
+import { makeRouteUnreachable } from '../support/networkFaults'
 import { renderSignedInApp } from '../support/renderApp'
 import type { TestServices } from '../support/testServices'
 
@@ -128,7 +128,7 @@ describe('Delete my data', () => {
 
   it('deletes nothing when the server does not confirm', async () => {
     allowConsoleMessage(/no response from/)
-    makeRouteUnreachable(services, '/account')
+    makeRouteUnreachable(services, 'DELETE /account')
     await typeText('Type DELETE to confirm', 'delete ')
 
     await pressButton('Delete everything')

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit'
 
 import { allowConsoleMessage } from '../support/consoleGuard'
 import { getHeading, pressButton, pressControl } from '../support/interactions'
-import { interceptRoute, makeRouteUnreachable } from '../support/interceptRoute'
+import { interceptRoute, makeRouteUnreachable } from '../support/networkFaults'
 import { renderApp, renderSignedInApp } from '../support/renderApp'
 import { createDevice, createDeviceFromServices } from '../support/testDevice'
 import { createServer, createTestServices } from '../support/testServices'
@@ -25,7 +25,7 @@ describe('restoring on a new phone', () => {
         const page = await (await forward()).json()
         return Response.json({ ...page, hasMore: true })
       })
-    interceptRoute(services, '/sync/pull', respond)
+    interceptRoute(services, 'GET /sync/pull', respond)
 
     await pressButton('Continue with Google')
 
@@ -33,7 +33,7 @@ describe('restoring on a new phone', () => {
   })
 
   it('explains a failed download instead of starting Onboarding', async () => {
-    makeRouteUnreachable(services, '/sync/pull')
+    makeRouteUnreachable(services, 'GET /sync/pull')
 
     await pressButton('Continue with Google')
 
@@ -41,7 +41,7 @@ describe('restoring on a new phone', () => {
   })
 
   it('finishes on Retry', async () => {
-    const endInterception = makeRouteUnreachable(services, '/sync/pull')
+    const endInterception = makeRouteUnreachable(services, 'GET /sync/pull')
     await pressButton('Continue with Google')
     endInterception()
 

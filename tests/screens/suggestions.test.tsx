@@ -10,7 +10,7 @@ import {
   pressControl,
   resumeApp,
 } from '../support/interactions'
-import { interceptRoute } from '../support/interceptRoute'
+import { interceptRoute } from '../support/networkFaults'
 import { renderSignedInApp, restartApp } from '../support/renderApp'
 import type { TestServices } from '../support/testServices'
 import { IMPULSE } from '../support/topics'
@@ -20,7 +20,7 @@ const NOTE = 'Ten minutes now saves an hour later.'
 let services: TestServices
 
 function answerWithNoteAfter(delayMs: number) {
-  interceptRoute(services, '/suggest/rephrase', async () => {
+  interceptRoute(services, 'POST /suggest/rephrase', async () => {
     await delay(delayMs)
     return Response.json({ note: NOTE })
   })
@@ -89,7 +89,11 @@ describe('the AI note', () => {
   })
 
   it('shows no error when the server fails', async () => {
-    interceptRoute(services, '/suggest/rephrase', async () => new Response('', { status: 502 }))
+    interceptRoute(
+      services,
+      'POST /suggest/rephrase',
+      async () => new Response('', { status: 502 }),
+    )
 
     await pressControl('tab', 'Planner')
 

@@ -1,6 +1,6 @@
 import { addTask } from '../support/arrangeAccount'
 import { getButton, getCheckbox, pressControl, runAndSettle } from '../support/interactions'
-import { interceptRoute } from '../support/interceptRoute'
+import { interceptRoute } from '../support/networkFaults'
 import { renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
 import { createServer } from '../support/testServices'
@@ -11,7 +11,7 @@ it.each(['Syllabus', 'Revisions', 'Home', 'Planner', 'Progress'])(
     const services = await renderSignedInApp()
     await pressControl('tab', tabName)
     const handlePull = jest.fn((forward) => forward())
-    interceptRoute(services, '/sync/pull', handlePull)
+    interceptRoute(services, 'GET /sync/pull', handlePull)
 
     await pullToRefresh()
 
@@ -34,7 +34,7 @@ it('shows the pending badge while the server fails', async () => {
   const services = await renderSignedInApp({
     arrange: (device) => addTask(device, { title: 'Read NCERT' }),
   })
-  interceptRoute(services, '/sync/push', async () => new Response('', { status: 503 }))
+  interceptRoute(services, 'POST /sync/push', async () => new Response('', { status: 503 }))
 
   await pressControl('checkbox', 'Read NCERT')
 

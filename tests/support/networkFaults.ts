@@ -1,5 +1,3 @@
-import { vi } from 'vitest'
-
 import type { Network } from '../../src/services/network'
 
 // A route is a method and the start of a path, such as `PUT /photos`.
@@ -10,15 +8,28 @@ type Responder = (
   init: RequestInit,
 ) => Promise<Response> | Response
 
-export function interceptNextRequest({ network }: NetworkOwner, route: string, respond: Responder) {
+/** `respond` can forward a request to the server. Returns a function that ends the interception. */
+export function interceptRoute({ network }: NetworkOwner, route: string, respond: Responder) {
   const originalFetch = network.fetch
-  let isUsed = false
+  let isActive = true
   network.fetch = async (url, init) => {
     const forward = () => originalFetch(url, init)
-    if (isUsed || !formatRoute(url, init).startsWith(route)) return forward()
-    isUsed = true
-    return respond(forward, init)
+    return isActive && formatRoute(url, init).startsWith(route) ? respond(forward, init) : forward()
   }
+  return () => {
+    isActive = false
+  }
+}
+
+export function interceptNextRequest(owner: NetworkOwner, route: string, respond: Responder) {
+  const endInterception = interceptRoute(owner, route, (forward, init) => {
+    endInterception()
+    return respond(forward, init)
+  })
+}
+
+export function makeRouteUnreachable(owner: NetworkOwner, route: string) {
+  return interceptRoute(owner, route, () => Promise.reject(new TypeError('connection refused')))
 }
 
 /** The returned array grows with each later request on `route`. */
@@ -86,20 +97,6 @@ export function waitForAbort({ signal }: RequestInit) {
   return new Promise<never>((_resolve, reject) => {
     signal?.addEventListener('abort', () => reject(signal.reason))
   })
-}
-
-/** Fakes `setTimeout`, and `AbortSignal.timeout`, which Node runs on a timer of its own. */
-export function installFakeTimeouts() {
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
-  const timeoutSpy = vi.spyOn(AbortSignal, 'timeout').mockImplementation((milliseconds) => {
-    const controller = new AbortController()
-    setTimeout(() => controller.abort(), milliseconds)
-    return controller.signal
-  })
-  return () => {
-    timeoutSpy.mockRestore()
-    vi.useRealTimers()
-  }
 }
 
 function formatRoute(url: string, { method }: RequestInit) {
