@@ -24,7 +24,7 @@ import {
   setTaskDone,
 } from '../../src/state/taskActions'
 import { clearTopic, recordPriorStudy } from '../../src/state/topicActions'
-import { CHAPTERS, TOPICS } from '../../src/syllabus/syllabus'
+import { CHAPTERS, SUBJECT_IDS, TOPICS } from '../../src/syllabus/syllabus'
 import {
   addPhotoFromGallery,
   addStudySession,
@@ -108,6 +108,7 @@ it.each([
     { title: 'क'.repeat(120), dueTime: '23:59', estimate: '600', topicId: IMPULSE.id },
   ],
   ['60 emoji', { title: '🧬'.repeat(60), dueTime: '00:00', priority: 'low' }],
+  ['a pasted NUL and an unpaired surrogate', { title: 'Ray\u0000optics\uD83D' }],
 ])('syncs a task with %s', (_name, values) => {
   const input = toTaskInput(
     taskSchema.validateSync({ ...toTaskValues(undefined, TODAY), ...values }),
@@ -163,7 +164,9 @@ it.each([
   ['7-decimal', '', { name: 'a', score: '715', percentile: '99.9999547' }],
 ])('syncs a mock test with %s values', (_name, count, fields) => {
   const values = { ...createMockTestValues(TODAY), ...fields }
-  values.answerCounts.physics = { correct: count, incorrect: '', unattempted: '' }
+  for (const subjectId of SUBJECT_IDS) {
+    values.answerCounts[subjectId] = { correct: count, incorrect: count, unattempted: count }
+  }
   const input = toMockTestInput(createMockTestSchema(TODAY).validateSync(values))
   return expectRoundTrip('mock_test', ({ account }) => saveMockTest(account, randomUUID(), input))
 })
