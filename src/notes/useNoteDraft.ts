@@ -53,8 +53,6 @@ export function useNoteDraft({ note, lifecycle, onSave }: NoteDraftOptions): Not
     return () => clearTimeout(timeout)
   }, [draftStatus])
 
-    return () => clearInterval(interval)
-  }, [draftStatus])
   useEffect(() => lifecycle.subscribe(() => void saveDraft()), [lifecycle])
   useEffect(() => () => void saveDraft(), [])
 
