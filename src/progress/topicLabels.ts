@@ -1,6 +1,7 @@
 import type { TopicEvent } from '../api/types'
 import type { Topic } from '../syllabus/syllabus'
 import { formatCount } from '../text/formatNumber'
+import { joinDetails } from '../text/joinDetails'
 import { formatShortDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
@@ -38,25 +39,21 @@ export function describeTopics(topics: Topic[]): string {
 
 /** `Completed · +10 XP · revise tomorrow`. The date appears only when all `events` share it. */
 export function describeOutcome(summary: string, xp: number, events: TopicEvent[]): string {
-  const parts = [summary]
-  if (xp > 0) parts.push(`+${xp} XP`)
-
-  const [event] = events
-  if (
-    event?.nextReviewOn &&
-    events.every(({ nextReviewOn }) => nextReviewOn === event.nextReviewOn)
-  ) {
-    parts.push(
-      `${event.action === 'complete' ? 'revise' : 'back'} ${describeDueDate(event.nextReviewOn, event.recordedOn)}`,
-    )
-  }
-  return parts.join(' · ')
+  return joinDetails([summary, xp > 0 && `+${xp} XP`, describeNextReview(events)])
 }
 
 export function describeTopicStatus(progress: TopicProgress | undefined): string {
   if (!progress || !isCompleted(progress)) return 'Not started'
   if (isMastered(progress)) return 'Mastered'
   return isPriorStudy(progress) ? 'Studied earlier' : 'Completed'
+}
+
+function describeNextReview(events: TopicEvent[]): string | null {
+  const [event] = events
+  if (!event?.nextReviewOn) return null
+  if (events.some(({ nextReviewOn }) => nextReviewOn !== event.nextReviewOn)) return null
+  const prefix = event.action === 'complete' ? 'revise' : 'back'
+  return `${prefix} ${describeDueDate(event.nextReviewOn, event.recordedOn)}`
 }
 
 function describeAge(dayCount: number): string {
