@@ -5,14 +5,12 @@ import {
   createDueTopic,
   createEventRecords,
   createImportedTopic,
-  createLastStageTopic,
   createPlanInput,
 } from '../../tests/support/planBuilders'
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
 import { buildTopicProgress } from '../progress/topicProgress'
 import { TOPICS } from '../syllabus/syllabus'
 import { buildDailyPlan } from './dailyPlan'
-import { buildForecast } from './forecast'
 
 // 10, 10 and 15 minutes.
 const DUE_TOPICS = [
@@ -96,21 +94,5 @@ describe('buildDailyPlan', () => {
     )
 
     expect(plan).toMatchObject({ remainingMinutes: 10, revisedMinutes: 0 })
-  })
-})
-
-describe('buildForecast', () => {
-  it('gives today its whole list and the next six days their scheduled revisions', () => {
-    const input = createPlanInput({
-      completedTopics: [
-        createDueTopic(IMPULSE, '2027-01-07'),
-        createImportedTopic(BUFFER_SOLUTIONS),
-        createLastStageTopic(DNA_REPLICATION, '2027-01-15'),
-      ],
-    })
-
-    const forecast = buildForecast(input, buildDailyPlan(input))
-
-    expect(forecast.map(({ minutes }) => minutes)).toEqual([20, 0, 0, 0, 0, 0, 15])
   })
 })

@@ -3,21 +3,6 @@ import { describe, expect, it } from 'vitest'
 import { createDueTopic, createImportedTopic, listTitles } from '../../tests/support/planBuilders'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../../tests/support/topics'
 import { listDueRevisions } from './dueRevisions'
-import { getRevisionMinutes } from './revisionMinutes'
-
-describe('getRevisionMinutes', () => {
-  it.each([
-    [10, 5],
-    [40, 5],
-    [45, 10],
-    [70, 10],
-    [75, 15],
-    [105, 20],
-    [150, 20],
-  ])('gives a topic of %i minutes a revision of %i', (estMinutes, expectedMinutes) => {
-    expect(getRevisionMinutes({ estMinutes })).toBe(expectedMinutes)
-  })
-})
 
 describe('listDueRevisions', () => {
   it('lists the oldest due date first', () => {

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { getPhase, getXp } from '../../tests/support/deviceState'
 import { delayNextResponse, recordRequests } from '../../tests/support/networkFaults'
@@ -71,19 +71,34 @@ it('succeeds when reminders cannot be cancelled', async () => {
   expect(getPhase(app)).toEqual({ name: 'signed_out', reason: null })
 })
 
-it('ends a sync in progress without an error or another request', async () => {
-  const logError = muteConsole('error')
-  const barrier = delayNextResponse(services, 'POST /sync/push')
-  await completeTopics(account, [IMPULSE])
-  await barrier.reached
+describe('during a sync', () => {
+  let barrier
 
-  await signOut(app, account)
-  const requests = recordRequests(services)
-  barrier.release()
-  await flushPromises()
+  beforeEach(async () => {
+    barrier = delayNextResponse(services, 'POST /sync/push')
+    await completeTopics(account, [IMPULSE])
+    await barrier.reached
+  })
 
-  expect(requests).toEqual([])
-  expect(logError).not.toHaveBeenCalled()
+  it('sends no further request', async () => {
+    await signOut(app, account)
+    const requests = recordRequests(services)
+
+    barrier.release()
+    await flushPromises()
+
+    expect(requests).toEqual([])
+  })
+
+  it('logs no error', async () => {
+    const logError = muteConsole('error')
+
+    await signOut(app, account)
+    barrier.release()
+    await flushPromises()
+
+    expect(logError).not.toHaveBeenCalled()
+  })
 })
 
 it('ends an upload in progress without an error', async () => {

@@ -42,10 +42,12 @@ it('explains each chart that has fewer than 2 points instead of drawing it', asy
 describe('on the free plan', () => {
   beforeEach(() => renderAnalytics(recordHistory))
 
-  it('gives each chart of the last 7 days a text alternative', () => {
-    expect(getChart(/^Study time by day\. Sun 3 Jan: 0 min.*Today: 45 min$/)).toBeOnTheScreen()
-    expect(getChart(/^Syllabus completion by day.*Today: 2 of 552 topics$/)).toBeOnTheScreen()
-    expect(getChart(/^Streak days.*6 Jan: not counted. Thu 7 Jan: counted/)).toBeOnTheScreen()
+  it.each([
+    ['study time', /^Study time by day\. Sun 3 Jan: 0 min.*Today: 45 min$/],
+    ['completion', /^Syllabus completion by day.*Today: 2 of 552 topics$/],
+    ['streak', /^Streak days.*6 Jan: not counted. Thu 7 Jan: counted/],
+  ])('gives the %s chart a text alternative', (_chartName, expectedLabel) => {
+    expect(getChart(expectedLabel)).toBeOnTheScreen()
   })
 
   it('shows the value of the bar under a touch', async () => {

@@ -90,7 +90,14 @@ describe('Export', () => {
     services.fileExporter.sharePdf = () => delay(1000)
 
     await pressButton('Export PDF')
+
     expect(getButton('Preparing your file')).toBeBusy()
+  })
+
+  it('enables its button again once the file is shared', async () => {
+    services.fileExporter.sharePdf = () => delay(1000)
+    await pressButton('Export PDF')
+
     await advanceTimers(2000)
 
     expect(getButton('Export PDF')).toBeEnabled()
@@ -104,7 +111,7 @@ describe('Export', () => {
     expect(sharePdf).toHaveBeenCalledTimes(1)
   })
 
-  it('reports a failure and can be tried again', async () => {
+  it('reports a failed export', async () => {
     allowConsoleMessage(/printing failed/)
     services.fileExporter.sharePdf = () => Promise.reject(new Error('printing failed'))
 

@@ -61,9 +61,14 @@ describe('with two revisions overdue and one due today', () => {
     expect(screen.getByRole('img', { name: /Today: 20 min\. Tomorrow: 15 min/ })).toBeOnTheScreen()
   })
 
-  it('hides a snoozed revision until tomorrow', async () => {
+  it('hides a snoozed revision today', async () => {
     await pressButton('Snooze 1 day: DNA replication')
+
     expect(listTopicTitles()).toEqual(['Buffer solutions', 'Impulse'])
+  })
+
+  it('lists a snoozed revision tomorrow', async () => {
+    await pressButton('Snooze 1 day: DNA replication')
 
     await resumeApp(services, '2027-01-10')
 
