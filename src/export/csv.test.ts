@@ -12,7 +12,6 @@ import {
   createTask,
 } from '../../tests/support/studyBuilders'
 import { IMPULSE } from '../../tests/support/topics'
-import { TOPICS } from '../syllabus/syllabus'
 import { buildCsv } from './csv'
 import type { ExportData } from './exportData'
 
@@ -58,7 +57,7 @@ describe('the file', () => {
 
 describe('rows', () => {
   it('lists every topic of an empty account as not started', () => {
-    expect(parseRows({}).filter((row) => row.Status === 'Not started')).toHaveLength(TOPICS.length)
+    expect(parseRows({}).filter((row) => row.Status === 'Not started')).toHaveLength(552)
   })
 
   it('gives a topic its dates and revision count', () => {

@@ -1,7 +1,11 @@
 import { expect, it } from 'vitest'
 
 import { createUpcomingTest } from '../../tests/support/planBuilders'
-import { createMockTest, createResult } from '../../tests/support/studyBuilders'
+import {
+  createMockTest,
+  createMockTestInput,
+  createResult,
+} from '../../tests/support/studyBuilders'
 import { getValidationErrors } from '../../tests/support/validationErrors'
 import { toAnswerCountValues } from './answerCounts'
 import {
@@ -73,12 +77,12 @@ it.each([
 it.each([null, 0, 0.0000001, 99.1234567])(
   'changes nothing when a test with percentile %s is submitted unedited',
   (percentile) => {
-    const test = createMockTest({
+    const input = createMockTestInput({
       percentile,
       subjects: [createResult('botany', 40, 3, 2)],
       weakChapterIds: ['botany-cell'],
     })
 
-    expect(test).toMatchObject(submitForm(toMockTestValues(test)))
+    expect(submitForm(toMockTestValues(createMockTest(input)))).toEqual(input)
   },
 )

@@ -53,7 +53,7 @@ describe('mergeNoteRecords', () => {
 })
 
 describe('createNoteRecord', () => {
-  it('supersedes its earlier entries and the shown notes of other installs', () => {
+  it('keeps its earlier supersededVersions and adds the shown notes of other installs', () => {
     const records = [createRecord('a', 2, 'Old', { 'topic:b': 1 })]
     const note = { text: 'New', sourceVersions: { 'topic:a': 2, 'topic:c': 3 } }
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest'
 
-import { createTask } from '../../tests/support/studyBuilders'
+import { createTask, createTaskInput } from '../../tests/support/studyBuilders'
 import { getValidationErrors } from '../../tests/support/validationErrors'
 import { taskSchema, toTaskInput, toTaskValues } from './taskForm'
 import type { TaskValues } from './taskForm'
@@ -64,14 +64,14 @@ it.each(['0', '601'])('refuses an estimate of %s minutes', (estimate) => {
 })
 
 it('changes nothing when an existing task is submitted unedited', () => {
-  const task = createTask({
+  const input = createTaskInput({
     dueOn: '2027-01-02',
     dueTime: '18:00',
     priority: 'high',
     estMinutes: 85,
   })
 
-  expect(task).toMatchObject(submitForm(toTaskValues(task, '2027-01-09')))
+  expect(submitForm(toTaskValues(createTask(input), '2027-01-09'))).toEqual(input)
 })
 
 it('shows the estimate of an edited task in minutes', () => {

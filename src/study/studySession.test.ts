@@ -14,5 +14,8 @@ it('writes the minutes as a separate record under the session id', () => {
 })
 
 it('lists the key of every record of a session', () => {
-  expect(records).toMatchObject(listSessionKeys('session-1'))
+  expect(listSessionKeys('session-1')).toEqual([
+    { type: 'study_session', id: 'session-1' },
+    { type: 'study_minutes', id: 'session-1' },
+  ])
 })

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native'
 
-import { getDailyQuote } from '../../src/home/dailyQuote'
 import { completeTopics, recordPriorStudy } from '../../src/state/topicActions'
 import { TOPICS } from '../../src/syllabus/syllabus'
 import { addTask, completeTopicsOn } from '../support/arrangeAccount'
@@ -41,7 +40,7 @@ describe('Home for a new student', () => {
   })
 
   it('shows the quote of the day', () => {
-    expect(screen.getByText(getDailyQuote('2027-01-09'), { exact: false })).toBeOnTheScreen()
+    expect(screen.getByText(/The numerical that took twenty minutes today/)).toBeOnTheScreen()
   })
 })
 

@@ -27,10 +27,7 @@ it('opens in place of Export on the free plan', async () => {
 })
 
 it('opens when the server answers 403', async () => {
-  const body = { code: 'premium_required', message: 'this route requires premium' }
-  interceptRoute(services, 'POST /suggest/rephrase', async () =>
-    Response.json(body, { status: 403 }),
-  )
+  interceptRoute(services, 'POST /suggest/rephrase', async () => Response.json({}, { status: 403 }))
 
   await pressControl('tab', 'Planner')
 

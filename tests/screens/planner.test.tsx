@@ -83,13 +83,13 @@ describe('adding a task', () => {
 describe('an open task', () => {
   beforeEach(() => renderPlanner((device) => addTask(device, { title: 'Read NCERT' })))
 
-  it('is completed by its swipe action', async () => {
+  it('is completed by its accessibility action', async () => {
     await triggerAccessibilityAction('Read NCERT', 'toggle')
 
     expect(getCheckbox('Read NCERT')).toBeChecked()
   })
 
-  it('is deleted by its swipe action', async () => {
+  it('is deleted by its accessibility action', async () => {
     await triggerAccessibilityAction('Read NCERT', 'delete')
 
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen()

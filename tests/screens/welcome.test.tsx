@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native'
 
-import { getDailyQuote } from '../../src/home/dailyQuote'
 import { deleteAccount } from '../../src/state/authActions'
 import { allowConsoleMessage } from '../support/consoleGuard'
 import {
@@ -24,7 +23,7 @@ describe('Welcome', () => {
   })
 
   it('shows the quote of the day', () => {
-    expect(screen.getByText(getDailyQuote('2027-01-09'), { exact: false })).toBeOnTheScreen()
+    expect(screen.getByText(/The numerical that took twenty minutes today/)).toBeOnTheScreen()
   })
 
   it('leads a new student to Onboarding', async () => {

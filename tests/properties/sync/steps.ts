@@ -52,8 +52,10 @@ export const STEPS = {
     simulation.expected.noteWords.push({ topicId: topic.id, word })
     await saveNote(client.device.account, topic.id, draft)
   },
-  addSession: (context) =>
-    writeSession(context, `session-${context.simulation.counter}`, ++context.simulation.counter),
+  addSession(context) {
+    const counter = ++context.simulation.counter
+    return writeSession(context, `session-${counter}`, counter)
+  },
   editSession: async (context) =>
     writeSession(context, await pickSessionId(context), ++context.simulation.counter),
   deleteSession: async (context) => writeSession(context, await pickSessionId(context), null),
