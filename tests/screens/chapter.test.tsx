@@ -1,4 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native'
+import { without } from 'es-toolkit'
+import { impactAsync } from 'expo-haptics'
 
 import { completeRevisions } from '../../src/state/revisionActions'
 import { completeTopics } from '../../src/state/topicActions'
@@ -15,7 +17,12 @@ import {
 import { openLawsOfMotionChapter } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import type { RenderOptions } from '../support/renderApp'
-import { IMPULSE } from '../support/topics'
+import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}))
 
 const LAWS_OF_MOTION = getChapter('physics-laws-of-motion')
 
@@ -40,6 +47,15 @@ it('announces a tick with its XP and its first revision', async () => {
   await pressControl('checkbox', 'Impulse')
 
   expect(listAnnouncements()).toContain('Impulse. Completed · +10 XP · revise tomorrow')
+})
+
+it('plays one light haptic on a tick', async () => {
+  await renderChapter()
+  jest.mocked(impactAsync).mockClear()
+
+  await pressControl('checkbox', 'Impulse')
+
+  expect(jest.mocked(impactAsync).mock.calls).toEqual([['light']])
 })
 
 it('takes a tick back on Undo', async () => {
@@ -119,6 +135,16 @@ it('celebrates the tick that reaches a new level', async () => {
   await pressControl('checkbox', 'Impulse')
 
   expect(screen.getByText('You reached level 2')).toBeOnTheScreen()
+})
+
+it('celebrates the tick that completes the chapter', async () => {
+  // The topic from another chapter reaches level 2 beforehand, since a new level takes precedence.
+  const topics = [...without(LAWS_OF_MOTION.topics, IMPULSE), BUFFER_SOLUTIONS]
+  await renderChapter({ arrange: ({ account }) => completeTopics(account, topics) })
+
+  await pressControl('checkbox', 'Impulse')
+
+  expect(screen.getByText('Chapter complete')).toBeOnTheScreen()
 })
 
 it('shows how often recent papers asked the chapter', async () => {

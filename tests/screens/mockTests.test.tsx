@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 
-import { addMockTest } from '../support/arrangeAccount'
+import { addMockTest, completeTopicsOn } from '../support/arrangeAccount'
 import {
   doubleTapButton,
   getButton,
@@ -13,6 +13,7 @@ import {
 import { openMockTests } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import type { RenderOptions } from '../support/renderApp'
+import { IMPULSE } from '../support/topics'
 
 async function renderMockTests(arrange?: RenderOptions['arrange']) {
   await renderSignedInApp({ arrange })
@@ -23,6 +24,24 @@ it('invites the first test when there is none', async () => {
   await renderMockTests()
 
   expect(screen.getByText('Add your first mock test')).toBeOnTheScreen()
+})
+
+it('shows no weak areas while nothing is recorded', async () => {
+  await renderMockTests()
+
+  expect(screen.queryByRole('heading', { name: 'Weak areas' })).not.toBeOnTheScreen()
+})
+
+it('lists unstarted chapters as weak areas without a mock test', async () => {
+  await renderMockTests((device) => completeTopicsOn(device, '2027-01-09', [IMPULSE]))
+
+  expect(screen.getAllByText(/ · 0% complete$/)).toHaveLength(5)
+})
+
+it('shows the smallest percentile as a decimal', async () => {
+  await renderMockTests((device) => addMockTest(device, { percentile: 0.0000001 }))
+
+  expect(getButton(/^Full test 1.*0\.0000001 percentile/)).toBeOnTheScreen()
 })
 
 it('saves one test on a double tap', async () => {

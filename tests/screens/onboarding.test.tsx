@@ -75,3 +75,9 @@ it('says so when the answers cannot be saved', async () => {
 
   expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen()
 })
+
+it('returns to Welcome on Sign out', async () => {
+  await pressButton('Sign out')
+
+  expect(getButton('Continue with Google')).toBeOnTheScreen()
+})

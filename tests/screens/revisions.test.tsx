@@ -39,6 +39,14 @@ it('points a student with nothing completed to Syllabus', async () => {
   expect(getHeading('Syllabus')).toBeOnTheScreen()
 })
 
+it('celebrates the last revision of the day', async () => {
+  await renderRevisions((device) => completeTopicsOn(device, '2027-01-08', [IMPULSE]))
+
+  await pressButton('Done: Impulse')
+
+  expect(screen.getByText('Today’s revisions are done')).toBeOnTheScreen()
+})
+
 describe('with two revisions overdue and one due today', () => {
   let services: TestServices
 

@@ -10,6 +10,7 @@ import {
   pressButton,
   typeText,
 } from '../support/interactions'
+import { failNextRequest } from '../support/networkFaults'
 import { openImpulseTopic } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import type { RenderOptions } from '../support/renderApp'
@@ -95,6 +96,15 @@ describe('photos', () => {
     await pressButton('Take photo')
 
     expect(getButton('Photo 1 · Backup pending')).toBeOnTheScreen()
+  })
+
+  it('marks a photo over the backup quota as on this phone only', async () => {
+    const services = await renderTopic()
+    failNextRequest(services, 'PUT /photos', 409)
+
+    await pressButton('Take photo')
+
+    expect(getButton('Photo 1 · On this phone only')).toBeOnTheScreen()
   })
 
   it('opens the camera once on a double tap', async () => {

@@ -87,3 +87,14 @@ it('asks on Home for the score of a past test until it is entered', async () => 
   expect(screen.getByRole('alert', { name: /^Part test 1.*512 of 720/ })).toBeOnTheScreen()
   expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
 })
+
+it('renames a test whose date has passed', async () => {
+  await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-08') })
+  await pressButton(/^How was Part test 1/)
+  await pressButton('Edit test')
+
+  await typeText('Name', 'Part test 2')
+  await pressButton('Save test')
+
+  expect(getHeading('Part test 2')).toBeOnTheScreen()
+})

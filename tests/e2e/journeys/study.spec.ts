@@ -111,3 +111,14 @@ test('a swipe to the right completes a task', async ({ phone }) => {
 
   await expect(phone.getControl(/^Read NCERT/, 'checkbox')).toBeChecked()
 })
+
+test('a swipe to the left deletes a task', async ({ phone }) => {
+  await phone.openAccount((account, _clock, today) => recordSampleTasks(account, today))
+  await phone.openTab('Planner')
+  await phone.getText('Suggestions').waitFor()
+
+  await phone.dragRow(/^Read NCERT/, -120)
+  await phone.page.mouse.up()
+
+  await expect(phone.getText('Task deleted')).toBeVisible()
+})
