@@ -2,6 +2,7 @@ import { listScheduledRevisions } from '../revisions/dueRevisions'
 import { getRevisionMinutes } from '../revisions/revisionMinutes'
 import { addDays, listDates } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
+import type { DailyPlan } from './dailyPlan'
 import type { PlanInput } from './planInput'
 
 const FORECAST_DAYS = 7

@@ -15,7 +15,7 @@ import { listTopicPhotos } from '../storage/photoStore'
 import { listRecords } from '../storage/recordQueries'
 import type { StudySession } from '../study/studySession'
 import type { DateRange } from '../time/localDate'
-import { useAccountState } from './hooks'
+import { useAccount, useAccountState } from './hooks'
 import { selectDailyPlan, selectMockTests, selectProgress, selectToday } from './selectors'
 
 // Every hook here returns `undefined` until its first query ends.

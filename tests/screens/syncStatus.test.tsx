@@ -1,5 +1,11 @@
 import { addTask } from '../support/arrangeAccount'
-import { getButton, getCheckbox, pressControl, runAndSettle } from '../support/interactions'
+import {
+  getButton,
+  getCheckbox,
+  pressControl,
+  pullToRefresh,
+  runAndSettle,
+} from '../support/interactions'
 import { interceptRoute } from '../support/networkFaults'
 import { renderSignedInApp } from '../support/renderApp'
 import { createDevice } from '../support/testDevice'
