@@ -1,10 +1,9 @@
 import { pick, range } from 'es-toolkit'
 import * as fc from 'fast-check'
-import { beforeEach, expect, it } from 'vitest'
+import { afterEach, beforeEach, expect, it, vi } from 'vitest'
 
 import { isRevision } from '../../src/progress/topicProgress'
 import { getProgress, getXp, readAllRecords, readNote } from '../support/deviceState'
-import { installFakeTimeouts } from '../support/fakeTimeouts'
 import type { TestDevice } from '../support/testDevice'
 import { BUFFER_SOLUTIONS, IMPULSE } from '../support/topics'
 import { flushPromises } from '../support/vitestDevice'
@@ -78,7 +77,9 @@ const stepArbitrary = fc.record({
 })
 
 // Retry timers never fire, so only the generated steps decide the order of events.
-beforeEach(installFakeTimeouts)
+// `installFakeTimeouts` would retain a timer and a signal for every request of a long run.
+beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }))
+afterEach(() => vi.useRealTimers())
 
 it('converges and loses no note, study session, revision or XP', { timeout: 0 }, async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 80, size: 'max' })
