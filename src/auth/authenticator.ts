@@ -73,7 +73,7 @@ export function createAuthenticator(
     credentials = refreshedCredentials
   }
 
-  // Deletion removes the local database, so a 410 without this `accountId` is only a failed request.
+  // Deletion removes the local database, so a 410 without this `accountId` is a failed request.
   function reportDeletion(accountId: string | undefined): void {
     if (accountId === credentials.accountId && !isClosed) listeners.onAccountDeleted()
   }

@@ -20,7 +20,7 @@ interface BacklogPlan {
   forecast: DailyLoad[]
 }
 
-/** Assigns due revisions in stage order, each to the first date that stays within `limitMinutes`. */
+/** Assigns due revisions in stage order, each to the first date where it fits `limitMinutes`. */
 export function planBacklog(input: PlanInput): BacklogPlan {
   const { today, completedTopics, limitMinutes } = input
   const minutesByDate = getFutureMinutesByDate(input)
