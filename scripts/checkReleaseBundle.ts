@@ -10,7 +10,10 @@ for (const platform of ['android', 'ios']) {
 
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'))
   assert(sources.includes('/App.tsx'), `the ${platform} source map does not list /App.tsx`)
-  assert.deepEqual(sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)), [])
+  assert.deepEqual(
+    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+    [],
+  )
 
   const megabytes = (statSync(bundlePath).size / 1e6).toFixed(2)
   console.log(`${platform}: ${megabytes} MB, ${sources.length} modules, no development source`)
