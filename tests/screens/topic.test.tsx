@@ -10,7 +10,7 @@ import {
   pressButton,
   typeText,
 } from '../support/interactions'
-import { failNextRequest } from '../support/networkFaults'
+import { interceptRoute } from '../support/networkFaults'
 import { openImpulseTopic } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import type { RenderOptions } from '../support/renderApp'
@@ -100,7 +100,7 @@ describe('photos', () => {
 
   it('marks a photo over the backup quota as on this phone only', async () => {
     const services = await renderTopic()
-    failNextRequest(services, 'PUT /photos', 409)
+    interceptRoute(services, 'PUT /photos', () => Response.json({}, { status: 409 }))
 
     await pressButton('Take photo')
 
