@@ -9,6 +9,7 @@ import { startDevice } from '../../tests/support/vitestDevice'
 import { listDates } from '../time/localDate'
 import { saveSetting } from './profileActions'
 import { completeRevisions, snoozeRevision } from './revisionActions'
+import { runAction } from './runAction'
 import { selectDailyPlan, selectStreak, selectToday } from './selectors'
 import { completeTopics } from './topicActions'
 
@@ -34,6 +35,15 @@ describe('the date changing without a restart', () => {
     await advanceMinutes(1)
 
     expect(selectDailyPlan(device.getState()).remainingCount).toBe(1)
+  })
+
+  it('is not reverted by an action that began on the previous date', async () => {
+    await runAction(device.account, () => {
+      resumeOn(device, '2027-01-10', '08:00')
+      return {}
+    })
+
+    expect(selectToday(device.getState())).toBe('2027-01-10')
   })
 
   it('happens again on the following night', async () => {

@@ -35,12 +35,14 @@ type Action = (context: ActionContext) => ActionResult | null | Promise<ActionRe
  * Resolves to `false`, and tells the student, when the write fails.
  */
 export function runAction(account: Account, action: Action): Promise<boolean> {
-  const { database, jobs, mutex, store } = account
+  const { database, jobs, mutex, services, store } = account
   return mutex.runExclusive(async () => {
     // An upload or a verification can end after sign-out. The next sign-in repeats it.
     if (database.isClosed()) return false
     try {
-      store.setState(await database.write((queries) => applyAction(account, queries, action)))
+      const changes = await database.write((queries) => applyAction(account, queries, action))
+      // The clock is read again, because the date can change during the write.
+      store.setState({ ...changes, now: services.clock.now() })
     } catch (error) {
       console.error(error)
       // A new object restarts the snackbar's timeout.
@@ -70,16 +72,13 @@ async function applyAction(
     intervals: selectIntervals(state),
     createId,
   })
-  if (!result) return { now }
+  if (!result) return {}
 
   const { savedRecords, previousRecords, inverseChanges } = await saveChanges(queries, result, {
     actionId: createId(),
     now,
   })
-  const changes = {
-    ...(await readStateChanges(queries, state, savedRecords, previousRecords)),
-    now,
-  }
+  const changes = await readStateChanges(queries, state, savedRecords, previousRecords)
 
   if (result.localState) {
     await updateLocalState(queries, result.localState)
