@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit'
 
 import type { ClassLevel } from '../api/types'
 import type { TaskTemplate } from '../planner/task'
+import { formatTopicTaskTitle } from '../planner/topicTasks'
 import { getCompletion } from '../progress/completion'
 import { listRemainingTopics } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
@@ -82,7 +83,7 @@ function listWeakChapters(
         title: chapter.title,
         reason: `${SUBJECT_NAMES[chapter.subjectId]} · ${formatPercent(ratio)} complete`,
         task: {
-          title: `Study: ${nextTopic?.title ?? chapter.title}`,
+          title: formatTopicTaskTitle('Study', nextTopic ?? chapter),
           topicId: nextTopic?.id ?? null,
           estMinutes: nextTopic?.estMinutes ?? null,
         },

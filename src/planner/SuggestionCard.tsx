@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import type { SuggestionKind } from '../api/types'
+import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { DotLabel } from '../ui/DotLabel'
@@ -12,16 +12,9 @@ import { getSuggestionMinutes } from './suggestions'
 import type { Suggestion } from './suggestions'
 
 const CARD_WIDTH = 256
-const KIND_LABELS: Record<SuggestionKind, string> = {
-  overdue_revision: 'Overdue revision',
-  weakest_subject: 'Your weakest subject',
-  next_topic: 'Next in your chapter',
-}
 
 interface SuggestionCardProps {
   suggestion: Suggestion
-  /** Without a completed topic, no subject is the weakest. */
-  hasProgress: boolean
   note: string | null
   onAdd(): void
   onDismiss(): void
@@ -29,20 +22,16 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({
   suggestion,
-  hasProgress,
   note,
   onAdd,
   onDismiss,
 }: SuggestionCardProps): ReactNode {
-  const { kind, topic } = suggestion
+  const { topic } = suggestion
   const { width, fontScale } = useWindowDimensions()
   return (
     <GlassCard style={{ width: Math.min(CARD_WIDTH * fontScale, width * 0.85) }}>
       <Row justify="space-between">
-        <DotLabel
-          tone={topic.subjectId}
-          label={hasProgress ? KIND_LABELS[kind] : 'A good place to start'}
-        />
+        <DotLabel tone={topic.subjectId} label={describeReason(suggestion)} />
         <IconButton
           icon="close"
           size={18}
@@ -73,6 +62,17 @@ export function SuggestionCard({
       )}
     </GlassCard>
   )
+}
+
+function describeReason({ kind, topic }: Suggestion): string {
+  switch (kind) {
+    case 'overdue_revision':
+      return 'Overdue revision'
+    case 'weakest_subject':
+      return `Build up ${SUBJECT_NAMES[topic.subjectId]}`
+    case 'next_topic':
+      return 'Next in your chapter'
+  }
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactNode } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { useController, useForm, useFormState } from 'react-hook-form'
 
+import { findTopic } from '../syllabus/syllabus'
+import type { Topic } from '../syllabus/syllabus'
 import { TopicField } from '../syllabus/TopicField'
 import { formatRelativeDate, formatTime } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
@@ -10,6 +12,7 @@ import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { FormSheet } from '../ui/sheets/FormSheet'
+import { TextButton } from '../ui/TextButton'
 import type { Task, TaskInput } from './task'
 import { taskSchema, toTaskInput, toTaskValues } from './taskForm'
 import type { TaskValues } from './taskForm'
@@ -25,15 +28,25 @@ interface TaskSheetProps {
   today: LocalDate
   onSave(input: TaskInput): Promise<boolean>
   onDelete(): void
+  onOpenTopic(topic: Topic): void
   onClose(): void
 }
 
-export function TaskSheet({ task, today, onSave, onDelete, onClose }: TaskSheetProps): ReactNode {
+export function TaskSheet({
+  task,
+  today,
+  onSave,
+  onDelete,
+  onOpenTopic,
+  onClose,
+}: TaskSheetProps): ReactNode {
   const form = useForm<TaskValues>({
     defaultValues: toTaskValues(task, today),
     resolver: yupResolver(taskSchema),
   })
   const { field: priority } = useController({ control: form.control, name: 'priority' })
+  const { isDirty } = useFormState({ control: form.control })
+  const topic = task && findTopic(task.topicId)
   return (
     <FormSheet
       title={task ? 'Edit task' : 'Add task'}
@@ -54,6 +67,7 @@ export function TaskSheet({ task, today, onSave, onDelete, onClose }: TaskSheetP
         nextName="estimate"
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />
+      {topic && !isDirty && <TextButton label="Open topic" onPress={() => onOpenTopic(topic)} />}
       <PickerField
         form={form}
         name="dueOn"

@@ -9,6 +9,7 @@ import { getChapter, listChaptersForClass, listTopics } from '../syllabus/syllab
 import type { SubjectId, Topic } from '../syllabus/syllabus'
 import type { LocalDate } from '../time/localDate'
 import type { Task, TaskInput } from './task'
+import { formatTopicTaskTitle } from './topicTasks'
 
 const MAX_SUGGESTIONS_PER_DAY = 3
 const KIND_ORDER: SuggestionKind[] = ['overdue_revision', 'weakest_subject', 'next_topic']
@@ -60,7 +61,7 @@ export function createSuggestedTask(suggestion: Suggestion, today: LocalDate): T
 }
 
 function getTaskTitle({ kind, topic }: Suggestion): string {
-  return `${kind === 'overdue_revision' ? 'Revise' : 'Study'}: ${topic.title}`
+  return formatTopicTaskTitle(kind === 'overdue_revision' ? 'Revise' : 'Study', topic)
 }
 
 function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Topic[]> {

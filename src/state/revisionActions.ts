@@ -1,5 +1,6 @@
 import type { TopicEvent } from '../api/types'
 import { planBacklog } from '../examPlan/backlog'
+import { createTopicTaskCompletions } from '../planner/topicTasks'
 import { createRescheduleEvent, createResetEvent, createReviseEvent } from '../progress/topicEvents'
 import type { Schedule, TopicState } from '../progress/topicEvents'
 import { describeOutcome, describeTopics } from '../progress/topicLabels'
@@ -12,7 +13,7 @@ import { addDays } from '../time/localDate'
 import type { Account } from './account'
 import { runAction } from './runAction'
 import type { ActionContext, ActionResult } from './runAction'
-import { selectPlanInput } from './selectors'
+import { selectActiveTasks, selectPlanInput } from './selectors'
 
 /** Skips topics that cannot take a revision today. */
 export function completeRevisions(account: Account, topics: Topic[]): Promise<boolean> {
@@ -77,12 +78,19 @@ function createRevisionResult(
 
   const xp =
     revisions.filter(({ progress }) => !wasRevisedOn(progress, today)).length * XP_PER_REVISION
+  const revisedTopics = revisions.map(({ topic }) => topic)
+  const revisionRecords = revisions.flatMap(({ progress, event }) =>
+    createRevisionRecords(progress, event, context),
+  )
+  const taskRecords = createTopicTaskCompletions(selectActiveTasks(state), {
+    activity: 'Revise',
+    topics: revisedTopics,
+    now: context.now,
+  })
   return {
-    upserts: revisions.flatMap(({ progress, event }) =>
-      createRevisionRecords(progress, event, context),
-    ),
+    upserts: [...revisionRecords, ...taskRecords],
     message: {
-      title: describeTopics(revisions.map(({ topic }) => topic)),
+      title: describeTopics(revisedTopics),
       detail: describeOutcome(
         summary,
         xp,

@@ -1,4 +1,5 @@
 import type { RecordDraft, TopicEvent } from '../api/types'
+import { createTopicTaskCompletions } from '../planner/topicTasks'
 import {
   createClearEvent,
   createCompleteEvent,
@@ -13,6 +14,7 @@ import type { Topic } from '../syllabus/syllabus'
 import type { Account } from './account'
 import { runAction } from './runAction'
 import type { ActionContext } from './runAction'
+import { selectActiveTasks } from './selectors'
 
 /** Skips topics that are already completed. */
 export function completeTopics(account: Account, topics: Topic[]): Promise<boolean> {
@@ -25,8 +27,13 @@ export function completeTopics(account: Account, topics: Topic[]): Promise<boole
       createCompleteEvent(getTopicState(context, topic), context),
     )
     const xp = remainingTopics.filter(({ id }) => !progressByTopicId.has(id)).length * XP_PER_TOPIC
+    const taskRecords = createTopicTaskCompletions(selectActiveTasks(context.state), {
+      activity: 'Study',
+      topics: remainingTopics,
+      now: context.now,
+    })
     return {
-      upserts: createEventRecords(context, events),
+      upserts: [...createEventRecords(context, events), ...taskRecords],
       message: {
         title: describeTopics(remainingTopics),
         detail: describeOutcome('Completed', xp, events),

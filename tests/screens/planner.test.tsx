@@ -14,6 +14,7 @@ import {
 import { renderSignedInApp } from '../support/renderApp'
 import type { RenderOptions } from '../support/renderApp'
 import type { TestServices } from '../support/testServices'
+import { IMPULSE } from '../support/topics'
 
 async function renderPlanner(arrange?: RenderOptions['arrange']) {
   const services = await renderSignedInApp({ arrange })
@@ -111,4 +112,13 @@ describe('an open task', () => {
 
     expect(screen.getByRole('checkbox')).toHaveAccessibleName('Read NCERT twice')
   })
+})
+
+it('opens the topic of a task', async () => {
+  await renderPlanner((device) => addTask(device, { title: 'Read notes', topicId: IMPULSE.id }))
+  await pressButton(/^Read notes/)
+
+  await pressButton('Open topic')
+
+  expect(screen.getByRole('heading', { name: 'Impulse' })).toBeOnTheScreen()
 })

@@ -1,0 +1,24 @@
+import type { RecordDraft } from '../api/types'
+import type { Topic } from '../syllabus/syllabus'
+import type { Timestamp } from '../time/localDate'
+import type { Task } from './task'
+
+type TopicActivity = 'Study' | 'Revise'
+
+export function formatTopicTaskTitle(
+  activity: TopicActivity,
+  { title }: Pick<Topic, 'title'>,
+): string {
+  return `${activity}: ${title}`
+}
+
+/** Completes each open task that asks for nothing but `activity` on one of `topics`. */
+export function createTopicTaskCompletions(
+  tasks: Task[],
+  { activity, topics, now }: { activity: TopicActivity; topics: Topic[]; now: Timestamp },
+): RecordDraft[] {
+  const titles = new Set(topics.map((topic) => formatTopicTaskTitle(activity, topic)))
+  return tasks
+    .filter(({ status, title }) => status === 'open' && titles.has(title))
+    .map(({ id }) => ({ type: 'task_status', id, data: { status: 'done', doneAt: now } }))
+}
