@@ -23,7 +23,7 @@ export function DueStatus({ input, plan, onOpenSyllabus }: DueStatusProps): Reac
       <ListCard>
         <ListRow
           leading={<IconTile icon="checkmark" />}
-          title={title}
+          title={plan.revisedMinutes > 0 ? title : 'Only extra revisions today'}
           detail={`These extras use the rest of your ${formatDuration(input.limitMinutes)}`}
         />
       </ListCard>

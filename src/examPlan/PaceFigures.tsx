@@ -8,9 +8,16 @@ import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import type { LearningPace } from './pace'
+import { getRatePeriod } from './paceLabels'
 
 export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
-  const requiredRate = Math.ceil(pace.requiredTopicsPerDay * 10) / 10
+  const period = getRatePeriod(pace)
+  const requiredRate = Math.ceil(pace.requiredTopicsPerDay * period.dayCount * 10) / 10
+
+  function describeRate(rate: number): { value: string; unit: string } {
+    return { value: formatNumber(rate), unit: `${pluralize(rate, 'topic')} a ${period.name}` }
+  }
+
   return (
     <>
       <Columns>
@@ -26,7 +33,10 @@ export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
               Your own pace shows here a week after your first tick.
             </AppText>
           ) : (
-            <Figure label="You are doing" {...describeRate(pace.actualTopicsPerDay)} />
+            <Figure
+              label="You are doing"
+              {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
+            />
           )}
         </GlassCard>
       </Columns>
@@ -38,10 +48,6 @@ export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
       )}
     </>
   )
-}
-
-function describeRate(topicsPerDay: number): { value: string; unit: string } {
-  return { value: formatNumber(topicsPerDay), unit: `${pluralize(topicsPerDay, 'topic')} a day` }
 }
 
 const styles = StyleSheet.create({

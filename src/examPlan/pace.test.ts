@@ -70,6 +70,12 @@ describe('the actual pace', () => {
     expect(pace).toMatchObject({ actualTopicsPerDay: 2 / 14 })
   })
 
+  it('does not fall before the first completion of today', () => {
+    const pace = getPaceAfterCompletions('2026-12-26', '2027-01-08')
+
+    expect(pace).toMatchObject({ actualTopicsPerDay: 2 / 14 })
+  })
+
   it('ignores prior study', () => {
     const pace = getPaceWith({ completedTopics: TOPICS.slice(0, 60).map(createImportedTopic) })
 

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit'
+
 import type { Completion } from '../progress/completion'
-import { addDays, countDaysBetween } from '../time/localDate'
+import { addDays, countDaysBetween, isInRange } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { getFinalRoundStartDate } from './finalRound'
 import type { PlanInput } from './planInput'
@@ -68,10 +70,14 @@ function getActualTopicsPerDay({ completedTopics, today }: PlanInput): number | 
     (earliest, date) => (date < earliest ? date : earliest),
     today,
   )
-  const historyDayCount = countDaysBetween(firstDate, today) + 1
-  if (historyDayCount < MIN_HISTORY_DAYS) return null
+  if (countDaysBetween(firstDate, today) + 1 < MIN_HISTORY_DAYS) return null
 
-  const dayCount = Math.min(historyDayCount, PACE_WINDOW_DAYS)
-  const startDate = addDays(today, 1 - dayCount)
-  return completionDates.filter((date) => date >= startDate).length / dayCount
+  function getRateEndingOn(endDate: LocalDate): number {
+    const historyDayCount = countDaysBetween(firstDate, endDate) + 1
+    const dayCount = clamp(historyDayCount, MIN_HISTORY_DAYS, PACE_WINDOW_DAYS)
+    const range = { startDate: addDays(endDate, 1 - dayCount), endDate }
+    return completionDates.filter((date) => isInRange(date, range)).length / dayCount
+  }
+  // Today is not over, so it can raise the rate but not lower it.
+  return Math.max(getRateEndingOn(addDays(today, -1)), getRateEndingOn(today))
 }

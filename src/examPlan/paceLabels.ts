@@ -41,13 +41,19 @@ function describeCoverage({ coverageRatio }: LearningPace): string {
     : `Your goal covers ${percent}% by exam day`
 }
 
-// Rounding a low daily rate up to whole topics would overstate it, so it is given per week.
+/** Rounding a low daily rate up to whole topics would overstate it, so it is given per week. */
+export function getRatePeriod(pace: LearningPace): { name: 'day' | 'week'; dayCount: number } {
+  return pace.requiredTopicsPerDay < 1.5
+    ? { name: 'week', dayCount: 7 }
+    : { name: 'day', dayCount: 1 }
+}
+
 function describeTarget(pace: LearningPace, today: LocalDate): string {
   const { remainingTopicCount, requiredTopicsPerDay, targetDate } = pace
-  const period = requiredTopicsPerDay < 1.5 ? 'week' : 'day'
-  const topicCount = Math.ceil(requiredTopicsPerDay * (period === 'week' ? 7 : 1))
+  const period = getRatePeriod(pace)
+  const topicCount = Math.ceil(requiredTopicsPerDay * period.dayCount)
   const deadline = formatShortDate(targetDate, today)
   return topicCount >= remainingTopicCount
     ? `Just ${formatCount(remainingTopicCount, 'topic')} to go by ${deadline}`
-    : `${formatCount(topicCount, 'topic')} a ${period} finishes by ${deadline}`
+    : `${formatCount(topicCount, 'topic')} a ${period.name} finishes by ${deadline}`
 }
