@@ -7,7 +7,7 @@ import { getNextDayStart } from '../time/studyDay'
 import type { Account } from './account'
 import { selectReminderInput } from './selectors'
 
-// Keeps the derivation of 15 daily plans out of the render after an action.
+// Keeps the derivation of 15 daily plans out of startup and the render after an action.
 const REMINDER_DEBOUNCE_MS = 500
 
 /** Connects an account to the clock, the network and notifications. */
@@ -79,7 +79,7 @@ function subscribeToNetwork({ authenticator, jobs, services, store }: Account): 
 function subscribeToReminders({ jobs, services, store }: Account): Unsubscribe {
   const requestDebouncedUpdate = debounce(() => jobs.reminders.requestRun(), REMINDER_DEBOUNCE_MS)
 
-  jobs.reminders.requestRun()
+  requestDebouncedUpdate()
   return combineSubscriptions([
     store.subscribe((state, previousState) => {
       if (selectReminderInput(state) !== selectReminderInput(previousState))

@@ -20,7 +20,8 @@ export async function renderApp(services: TestServices) {
   // SQLite loads in real time, which fake timers cannot advance.
   await initSqlJs()
   await render(<App services={{ ...services, DateTimePicker: FakeDateTimePicker }} />)
-  await advanceTimers(0)
+  // Reminders are first reconciled half a second after launch.
+  await advanceTimers(500)
   return services
 }
 
