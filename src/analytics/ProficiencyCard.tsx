@@ -57,7 +57,7 @@ export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[
 function describeParts({ completion, adherence, accuracy }: Proficiency): string {
   return joinDetails([
     `${formatPercent(completion)} completed`,
-    adherence === null ? 'no revisions yet' : `${formatPercent(adherence)} on time`,
+    adherence === null ? 'no scheduled revisions yet' : `${formatPercent(adherence)} on time`,
     accuracy === null ? 'no test answers yet' : `${formatPercent(accuracy)} accuracy`,
   ])
 }

@@ -45,7 +45,10 @@ export function StudyTimeCard({
           highlightedIndex={days.findIndex(({ date }) => date === today)}
         />
       ) : (
-        <Callout icon="stats-chart-outline" message="Your chart appears after two days of study." />
+        <Callout
+          icon="stats-chart-outline"
+          message="Your chart appears after two days of study in this period."
+        />
       )}
     </GlassCard>
   )

@@ -41,3 +41,9 @@ it('counts a session without a topic as unassigned', () => {
 it('counts minutes whose sessions were trimmed as unassigned', () => {
   expect(summarizeStudyTime(minutesByDate, [], range).unassignedMinutes).toBe(100)
 })
+
+it('leaves the dates before the first study time out of the average', () => {
+  const firstDaySummary = summarizeStudyTime(new Map([['2027-01-09', 90]]), [], range)
+
+  expect(firstDaySummary.averageMinutes).toBe(90)
+})

@@ -2,12 +2,14 @@ import type { StudySessionDetails } from '../api/types'
 import { sumMinutes } from '../study/studySession'
 import { findTopic, SUBJECT_IDS } from '../syllabus/syllabus'
 import type { SubjectId } from '../syllabus/syllabus'
+import { getRatio } from '../text/formatNumber'
 import { listDates } from '../time/localDate'
 import type { DateRange, LocalDate } from '../time/localDate'
 
 export interface StudyTimeSummary {
   days: { date: LocalDate; minutes: number }[]
   totalMinutes: number
+  /** Leaves out the days before the student's first study time. */
   averageMinutes: number
   subjects: { subjectId: SubjectId; minutes: number }[]
   /** Time without a topic, or whose study session is no longer in the backup. */
@@ -29,10 +31,12 @@ export function summarizeStudyTime(
     subjectId,
     minutes: sumSubjectMinutes(sessions, subjectId),
   }))
+  const [firstStudyDate = range.startDate] = [...studyMinutesByDate.keys()].sort()
+  const countedDayCount = days.filter(({ date }) => date >= firstStudyDate).length
   return {
     days,
     totalMinutes,
-    averageMinutes: Math.round(totalMinutes / days.length),
+    averageMinutes: Math.round(getRatio(totalMinutes, countedDayCount)),
     subjects,
     unassignedMinutes: Math.max(0, totalMinutes - sumMinutes(subjects)),
   }

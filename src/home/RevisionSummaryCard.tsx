@@ -38,12 +38,19 @@ export function RevisionSummaryCard({
         title={`${formatCount(remainingCount, 'revision')} due`}
         isEmphasized
         detail={
-          <AppText variant="detail" color="textSecondary">
-            About {formatDuration(remainingMinutes)}
-            {overdueCount > 0 && (
-              <AppText variant="detail" color="danger">{` · ${overdueCount}\u00A0overdue`}</AppText>
-            )}
-          </AppText>
+          plan.hasBacklog ? (
+            'You need not do them all today'
+          ) : (
+            <AppText variant="detail" color="textSecondary">
+              About {formatDuration(remainingMinutes)}
+              {overdueCount > 0 && (
+                <AppText
+                  variant="detail"
+                  color="danger"
+                >{` · ${overdueCount}\u00A0overdue`}</AppText>
+              )}
+            </AppText>
+          )
         }
         trailingControl={
           <Button

@@ -19,20 +19,16 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
       <SectionHeader title="Marks lost" />
       <Columns>
         <GlassCard>
-          <Figure
-            label="Wrong answers"
-            value={String(incorrect)}
-            unit={`marks, ${LOST_MARKS_PER_QUESTION.incorrect} each`}
-          />
+          <Figure label="Wrong answers" value={String(incorrect)} unit="marks" />
         </GlassCard>
         <GlassCard>
-          <Figure
-            label="Unattempted"
-            value={String(unattempted)}
-            unit={`marks, ${LOST_MARKS_PER_QUESTION.unattempted} each`}
-          />
+          <Figure label="Unattempted" value={String(unattempted)} unit="marks" />
         </GlassCard>
       </Columns>
+      <AppText variant="detail" color="textSecondary" isCentered>
+        A skipped question costs {LOST_MARKS_PER_QUESTION.unattempted} marks. With the penalty, a
+        wrong one costs {LOST_MARKS_PER_QUESTION.incorrect}.
+      </AppText>
       <SectionHeader title="By subject" />
       {results.map(renderResult)}
     </>

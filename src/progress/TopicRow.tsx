@@ -11,7 +11,7 @@ import { Checkbox } from '../ui/Checkbox'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
-import { describeDelay } from './topicLabels'
+import { describeDelay, describeLastReview } from './topicLabels'
 import { getDueDate, isCompleted, isMastered, isPriorStudy } from './topicProgress'
 import type { TopicProgress } from './topicProgress'
 
@@ -34,7 +34,7 @@ export const TopicRow = memo(function TopicRow({
   const detail = joinDetails([
     `${topic.estMinutes} min`,
     dueOn && dueOn > today && `Revise ${formatShortDate(dueOn, today)}`,
-    progress && isPriorStudy(progress) && 'Studied earlier',
+    progress && isPriorStudy(progress) && describeLastReview(progress, today),
   ])
   const openTopic = (): void => onOpen(topic)
 

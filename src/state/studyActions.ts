@@ -98,14 +98,20 @@ function createStopResult(
 ): ActionResult {
   const { dayStartTime } = state.profile
   const sessions = listTimerSessions(timer, { now, dayStartTime, correctedMinutes })
-  const minutes = sumMinutes(sessions)
   return {
     upserts: sessions.flatMap((session) => createSessionRecords({ id: createId(), ...session })),
     localState: { timer: null },
     message: {
       title: getStudyTitle(timer.topicId),
-      detail:
-        minutes > 0 ? `${formatDuration(minutes)} saved` : 'Under a minute, so nothing was saved',
+      detail: describeSavedSessions(sessions),
     },
   }
+}
+
+function describeSavedSessions(sessions: { minutes: number }[]): string {
+  if (sessions.length === 0) return 'Under a minute, so nothing was saved'
+  const summary = `${formatDuration(sumMinutes(sessions))} saved`
+  return sessions.length === 1
+    ? summary
+    : `${summary} over ${sessions.length} days. You can change when your day starts in Settings.`
 }

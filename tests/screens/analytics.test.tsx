@@ -34,7 +34,9 @@ function getChart(name: RegExp) {
 it('explains each chart that has fewer than 2 points instead of drawing it', async () => {
   await renderAnalytics((device) => addStudySession(device, '2027-01-09', 45))
 
-  expect(screen.getByText('Your chart appears after two days of study.')).toBeOnTheScreen()
+  expect(
+    screen.getByText('Your chart appears after two days of study in this period.'),
+  ).toBeOnTheScreen()
   expect(screen.getByText('This trend starts the day after your first topic.')).toBeOnTheScreen()
   expect(screen.queryAllByRole('img', { name: /by day/ })).toEqual([])
 })

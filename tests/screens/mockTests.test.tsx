@@ -109,8 +109,8 @@ describe('with two tests', () => {
     beforeEach(() => pressButton(/^Full test 2/))
 
     it('shows the marks lost to wrong and to unattempted questions', () => {
-      expect(screen.getByLabelText(/^90 .*5 each$/)).toBeOnTheScreen()
-      expect(screen.getByLabelText(/^28 .*4 each$/)).toBeOnTheScreen()
+      expect(screen.getByLabelText('90 marks')).toBeOnTheScreen()
+      expect(screen.getByLabelText('28 marks')).toBeOnTheScreen()
     })
 
     it('offers a task for each weak chapter', () => {
