@@ -1,25 +1,22 @@
 import type { ReactNode } from 'react'
 
 import {
+  describeNextLevel,
   getLevelProgress,
   STUDY_MINUTES_PER_XP,
   XP_PER_REVISION,
   XP_PER_TOPIC,
 } from '../progress/xp'
-import { formatNumber } from '../text/formatNumber'
 import { AppText } from '../ui/AppText'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 
 export function LevelCard({ totalXp }: { totalXp: number }): ReactNode {
-  const { level, nextLevelXp, ratio } = getLevelProgress(totalXp)
+  const { level, ratio } = getLevelProgress(totalXp)
   return (
     <GlassCard>
-      <Figure
-        value={`Level ${level}`}
-        unit={`${formatNumber(nextLevelXp - totalXp)} XP to level ${level + 1}`}
-      />
+      <Figure value={`Level ${level}`} unit={describeNextLevel(totalXp)} />
       <ProgressBar ratio={ratio} />
       <AppText variant="detail" color="textSecondary">
         You earn {XP_PER_TOPIC} XP for a topic, {XP_PER_REVISION} for a revision and 1 for every{' '}

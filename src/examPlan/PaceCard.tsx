@@ -24,7 +24,10 @@ export function PaceCard({
   const dayCount = countDaysBetween(today, examDate)
   const finalRoundDayCount = Math.min(dayCount, FINAL_ROUND_DAYS)
   const phases = [
-    { name: 'Learning', dayCount: dayCount - finalRoundDayCount },
+    {
+      name: pace.status === 'before_final_round' ? 'Learning' : 'First round',
+      dayCount: dayCount - finalRoundDayCount,
+    },
     { name: 'Final round', dayCount: finalRoundDayCount },
   ].filter((phase) => phase.dayCount > 0)
 
@@ -36,20 +39,22 @@ export function PaceCard({
       <AppText role="heading" variant="title" color="onHero">
         {describePace(pace, today)}
       </AppText>
-      <Row gap="xs">
-        {phases.map((phase, index) => (
-          <View
-            key={phase.name}
-            style={[
-              styles.phase,
-              {
-                flex: phase.dayCount,
-                backgroundColor: index === 0 ? colors.onHero : colors.heroTrack,
-              },
-            ]}
-          />
-        ))}
-      </Row>
+      {phases.length > 1 && (
+        <Row gap="xs">
+          {phases.map((phase, index) => (
+            <View
+              key={phase.name}
+              style={[
+                styles.phase,
+                {
+                  flex: phase.dayCount,
+                  backgroundColor: index === 0 ? colors.onHero : colors.heroTrack,
+                },
+              ]}
+            />
+          ))}
+        </Row>
+      )}
       <Row justify="space-between" canWrap>
         {phases.map((phase) => (
           <AppText key={phase.name} variant="detail" color="onHero">

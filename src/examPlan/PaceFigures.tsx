@@ -30,7 +30,7 @@ export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
         <GlassCard style={styles.card}>
           {pace.actualTopicsPerDay === null ? (
             <AppText variant="detail" color="textSecondary">
-              Your own pace shows here a week after your first tick.
+              Your pace shows after a week of new topics.
             </AppText>
           ) : (
             <Figure

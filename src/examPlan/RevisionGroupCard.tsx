@@ -36,8 +36,8 @@ export function RevisionGroupCard({
         </Row>
         {items.length > 1 && (
           <TextButton
-            label="All done"
-            accessibilityLabel={`All done: ${chapter.title}`}
+            label="Mark all done"
+            accessibilityLabel={`Mark all done: ${chapter.title}`}
             onPress={() => handlers.onComplete(items.map(({ topic }) => topic))}
           />
         )}

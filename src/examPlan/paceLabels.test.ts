@@ -36,8 +36,8 @@ describe('describePace', () => {
       'Just 3 topics to go by 12 Jan',
     ],
     ['everything completed', { completedCount: 552 }, 'Syllabus done, now revise'],
-    ['a 30-minute goal', { dailyGoalMin: 30 }, 'Your goal covers 9% by exam day'],
-    ['a goal that almost fits', { dailyGoalMin: 306 }, 'Your goal covers 99% by exam day'],
+    ['a 30-minute goal', { dailyGoalMin: 30 }, 'Your goal covers 9% in time'],
+    ['a goal that almost fits', { dailyGoalMin: 306 }, 'Your goal covers 99% in time'],
     [
       'a goal that covers under 1%',
       { dailyGoalMin: 30, examDate: '2027-01-14' },

@@ -36,9 +36,7 @@ export function describePaceBasis(pace: Pace): string {
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
 function describeCoverage({ coverageRatio }: LearningPace): string {
   const percent = Math.floor(coverageRatio * 100)
-  return percent === 0
-    ? 'Every topic you finish counts'
-    : `Your goal covers ${percent}% by exam day`
+  return percent === 0 ? 'Every topic you finish counts' : `Your goal covers ${percent}% in time`
 }
 
 /** Rounding a low daily rate up to whole topics would overstate it, so it is given per week. */

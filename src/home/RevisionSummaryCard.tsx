@@ -8,6 +8,7 @@ import { Button } from '../ui/Button'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
+import { useIsNarrow } from '../ui/useIsNarrow'
 
 export function RevisionSummaryCard({
   plan,
@@ -17,6 +18,7 @@ export function RevisionSummaryCard({
   onOpen(): void
 }): ReactNode {
   const { remainingCount, remainingMinutes, overdueCount, revisedMinutes } = plan
+  const separator = useIsNarrow() ? '\n' : ' · '
   if (remainingCount === 0) {
     const detail = revisedMinutes > 0 ? 'You finished today’s list' : 'Your list is clear for today'
     return (
@@ -47,7 +49,7 @@ export function RevisionSummaryCard({
                 <AppText
                   variant="detail"
                   color="danger"
-                >{` · ${overdueCount}\u00A0overdue`}</AppText>
+                >{`${separator}${overdueCount}\u00A0overdue`}</AppText>
               )}
             </AppText>
           )

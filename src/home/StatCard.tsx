@@ -20,7 +20,7 @@ export function StatCard({ label, value, unit, ratio, action, onPress }: StatCar
   return (
     <>
       <GlassCard
-        accessibilityLabel={`${label}, ${value} ${unit}`}
+        accessibilityLabel={`${label}, ${value}, ${unit}`}
         onPress={onPress}
         style={styles.card}
       >

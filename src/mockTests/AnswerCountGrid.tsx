@@ -30,7 +30,7 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
     <View style={styles.grid}>
       <Row aria-hidden canWrap>
         <AppText variant="label" color="textSecondary" style={labelStyle}>
-          Optional
+          Answers (optional)
         </AppText>
         {ANSWER_KINDS.map((kind) => (
           <AppText

@@ -26,8 +26,8 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
         </GlassCard>
       </Columns>
       <AppText variant="detail" color="textSecondary" isCentered>
-        A skipped question costs {LOST_MARKS_PER_QUESTION.unattempted} marks. With the penalty, a
-        wrong one costs {LOST_MARKS_PER_QUESTION.incorrect}.
+        A wrong answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, a skipped one{' '}
+        {LOST_MARKS_PER_QUESTION.unattempted}.
       </AppText>
       <SectionHeader title="By subject" />
       {results.map(renderResult)}

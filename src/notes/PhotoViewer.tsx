@@ -73,7 +73,7 @@ export function PhotoViewer({ photo, onDelete, onClose }: PhotoViewerProps): Rea
       {isConfirming && (
         <ConfirmPanel
           title="Delete this photo?"
-          message="It goes from your backup and your other devices too."
+          message="It will also be deleted from your backup and your other devices."
           cancelLabel="Keep"
           confirmLabel="Delete"
           controller={{ isClosing: false, close: cancelDeletion }}

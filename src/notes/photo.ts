@@ -33,7 +33,7 @@ export function describeBackup({
     case 'pending':
       return {
         label: 'Backup pending',
-        explanation: 'This photo is backed up when you are online.',
+        explanation: 'This photo will be backed up once you are online.',
       }
     case 'over_quota':
       return {

@@ -30,7 +30,7 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
           See every week and month
         </AppText>
         <AppText color="textSecondary" isCentered>
-          The free plan shows your last 7 days.
+          {'The free plan shows your last\u00A07\u00A0days.'}
         </AppText>
         <Button size="small" label="Unlock with Premium" onPress={onUpgrade} />
       </View>

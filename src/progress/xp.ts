@@ -1,5 +1,6 @@
 import { sum } from 'es-toolkit'
 
+import { formatNumber } from '../text/formatNumber'
 import type { LocalDate } from '../time/localDate'
 import { countRevisions } from './topicProgress'
 import type { ProgressByTopicId } from './topicProgress'
@@ -34,6 +35,11 @@ export function getLevelProgress(totalXp: number): {
   const startXp = getLevelStartXp(level)
   const nextLevelXp = getLevelStartXp(level + 1)
   return { level, nextLevelXp, ratio: (totalXp - startXp) / (nextLevelXp - startXp) }
+}
+
+export function describeNextLevel(totalXp: number): string {
+  const { level, nextLevelXp } = getLevelProgress(totalXp)
+  return `${formatNumber(nextLevelXp - totalXp)} XP to level ${level + 1}`
 }
 
 function getLevelStartXp(level: number): number {

@@ -7,6 +7,7 @@ import { toLocalTime } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
+import { DEFAULT_MIN_WIDTH } from '../ui/useIsNarrow'
 import type { StudySession } from './studySession'
 
 interface StudySessionRowProps {
@@ -30,6 +31,7 @@ export function StudySessionRow({ session, title, onPress }: StudySessionRowProp
         isTimed ? `Timer from ${formatTime(toLocalTime(session.startedAt))}` : 'Logged by you'
       }
       value={<AppText variant="bodyStrong">{formatDuration(session.minutes)}</AppText>}
+      minInlineWidth={DEFAULT_MIN_WIDTH}
       hasChevron
       onPress={onPress}
     />

@@ -34,5 +34,5 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexShrink: 1, columnGap: 6, rowGap: SPACING.sm },
+  group: { flexShrink: 1, columnGap: SPACING.xs, rowGap: SPACING.sm },
 })

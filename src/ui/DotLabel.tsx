@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { RADII } from '../theme/scales'
+import { RADII, TEXT_STYLES } from '../theme/scales'
 import type { Tone } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import { Row } from './Row'
+
+const DOT_SIZE = 8
 
 interface DotLabelProps {
   label: string
@@ -16,9 +18,12 @@ interface DotLabelProps {
 
 export function DotLabel({ label, tone, variant = 'label' }: DotLabelProps): ReactNode {
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
+  // Centres the dot on the first line of the label.
+  const marginTop = (TEXT_STYLES[variant].lineHeight * fontScale - DOT_SIZE) / 2
   return (
     <Row style={styles.row}>
-      {tone && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}
+      {tone && <View style={[styles.dot, { marginTop, backgroundColor: colors[tone] }]} />}
       <AppText variant={variant} color="textSecondary">
         {label}
       </AppText>
@@ -27,6 +32,6 @@ export function DotLabel({ label, tone, variant = 'label' }: DotLabelProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, columnGap: 6 },
-  dot: { width: 8, height: 8, borderRadius: RADII.full },
+  row: { flexShrink: 1, alignItems: 'flex-start', columnGap: 6 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.full },
 })

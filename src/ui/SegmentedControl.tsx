@@ -6,6 +6,7 @@ import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import type { SelectionProps } from './selection'
 import { Touchable } from './Touchable'
+import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from './useIsNarrow'
 
 export function SegmentedControl<Value>({
   label,
@@ -14,6 +15,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>): ReactNode {
   const { colors } = useTheme()
+  const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
   const surface = { backgroundColor: colors.card, borderColor: colors.cardBorder }
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -26,7 +28,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isNarrow && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected ? selectedSurface : surface]}>
               <AppText
@@ -46,6 +48,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -2 },
+  equalWidth: { flexBasis: 0 },
   target: { flexGrow: 1, paddingVertical: 3 },
   segment: {
     paddingVertical: 10,

@@ -21,7 +21,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** The base of every control: a full-size touch target with press feedback. */
 export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
   const pressedScaleDelta = useReducedMotion() ? 0 : 0.03
-  const baseOpacity = disabled ? 0.5 : 1
+  const baseOpacity = disabled && !props['aria-busy'] ? 0.5 : 1
   const pressProgress = useSharedValue(0)
   const feedbackStyle = useAnimatedStyle(() => ({
     opacity: baseOpacity - pressProgress.get() * 0.25,

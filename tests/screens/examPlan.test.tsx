@@ -35,7 +35,7 @@ it('offers the first steps when nothing is completed', async () => {
 it('says how much of the syllabus a 30-minute goal covers', async () => {
   await renderExamPlan(({ account }) => saveSetting(account, { name: 'dailyGoalMin', value: 30 }))
 
-  expect(getHeading(/^Your goal covers [1-9]% by exam day$/)).toBeOnTheScreen()
+  expect(getHeading(/^Your goal covers [1-9]% in time$/)).toBeOnTheScreen()
 })
 
 it('turns to revision when everything is completed', async () => {

@@ -129,8 +129,8 @@ describe('with five revisions due in one chapter and a 20-minute limit', () => {
     }),
   )
 
-  it('completes the whole chapter with All done', async () => {
-    await pressButton('All done: Units and Measurement')
+  it('completes the whole chapter with Mark all done', async () => {
+    await pressButton('Mark all done: Units and Measurement')
 
     expect(getHeading('Everything due is done')).toBeOnTheScreen()
   })

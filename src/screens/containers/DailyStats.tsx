@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { StatCard } from '../../home/StatCard'
-import { getLevelProgress } from '../../progress/xp'
+import { describeNextLevel, getLevelProgress } from '../../progress/xp'
 import { useAccount, useAccountState } from '../../state/hooks'
 import {
   selectMinutesToday,
@@ -23,7 +23,7 @@ export function DailyStats(): ReactNode {
   const minutesToday = useAccountState(selectMinutesToday)
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
-  const { level, nextLevelXp, ratio } = getLevelProgress(totalXp)
+  const { level, ratio } = getLevelProgress(totalXp)
 
   return (
     <Columns>
@@ -48,7 +48,7 @@ export function DailyStats(): ReactNode {
       <StatCard
         label={`Level ${level}`}
         value={formatNumber(totalXp)}
-        unit={`of ${formatNumber(nextLevelXp)} XP`}
+        unit={describeNextLevel(totalXp)}
         ratio={ratio}
         onPress={() => router.openTab({ screen: 'Progress', params: { section: 'analytics' } })}
       />

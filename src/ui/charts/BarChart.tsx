@@ -11,6 +11,8 @@ const TOP_MARGIN = 18
 const AXIS_HEIGHT = 20
 const MIN_BAR_HEIGHT = 4
 const BAR_WIDTH_RATIO = 0.68
+// Taller bars are cut off, so that one outlier cannot flatten the target line.
+const MAX_TARGET_MULTIPLE = 4
 const LABEL_CHARACTER_WIDTH = 5.5
 
 interface BarChartProps {
@@ -30,7 +32,7 @@ export function BarChart({
   highlightedIndex,
 }: BarChartProps): ReactNode {
   const { colors } = useTheme()
-  const values = points.map((point) => point.value)
+  const values = points.map((point) => Math.min(point.value, target.value * MAX_TARGET_MULTIPLE))
   const baselineY = height - AXIS_HEIGHT
   const scale = (baselineY - TOP_MARGIN) / Math.max(target.value, ...values)
   const targetY = baselineY - target.value * scale
@@ -43,7 +45,7 @@ export function BarChart({
     const labelValue = Math.max(target.value, ...values.slice(-labelColumnCount))
     return (
       <>
-        {points.map(({ value, axisLabel }, index) => {
+        {values.map((value, index) => {
           const centerX = columnWidth * (index + 0.5)
           const barColor =
             index === (touchedIndex ?? highlightedIndex) ? colors.accent : colors.chartBar
@@ -56,7 +58,12 @@ export function BarChart({
                 height={Math.max(MIN_BAR_HEIGHT, value * scale)}
                 color={value > 0 ? barColor : colors.track}
               />
-              <AxisLabel x={centerX} y={height - 4} anchor="middle" text={axisLabel} />
+              <AxisLabel
+                x={centerX}
+                y={height - 4}
+                anchor="middle"
+                text={points[index]?.axisLabel}
+              />
             </G>
           )
         })}
