@@ -21,7 +21,10 @@ export async function syncAccount(account: Account, timeoutCount: number): Promi
   } finally {
     await publishSyncResult(account, pulledRecords, hasSyncFailed)
   }
-  jobs.photos.requestRun()
+
+  // After a complete sync, only photos can still be pending.
+  const { changeCountByType, pendingActionCount } = store.getState()
+  if (changeCountByType.topic_photo || pendingActionCount > 0) jobs.photos.requestRun()
 }
 
 function publishSyncResult(
