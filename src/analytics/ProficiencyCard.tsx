@@ -17,10 +17,10 @@ import { PROFICIENCY_WEIGHTS } from './proficiency'
 import type { Proficiency } from './proficiency'
 
 const EXPLANATION =
-  `Topics completed count for ${formatPercent(PROFICIENCY_WEIGHTS.completion)}, ` +
-  `revisions on time in ${DAYS_PER_PERIOD.month} days for ${formatPercent(PROFICIENCY_WEIGHTS.adherence)}, ` +
-  `and accuracy in your last ${RECENT_TEST_COUNT} tests for ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)}. ` +
-  'A part with no data counts as 0.'
+  `${formatPercent(PROFICIENCY_WEIGHTS.completion)} comes from topics completed, ` +
+  `${formatPercent(PROFICIENCY_WEIGHTS.adherence)} from revising on time (last ${DAYS_PER_PERIOD.month} days) ` +
+  `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests). ` +
+  'Anything you have not started counts as 0 for now.'
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false)

@@ -24,7 +24,7 @@ export function DueStatus({ input, plan, onOpenSyllabus }: DueStatusProps): Reac
         <ListRow
           leading={<IconTile icon="checkmark" />}
           title={plan.revisedMinutes > 0 ? title : 'Only extra revisions today'}
-          detail={`These extras use the rest of your ${formatDuration(input.limitMinutes)}`}
+          detail={`These extras fit within your ${formatDuration(input.limitMinutes)} limit`}
         />
       </ListCard>
     )

@@ -25,7 +25,7 @@ export function PaceCard({
   const finalRoundDayCount = Math.min(dayCount, FINAL_ROUND_DAYS)
   const phases = [
     {
-      name: pace.status === 'before_final_round' ? 'Learning' : 'First round',
+      name: pace.status === 'before_final_round' ? 'Learning' : 'Until final round',
       dayCount: dayCount - finalRoundDayCount,
     },
     { name: 'Final round', dayCount: finalRoundDayCount },

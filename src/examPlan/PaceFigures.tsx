@@ -23,7 +23,7 @@ export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
       <Columns>
         <GlassCard style={styles.card}>
           <Figure
-            label={pace.status === 'partial' ? 'Your goal fits' : 'You need'}
+            label={pace.status === 'partial' ? 'You have time for' : 'You need'}
             {...describeRate(requiredRate)}
           />
         </GlassCard>

@@ -36,8 +36,8 @@ describe('describePace', () => {
       'Just 3 topics to go by 12 Jan',
     ],
     ['everything completed', { completedCount: 552 }, 'Syllabus done, now revise'],
-    ['a 30-minute goal', { dailyGoalMin: 30 }, 'Your goal covers 9% in time'],
-    ['a goal that almost fits', { dailyGoalMin: 306 }, 'Your goal covers 99% in time'],
+    ['a 30-minute goal', { dailyGoalMin: 30 }, 'You can cover 9% of topics'],
+    ['a goal that almost fits', { dailyGoalMin: 306 }, 'You can cover 99% of topics'],
     [
       'a goal that covers under 1%',
       { dailyGoalMin: 30, examDate: '2027-01-14' },
@@ -52,7 +52,7 @@ describe('describePace', () => {
 
 describe('describePaceBasis', () => {
   it.each([
-    [{}, 'With the days you have'],
+    [{}, 'With your daily goal and the days left'],
     [{ completedCount: 400 }, 'To finish before the final round'],
     [{ completedCount: 140, completedOn: '2027-01-03' }, 'At your recent pace'],
     [{ completedCount: 552 }, 'Every topic is covered'],

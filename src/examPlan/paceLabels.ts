@@ -30,13 +30,13 @@ export function describePaceBasis(pace: Pace): string {
   if (getOnPaceFinishDate(pace)) return 'At your recent pace'
   return pace.status === 'before_final_round'
     ? 'To finish before the final round'
-    : 'With the days you have'
+    : 'With your daily goal and the days left'
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
 function describeCoverage({ coverageRatio }: LearningPace): string {
   const percent = Math.floor(coverageRatio * 100)
-  return percent === 0 ? 'Every topic you finish counts' : `Your goal covers ${percent}% in time`
+  return percent === 0 ? 'Every topic you finish counts' : `You can cover ${percent}% of topics`
 }
 
 /** Rounding a low daily rate up to whole topics would overstate it, so it is given per week. */

@@ -84,7 +84,7 @@ function describeTask(
   return joinDetails([
     dueOn !== null && dueOn < today && formatRelativeDate(dueOn, today),
     dueTime !== null && formatTime(dueTime),
-    estMinutes !== null && formatDuration(estMinutes),
+    estMinutes !== null && formatDuration(estMinutes).replaceAll(' ', '\u00A0'),
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])

@@ -90,7 +90,7 @@ export function OnboardingScreen(): ReactNode {
       <ListCard>
         <ListRow
           leading={<IconTile icon="notifications-outline" />}
-          title={`One reminder a day, at ${formatTime(DEFAULT_PROFILE.reminderTime)}`}
+          title={`A reminder at ${formatTime(DEFAULT_PROFILE.reminderTime)}`}
           detail="Only on days when revisions are due"
         />
       </ListCard>

@@ -6,7 +6,6 @@ import { getDayWorkload } from '../planner/taskSections'
 import { WorkloadCard } from '../planner/WorkloadCard'
 import { useAccount, useAccountState } from '../state/hooks'
 import { selectProfile, selectTaskSections, selectTodayTasks } from '../state/selectors'
-import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { FloatingButton } from '../ui/FloatingButton'
 import { ListScreen } from '../ui/ListScreen'
@@ -40,9 +39,7 @@ export function PlannerScreen(): ReactNode {
       onRefresh={jobs.sync.runNow}
       overlay={
         <>
-          {sections.length > 0 && (
-            <FloatingButton label="Add task" onPress={() => setIsAdding(true)} />
-          )}
+          <FloatingButton label="Add task" onPress={() => setIsAdding(true)} />
           {isAdding && <TaskEditor onClose={() => setIsAdding(false)} />}
           {editedTask && <TaskEditor task={editedTask} onClose={() => setEditedTask(null)} />}
         </>
@@ -57,7 +54,6 @@ export function PlannerScreen(): ReactNode {
           illustration="tasks"
           title="No tasks — add one or take a suggestion"
           message="Keep homework, question practice and reading in one list."
-          action={<Button icon="add" label="Add task" onPress={() => setIsAdding(true)} />}
         />
       )}
     </ListScreen>

@@ -10,6 +10,7 @@ import { setTopicCompleted } from '../state/topicActions'
 import { KeywordList } from '../syllabus/KeywordList'
 import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
 import { getChapter, getTopic } from '../syllabus/syllabus'
+import { formatDuration } from '../text/duration'
 import { AppText } from '../ui/AppText'
 import { Chip } from '../ui/Chip'
 import { GlassCard } from '../ui/GlassCard'
@@ -51,11 +52,14 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
       </Row>
       <StudyTimerPanel
         topicId={topic.id}
-        target={{ minutes: topic.estMinutes, label: `of about ${topic.estMinutes} min` }}
+        target={{
+          minutes: topic.estMinutes,
+          label: `of about ${formatDuration(topic.estMinutes)}`,
+        }}
       />
       <GlassCard>
         <AppText role="heading" variant="label" color="textSecondary">
-          What it covers · about {topic.estMinutes} min
+          What it covers · about {formatDuration(topic.estMinutes)}
         </AppText>
         <KeywordList topic={topic} />
       </GlassCard>

@@ -35,7 +35,7 @@ it('offers the first steps when nothing is completed', async () => {
 it('says how much of the syllabus a 30-minute goal covers', async () => {
   await renderExamPlan(({ account }) => saveSetting(account, { name: 'dailyGoalMin', value: 30 }))
 
-  expect(getHeading(/^Your goal covers [1-9]% in time$/)).toBeOnTheScreen()
+  expect(getHeading(/^You can cover [1-9]% of topics$/)).toBeOnTheScreen()
 })
 
 it('turns to revision when everything is completed', async () => {
@@ -94,7 +94,7 @@ describe('after the exam date', () => {
     await pickDateTime('Exam date', '2027-08-11T12:00')
     await pressButton('Save')
 
-    expect(screen.getByText('Learning · 40 days')).toBeOnTheScreen()
+    expect(screen.getByText('Until final round · 40 days')).toBeOnTheScreen()
     expect(screen.getByText('Final round · 60 days')).toBeOnTheScreen()
   })
 })
