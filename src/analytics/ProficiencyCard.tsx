@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { RECENT_TEST_COUNT } from '../mockTests/mockTest'
 import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import { formatPercent } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { Callout } from '../ui/Callout'
 import { GlassCard } from '../ui/GlassCard'
@@ -36,7 +37,7 @@ export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[
         }
       />
       {proficiencies.map((proficiency) => (
-        <View key={proficiency.subjectId}>
+        <View key={proficiency.subjectId} style={isExpanded && styles.expandedRow}>
           <MeterRow
             label={SUBJECT_NAMES[proficiency.subjectId]}
             ratio={proficiency.score}
@@ -61,3 +62,7 @@ function describeParts({ completion, adherence, accuracy }: Proficiency): string
     accuracy === null ? 'no test answers yet' : `${formatPercent(accuracy)} accuracy`,
   ])
 }
+
+const styles = StyleSheet.create({
+  expandedRow: { marginBottom: SPACING.sm },
+})

@@ -10,7 +10,13 @@ import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Row } from '../ui/Row'
 import { SectionHeader } from '../ui/SectionHeader'
-import { getAccuracy, getLostMarks, LOST_MARKS_PER_QUESTION, sumMarks } from './mockTest'
+import {
+  getAccuracy,
+  getLostMarks,
+  getMarksRatio,
+  LOST_MARKS_PER_QUESTION,
+  sumMarks,
+} from './mockTest'
 
 export function SubjectBreakdown({ results }: { results: SubjectResult[] }): ReactNode {
   const { incorrect, unattempted } = getLostMarks(results)
@@ -44,7 +50,7 @@ function renderResult(result: SubjectResult): ReactNode {
         <AppText variant="rowTitle">{SUBJECT_NAMES[subjectId]}</AppText>
         <AppText variant="heading">{formatCount(sumMarks([result]), 'mark')}</AppText>
       </Row>
-      <ProgressBar ratio={accuracy ?? 0} tone={subjectId} />
+      <ProgressBar ratio={getMarksRatio(result)} tone={subjectId} />
       <Row justify="space-between" canWrap>
         <AppText variant="detail" color="textSecondary">
           {correct} correct · {incorrect} wrong · {unattempted} unattempted

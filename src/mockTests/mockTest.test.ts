@@ -8,6 +8,7 @@ import {
 import {
   getAccuracy,
   getLostMarks,
+  getMarksRatio,
   getRecentAccuracy,
   getScoreChange,
   sortMockTests,
@@ -81,4 +82,11 @@ describe('the change since the previous test', () => {
 
     expect(change).toEqual({ amount: 25, unit: 'percentage_points' })
   })
+})
+
+it.each([
+  [{ correct: 33, incorrect: 6, unattempted: 6 }, 0.7],
+  [{ correct: 0, incorrect: 45, unattempted: 0 }, 0],
+])('gives %j a marks ratio of %d', (counts, expectedRatio) => {
+  expect(getMarksRatio({ subjectId: 'physics', ...counts })).toBe(expectedRatio)
 })

@@ -2,6 +2,7 @@ import { sortBy, sumBy } from 'es-toolkit'
 
 import type { MockTestDetails, SubjectResult } from '../api/types'
 import type { SubjectId } from '../syllabus/syllabus'
+import { getRatio } from '../text/formatNumber'
 
 export const RECENT_TEST_COUNT = 3
 const MARKS_PER_CORRECT_ANSWER = 4
@@ -45,6 +46,12 @@ export function getLostMarks(results: SubjectResult[]): { incorrect: number; una
     unattempted:
       sumBy(results, (result) => result.unattempted) * LOST_MARKS_PER_QUESTION.unattempted,
   }
+}
+
+/** The share of the available marks that `result` earned. A negative total counts as 0. */
+export function getMarksRatio(result: SubjectResult): number {
+  const questionCount = result.correct + result.incorrect + result.unattempted
+  return getRatio(Math.max(0, sumMarks([result])), questionCount * MARKS_PER_CORRECT_ANSWER)
 }
 
 /** `null` when no question was attempted. */

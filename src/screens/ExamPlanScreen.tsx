@@ -89,7 +89,7 @@ export function ExamPlanScreen(): ReactNode {
           <ListRow
             leading={<IconTile icon="flag-outline" />}
             title="Final round starts"
-            detail={`${formatRelativeDate(finalRoundStartDate, today)} · finished topics once more`}
+            detail={`${formatRelativeDate(finalRoundStartDate, today)} · revise finished topics`}
           />
         </ListCard>
       )}

@@ -44,7 +44,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       icon="home-outline"
-      title={firstName ? `Hi, ${firstName}` : 'Home'}
+      title={firstName && !isNarrow ? `Hi, ${firstName}` : 'Home'}
       actions={actions}
       onRefresh={jobs.sync.runNow}
     >

@@ -26,7 +26,6 @@ import { StudyTimerPanel } from './containers/StudyTimerPanel'
 import { useRouter } from './useRouter'
 
 const DATES_PER_PAGE = 30
-const HOURLY_TARGET = { minutes: 60, label: 'this session' }
 
 export function StudyTimeScreen(): ReactNode {
   const router = useRouter()
@@ -72,7 +71,13 @@ export function StudyTimeScreen(): ReactNode {
         />
         <ProgressBar ratio={minutesToday / dailyGoalMin} />
       </GlassCard>
-      <StudyTimerPanel topicId={timer?.topicId ?? null} target={HOURLY_TARGET} />
+      <StudyTimerPanel
+        topicId={timer?.topicId ?? null}
+        target={{
+          minutes: Math.max(1, dailyGoalMin - minutesToday),
+          label: 'towards today’s goal',
+        }}
+      />
       {sessions?.length === 0 && (
         <EmptyState
           illustration="stopwatch"

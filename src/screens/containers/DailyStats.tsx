@@ -14,11 +14,13 @@ import { formatCompactDuration } from '../../text/duration'
 import { formatNumber } from '../../text/formatNumber'
 import { Columns } from '../../ui/Columns'
 import { IconButton } from '../../ui/IconButton'
+import { useIsNarrow } from '../../ui/useIsNarrow'
 import { useRouter } from '../useRouter'
 
 export function DailyStats(): ReactNode {
   const account = useAccount()
   const router = useRouter()
+  const isNarrow = useIsNarrow()
   const { dailyGoalMin } = useAccountState(selectProfile)
   const minutesToday = useAccountState(selectMinutesToday)
   const timer = useAccountState(selectTimer)
@@ -47,7 +49,7 @@ export function DailyStats(): ReactNode {
       />
       <StatCard
         label={`Level ${level}`}
-        value={formatNumber(totalXp)}
+        value={isNarrow ? formatNumber(totalXp) : `${formatNumber(totalXp)} XP`}
         unit={describeNextLevel(totalXp)}
         ratio={ratio}
         onPress={() => router.openTab({ screen: 'Progress', params: { section: 'analytics' } })}
