@@ -21,7 +21,7 @@ describe('ticking a Physics topic on 1 March', () => {
   it('raises XP by 10', async () => {
     await pressControl('tab', 'Home')
 
-    expect(getButton('Level 1, 10, 90 XP to level 2')).toBeOnTheScreen()
+    expect(getButton('Level 1, 10 XP, 90 XP to level 2')).toBeOnTheScreen()
   })
 })
 

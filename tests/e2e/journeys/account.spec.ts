@@ -41,7 +41,7 @@ test('signing in after "Delete my data" gives an empty app', async ({ phone }) =
   await phone.signIn()
   await phone.pressControl('Save and start')
 
-  await expect(phone.getControl('Level 1, 0, 100 XP to level 2')).toBeVisible()
+  await expect(phone.getControl('Level 1, 0 XP, 100 XP to level 2')).toBeVisible()
 })
 
 test('the account chooser opens a sample account with its history', async ({ phone }) => {

@@ -42,7 +42,7 @@ test('a revision reaches a second phone at its sign-in', async ({ phone, secondP
   await secondPhone.advanceDays(1)
   await secondPhone.signIn()
 
-  await expect(secondPhone.getControl('Level 1, 15, 85 XP to level 2')).toBeVisible()
+  await expect(secondPhone.getControl('Level 1, 15 XP, 85 XP to level 2')).toBeVisible()
 })
 
 test.describe('an open second phone', () => {
