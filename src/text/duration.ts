@@ -44,6 +44,10 @@ export function isAmbiguousDuration(text: string): boolean {
   return AMBIGUOUS_PATTERN.test(normalizeInput(text))
 }
 
+export function isTypedInMinutes(text: string): boolean {
+  return MINUTES_PATTERN.test(normalizeInput(text).toLowerCase())
+}
+
 function parseMinutes(input: string): number {
   return Number(MINUTES_PATTERN.exec(input)?.[1])
 }

@@ -16,7 +16,8 @@ describe('a duration field for the daily goal', () => {
     ['6', 'Enter between 30 and 960 minutes. For hours, type 6 h.'],
     ['6.5', 'Enter whole minutes. For hours, type 6.5 h.'],
     ['6.30 hrs', 'That can be read in two ways. Type it like 1 h 30 min.'],
-    ['45:00', 'Enter between 30 and 960 minutes. 45:00 means 45 h.'],
+    ['20 h', 'Enter between 30 min and 16 h.'],
+    ['45:00', '45:00 means 45 h. Enter between 30 min and 16 h.'],
     ['6-8 hours', 'Enter a time like 45 min or 1 h 30 min.'],
     ['', 'Enter a time like 45 min or 1 h 30 min.'],
   ])('refuses %j with its cause', async (text, message) => {

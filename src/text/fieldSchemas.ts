@@ -3,7 +3,7 @@ import type { StringSchema } from 'yup'
 
 import type { LocalDate } from '../time/localDate'
 import { cleanText } from './cleanText'
-import { formatDuration, isAmbiguousDuration, parseDuration } from './duration'
+import { formatDuration, isAmbiguousDuration, isTypedInMinutes, parseDuration } from './duration'
 import { formatNumber } from './formatNumber'
 import { parseInteger } from './parseNumber'
 
@@ -62,5 +62,9 @@ function getDurationError(text: string, { min, max }: NumberLimits): string | nu
   const message = isUnreadable ? 'Enter whole minutes.' : `Enter between ${min} and ${max} minutes.`
   if (isWithinLimits(parseDuration(`${text} h`))) return `${message} For hours, type ${text} h.`
   if (isUnreadable) return 'Enter a time like 45 min or 1 h 30 min.'
-  return text.includes(':') ? `${message} ${text} means ${formatDuration(minutes)}.` : message
+  if (isTypedInMinutes(text)) return message
+
+  const hoursMessage = `Enter between ${formatDuration(min)} and ${formatDuration(max)}.`
+  if (!text.includes(':')) return hoursMessage
+  return `${text} means ${formatDuration(minutes)}. ${hoursMessage}`
 }
