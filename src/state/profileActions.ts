@@ -28,6 +28,11 @@ export function completeOnboarding(account: Account, answers: OnboardingInput): 
   return runAction(account, () => ({ upserts: settings.map(createSettingRecord) }))
 }
 
+/** Returns a setting to its default. */
+export function resetSetting(account: Account, name: ProfileSetting['name']): Promise<boolean> {
+  return runAction(account, () => ({ deletions: [{ type: 'profile_setting', id: name }] }))
+}
+
 export function saveSetting(account: Account, setting: ProfileSetting): Promise<boolean> {
   return runAction(account, ({ state }) => {
     if (isEqual(state.profile[setting.name], setting.value)) return null

@@ -58,6 +58,28 @@ it('steps the daily goal, and the default revision limit with it', async () => {
   expect(getButton('Daily revision limit · 3 h 15 min')).toBeOnTheScreen()
 })
 
+describe('a custom revision limit', () => {
+  beforeEach(async () => {
+    await pressButton(/^Daily revision limit/)
+    await pressControl('radio', '1 h')
+    await pressButton('Save')
+    await pressButton(/^Daily goal/)
+    await pressControl('radio', '8 h')
+    await pressButton('Save')
+  })
+
+  it('does not follow the daily goal', () => {
+    expect(getButton('Daily revision limit · 1 h')).toBeOnTheScreen()
+  })
+
+  it('can be reset to half the daily goal', async () => {
+    await pressButton(/^Daily revision limit/)
+    await pressButton('Go back to half my daily goal')
+
+    expect(getButton('Daily revision limit · 4 h')).toBeOnTheScreen()
+  })
+})
+
 it('keeps 1 am on the previous date when the day starts at 4 am', async () => {
   await pressButton(/^My day starts at/)
   await pressControl('radio', '4:00 am')

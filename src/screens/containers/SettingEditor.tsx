@@ -9,8 +9,9 @@ import {
   REVISION_LIMIT_OPTIONS,
 } from '../../profile/settingOptions'
 import { useAccount, useAccountState } from '../../state/hooks'
-import { saveSetting } from '../../state/profileActions'
+import { resetSetting, saveSetting } from '../../state/profileActions'
 import { selectPlanInput, selectProfile } from '../../state/selectors'
+import { Button } from '../../ui/Button'
 import { DurationSheet } from '../../ui/sheets/DurationSheet'
 import { OptionSheet } from '../../ui/sheets/OptionSheet'
 
@@ -72,7 +73,16 @@ export function SettingEditor({
           // Saving the default unchanged would stop it from following the daily goal.
           onSave={async (value) => value === limitMinutes || saveSetting(account, { name, value })}
           onClose={onClose}
-        />
+        >
+          {profile.dailyRevisionLimitMin !== null && (
+            <Button
+              variant="tonal"
+              size="small"
+              label="Go back to half my daily goal"
+              onPress={() => resetSetting(account, name).then(onClose)}
+            />
+          )}
+        </DurationSheet>
       )
     case 'classLevel':
       return (
