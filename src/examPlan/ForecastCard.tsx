@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 
 import { formatDuration } from '../text/duration'
+import { AppText } from '../ui/AppText'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { Row } from '../ui/Row'
@@ -33,6 +34,11 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
         today={input.today}
         height={84}
       />
+      {plan.extraRevisions.length > 0 && (
+        <AppText variant="detail" color="textSecondary">
+          Later days get their extra revisions on the day.
+        </AppText>
+      )}
     </GlassCard>
   )
 }

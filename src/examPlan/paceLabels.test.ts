@@ -46,7 +46,13 @@ describe('describePace', () => {
     ['an exam tomorrow', { examDate: '2027-01-10' }, 'Revise lightly, then sleep well'],
     ['an exam today', { examDate: '2027-01-09' }, 'Your plan is complete'],
   ])('describes %s', (_, options, expectedText) => {
-    expect(describePace(createPace(options), '2027-01-09')).toBe(expectedText)
+    const text = describePace(createPace(options), '2027-01-09')
+
+    expect(text.replaceAll('\u00A0', ' ')).toBe(expectedText)
+  })
+
+  it('allows no line break inside the deadline', () => {
+    expect(describePace(createPace({}), '2027-01-09')).toContain('by\u00A01\u00A0May')
   })
 })
 

@@ -1,4 +1,5 @@
 import { formatCount } from '../text/formatNumber'
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import type { LearningPace, Pace } from './pace'
@@ -19,7 +20,7 @@ export function describePace(pace: Pace, today: LocalDate): string {
   if (isExamTomorrow) return 'Revise lightly, then sleep well'
 
   const finishDate = getOnPaceFinishDate(pace)
-  if (finishDate) return `On pace to finish by ${formatShortDate(finishDate, today)}`
+  if (finishDate) return `On pace to finish ${describeDeadline(finishDate, today)}`
   if (pace.status === 'partial') return describeCoverage(pace)
   return describeTarget(pace, today)
 }
@@ -50,8 +51,12 @@ function describeTarget(pace: LearningPace, today: LocalDate): string {
   const { remainingTopicCount, requiredTopicsPerDay, targetDate } = pace
   const period = getRatePeriod(pace)
   const topicCount = Math.ceil(requiredTopicsPerDay * period.dayCount)
-  const deadline = formatShortDate(targetDate, today)
+  const deadline = describeDeadline(targetDate, today)
   return topicCount >= remainingTopicCount
-    ? `Just ${formatCount(remainingTopicCount, 'topic')} to go by ${deadline}`
-    : `${formatCount(topicCount, 'topic')} a ${period.name} finishes by ${deadline}`
+    ? `Just ${formatCount(remainingTopicCount, 'topic')} to go ${deadline}`
+    : `${formatCount(topicCount, 'topic')} a ${period.name} finishes ${deadline}`
+}
+
+function describeDeadline(date: LocalDate, today: LocalDate): string {
+  return preventLineBreaks(`by ${formatShortDate(date, today)}`)
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { findTopic } from '../syllabus/syllabus'
 import { formatDuration } from '../text/duration'
 import { joinDetails } from '../text/joinDetails'
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatRelativeDate, formatTime } from '../time/formatDate'
 import { toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
@@ -84,7 +85,7 @@ function describeTask(
   return joinDetails([
     dueOn !== null && dueOn < today && formatRelativeDate(dueOn, today),
     dueTime !== null && formatTime(dueTime),
-    estMinutes !== null && formatDuration(estMinutes).replaceAll(' ', '\u00A0'),
+    estMinutes !== null && preventLineBreaks(formatDuration(estMinutes)),
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])

@@ -173,6 +173,12 @@ describe('an extra revision', () => {
     expect(getHeading(reason)).toBeOnTheScreen()
   })
 
+  it('adds a note that the forecast leaves out those of later days', async () => {
+    await renderRevisions(({ account }) => recordPriorStudy(account, [IMPULSE]))
+
+    expect(screen.getByText(/^Later days get their extra revisions/)).toBeOnTheScreen()
+  })
+
   it('has Done but no Snooze', async () => {
     await renderRevisions(({ account }) => recordPriorStudy(account, [IMPULSE]))
 
