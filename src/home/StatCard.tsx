@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
+import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 
@@ -11,26 +12,35 @@ interface StatCardProps {
   value: string
   unit: string
   ratio: number
+  /** What is left until the bar is full. */
+  caption: string
   /** A separate control in the top corner. */
   action?: ReactNode
   onPress(): void
 }
 
-export function StatCard({ label, value, unit, ratio, action, onPress }: StatCardProps): ReactNode {
+export function StatCard({
+  label,
+  value,
+  unit,
+  ratio,
+  caption,
+  action,
+  onPress,
+}: StatCardProps): ReactNode {
   return (
     <>
       <GlassCard
-        accessibilityLabel={`${label}, ${value}, ${unit}`}
+        accessibilityLabel={`${label}, ${value} ${unit}, ${caption}`}
         onPress={onPress}
         style={styles.card}
       >
-        <AppText variant="label" color="textSecondary">
-          {label}
-        </AppText>
-        <AppText variant="figure">{value}</AppText>
+        <View style={styles.figure}>
+          <Figure label={label} value={value} unit={unit} />
+        </View>
         <ProgressBar ratio={ratio} />
         <AppText variant="detail" color="textSecondary">
-          {unit}
+          {caption}
         </AppText>
       </GlassCard>
       {action && <View style={styles.action}>{action}</View>}
@@ -39,6 +49,7 @@ export function StatCard({ label, value, unit, ratio, action, onPress }: StatCar
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, paddingBottom: 10 },
+  card: { flexGrow: 1, gap: SPACING.xs, paddingBottom: 10 },
+  figure: { flexGrow: 1 },
   action: { position: 'absolute', top: 0, right: 0, padding: SPACING.sm + 2 },
 })

@@ -27,8 +27,9 @@ export function ProgressRing({
   children,
 }: ProgressRingProps): ReactNode {
   const { colors } = useTheme()
+  const percent = formatPercent(ratio)
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuetext={formatPercent(ratio)}>
+    <View accessible role="progressbar" aria-label={label} aria-valuetext={percent}>
       <Circle
         animated={!useReducedMotion()}
         progress={ratio}
@@ -41,8 +42,11 @@ export function ProgressRing({
       />
       <View style={[StyleSheet.absoluteFill, styles.center]}>
         {children ?? (
-          <AppText variant="labelStrong" maxFontSizeMultiplier={1.1}>
-            {formatPercent(ratio)}
+          <AppText
+            variant={percent === '100%' ? 'caption' : 'labelStrong'}
+            maxFontSizeMultiplier={1.1}
+          >
+            {percent}
           </AppText>
         )}
       </View>

@@ -60,6 +60,6 @@ describe('adding a task, logging 30 minutes and ticking a topic in flight mode',
 
 function expectChangesOnHome() {
   expect(getCheckbox('Solve 40 questions')).toBeOnTheScreen()
-  expect(getButton('Studied today, 30 min, of 6 h')).toBeOnTheScreen()
+  expect(getButton(/^Studied today, 30 min of 6 h/)).toBeOnTheScreen()
   expect(getButton('Physics, 1%')).toBeOnTheScreen()
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { completeTopics, recordPriorStudy } from '../../src/state/topicActions'
 import { TOPICS } from '../../src/syllabus/syllabus'
-import { addTask, completeTopicsOn } from '../support/arrangeAccount'
+import { addStudySession, addTask, completeTopicsOn } from '../support/arrangeAccount'
 import {
   advanceTimers,
   getButton,
@@ -60,6 +60,15 @@ it('counts Botany and Zoology together in the Biology ring', async () => {
   await renderSignedInApp({ arrange: ({ account }) => recordPriorStudy(account, botanyTopics) })
 
   expect(getButton('Biology, 50%')).toBeOnTheScreen()
+})
+
+it.each([
+  [190, 'Studied today, 3 h 10 m of 6 h, 2 h 50 m to go'],
+  [360, 'Studied today, 6 h of 6 h, Goal reached'],
+])('compares %i minutes with the daily goal', async (minutes, expectedLabel) => {
+  await renderSignedInApp({ arrange: (device) => addStudySession(device, '2027-01-09', minutes) })
+
+  expect(getButton(expectedLabel)).toBeOnTheScreen()
 })
 
 it('completes a task of today in place', async () => {

@@ -40,7 +40,7 @@ it('keeps counting while the app is closed', async () => {
 
   await pressButton('Stop timer')
 
-  expect(getButton('Studied today, 45 min, of 6 h')).toBeOnTheScreen()
+  expect(getButton(/^Studied today, 45 min of 6 h/)).toBeOnTheScreen()
 })
 
 it('leaves a pause out of the saved time', async () => {
@@ -52,7 +52,7 @@ it('leaves a pause out of the saved time', async () => {
 
   await pressButton('Stop timer')
 
-  expect(getButton('Studied today, 30 min, of 6 h')).toBeOnTheScreen()
+  expect(getButton(/^Studied today, 30 min of 6 h/)).toBeOnTheScreen()
 })
 
 it('saves one study session when Stop is tapped twice', async () => {
@@ -90,20 +90,20 @@ describe('a timer left running for 12 hours', () => {
   it('saves 10 hours once the student confirms', async () => {
     await pressButton('Save')
 
-    expect(getButton('Studied today, 10 h, of 6 h')).toBeOnTheScreen()
+    expect(getButton(/^Studied today, 10 h of 6 h/)).toBeOnTheScreen()
   })
 
   it('saves the time that the student corrects it to', async () => {
     await typeText('How long did you study?', '2 h')
     await pressButton('Save')
 
-    expect(getButton('Studied today, 2 h, of 6 h')).toBeOnTheScreen()
+    expect(getButton(/^Studied today, 2 h of 6 h/)).toBeOnTheScreen()
   })
 
   it('can be discarded', async () => {
     await pressButton('Discard this timer')
 
-    expect(getButton('Studied today, 0 min, of 6 h')).toBeOnTheScreen()
+    expect(getButton(/^Studied today, 0 min of 6 h/)).toBeOnTheScreen()
     expect(getButton('Start timer')).toBeOnTheScreen()
   })
 })

@@ -14,18 +14,17 @@ import { formatCompactDuration } from '../../text/duration'
 import { formatNumber } from '../../text/formatNumber'
 import { Columns } from '../../ui/Columns'
 import { IconButton } from '../../ui/IconButton'
-import { useIsNarrow } from '../../ui/useIsNarrow'
 import { useRouter } from '../useRouter'
 
 export function DailyStats(): ReactNode {
   const account = useAccount()
   const router = useRouter()
-  const isNarrow = useIsNarrow()
   const { dailyGoalMin } = useAccountState(selectProfile)
   const minutesToday = useAccountState(selectMinutesToday)
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
+  const remainingMinutes = dailyGoalMin - minutesToday
 
   return (
     <Columns>
@@ -34,6 +33,9 @@ export function DailyStats(): ReactNode {
         value={formatCompactDuration(minutesToday)}
         unit={`of ${formatCompactDuration(dailyGoalMin)}`}
         ratio={minutesToday / dailyGoalMin}
+        caption={
+          remainingMinutes > 0 ? `${formatCompactDuration(remainingMinutes)} to go` : 'Goal reached'
+        }
         action={
           !timer && (
             <IconButton
@@ -49,8 +51,9 @@ export function DailyStats(): ReactNode {
       />
       <StatCard
         label={`Level ${level}`}
-        value={isNarrow ? formatNumber(totalXp) : `${formatNumber(totalXp)} XP`}
-        unit={describeNextLevel(totalXp)}
+        value={formatNumber(totalXp)}
+        unit="XP"
+        caption={describeNextLevel(totalXp)}
         ratio={ratio}
         onPress={() => router.openTab({ screen: 'Progress', params: { section: 'analytics' } })}
       />

@@ -8,7 +8,7 @@ import { sumMinutes } from '../../study/studySession'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
 import { getTopic } from '../../syllabus/syllabus'
-import { formatCompactDuration, formatDuration } from '../../text/duration'
+import { formatCompactDuration } from '../../text/duration'
 import { formatRelativeDate } from '../../time/formatDate'
 import { Figure } from '../../ui/Figure'
 import { GlassCard } from '../../ui/GlassCard'
@@ -28,7 +28,7 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
           <Figure
             label="Time on this topic"
             value={formatCompactDuration(totalMinutes)}
-            unit={`of about ${formatDuration(estMinutes)}`}
+            unit={`of about ${formatCompactDuration(estMinutes)}`}
           />
           <ProgressBar ratio={totalMinutes / estMinutes} />
         </GlassCard>
