@@ -25,14 +25,14 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
       <SectionHeader title="Marks lost" />
       <Columns>
         <GlassCard>
-          <Figure label="Wrong answers" value={String(incorrect)} unit="marks" />
+          <Figure label="Incorrect" value={String(incorrect)} unit="marks" />
         </GlassCard>
         <GlassCard>
           <Figure label="Unattempted" value={String(unattempted)} unit="marks" />
         </GlassCard>
       </Columns>
       <AppText variant="detail" color="textSecondary" isCentered>
-        A wrong answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, a skipped one{' '}
+        An incorrect answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, an unattempted one{' '}
         {LOST_MARKS_PER_QUESTION.unattempted}.
       </AppText>
       <SectionHeader title="By subject" />
@@ -53,7 +53,7 @@ function renderResult(result: SubjectResult): ReactNode {
       <ProgressBar ratio={getMarksRatio(result)} tone={subjectId} />
       <Row justify="space-between" canWrap>
         <AppText variant="detail" color="textSecondary">
-          {correct} correct · {incorrect} wrong · {unattempted} unattempted
+          {correct} correct · {incorrect} incorrect · {unattempted} unattempted
         </AppText>
         {accuracy !== null && (
           <AppText variant="label" color={subjectId}>

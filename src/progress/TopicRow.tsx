@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native'
 
 import type { Topic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
-import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Checkbox } from '../ui/Checkbox'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
-import { describeDelay, describeLastReview } from './topicLabels'
+import { describeDelay, describeLastReview, describeNextRevision } from './topicLabels'
 import { getDueDate, isCompleted, isMastered, isPriorStudy } from './topicProgress'
 import type { TopicProgress } from './topicProgress'
 
@@ -33,7 +32,7 @@ export const TopicRow = memo(function TopicRow({
   const dueOn = progress && getDueDate(progress, today)
   const detail = joinDetails([
     `${topic.estMinutes} min`,
-    dueOn && dueOn > today && `Revise ${formatShortDate(dueOn, today)}`,
+    dueOn && dueOn > today && describeNextRevision(dueOn, today),
     progress && isPriorStudy(progress) && describeLastReview(progress, today),
   ])
   const openTopic = (): void => onOpen(topic)

@@ -15,6 +15,12 @@ export function describeDueDate(dueOn: LocalDate, today: LocalDate): string {
   return dayOffset === 1 ? 'tomorrow' : formatShortDate(dueOn, today)
 }
 
+/** `Revise 2 Feb` or `Revise tomorrow, 10 Jan` */
+export function describeNextRevision(dueOn: LocalDate, today: LocalDate): string {
+  const date = formatShortDate(dueOn, today)
+  return countDaysBetween(today, dueOn) === 1 ? `Revise tomorrow, ${date}` : `Revise ${date}`
+}
+
 export function describeDelay(dueOn: LocalDate, today: LocalDate): string {
   return `${formatCount(countDaysBetween(dueOn, today), 'day')} late`
 }
@@ -39,7 +45,7 @@ export function describeTopics(topics: Topic[]): string {
 
 /** `Completed · +10 XP · revise tomorrow`. The date appears only when all `events` share it. */
 export function describeOutcome(summary: string, xp: number, events: TopicEvent[]): string {
-  return joinDetails([summary, xp > 0 && `+${xp} XP`, describeNextReview(events)])
+  return joinDetails([summary, xp > 0 && `+${xp} XP`, describeSharedDueDate(events)])
 }
 
 export function describeTopicStatus(progress: TopicProgress | undefined): string {
@@ -48,7 +54,7 @@ export function describeTopicStatus(progress: TopicProgress | undefined): string
   return isPriorStudy(progress) ? 'Studied earlier' : 'Completed'
 }
 
-function describeNextReview(events: TopicEvent[]): string | null {
+function describeSharedDueDate(events: TopicEvent[]): string | null {
   const [event] = events
   if (!event?.nextReviewOn) return null
   if (events.some(({ nextReviewOn }) => nextReviewOn !== event.nextReviewOn)) return null

@@ -15,7 +15,7 @@ describe('ticking a Physics topic on 1 March', () => {
 
   it('shows it completed, with its next revision on 2 March', () => {
     expect(getCheckbox('Impulse')).toBeChecked()
-    expect(getButton(/^Impulse.*Revise 2 Mar/)).toBeOnTheScreen()
+    expect(getButton(/^Impulse.*Revise tomorrow, 2 Mar/)).toBeOnTheScreen()
   })
 
   it('raises XP by 10', async () => {

@@ -57,7 +57,7 @@ describe('Revision intervals', () => {
     await pressControl('checkbox', 'Pulleys and connected bodies')
 
     expect(getButton(/^Pulleys.*Revise 11 Jan/)).toBeOnTheScreen()
-    expect(getButton(/^Impulse.*Revise 10 Jan/)).toBeOnTheScreen()
+    expect(getButton(/^Impulse.*Revise tomorrow, 10 Jan/)).toBeOnTheScreen()
   })
 
   it('returns to 1-7-30 when Premium lapses', async () => {
