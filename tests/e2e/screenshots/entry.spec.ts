@@ -1,3 +1,4 @@
+import { saveSetting } from '../../../src/state/profileActions'
 import { screenshotTest as test } from '../support/fixtures'
 
 test('sign-in, restore and onboarding', async ({ page, phone, captureScreen }) => {
@@ -36,6 +37,29 @@ test('a database that does not open', async ({ page, phone, captureScreen }) => 
   await phone.signIn()
   await phone.getControl('Retry').waitFor()
   await captureScreen('storage-error')
+  await phone.pressControl('Start again from my backup')
+  await captureScreen('storage-replace-sheet')
+})
+
+test('a screen that throws', async ({ page, phone, captureScreen }) => {
+  await phone.openAccount()
+  await page.evaluate(() => {
+    smaran.adSlot.loadAd = () => {
+      throw new Error('ad slot crashed')
+    }
+  })
+  await phone.openTab('Syllabus')
+  await phone.getControl('Retry').waitFor()
+  await captureScreen('render-error')
+})
+
+test('a long account name', async ({ phone, captureScreen }) => {
+  const value = 'Longfirstnameofaspirant Secondname Familyname'
+  await phone.openAccount((account) => saveSetting(account, { name: 'displayName', value }))
+  await captureScreen('home-long-name')
+  await phone.pressControl('Settings')
+  await phone.setOnline(false)
+  await captureScreen('settings-long-name-offline')
 })
 
 test('an account with nothing recorded', async ({ phone, captureScreen }) => {

@@ -17,6 +17,12 @@ test('home and the exam plan', async ({ phone, captureScreen }) => {
   await phone.closeSheet()
   await phone.pressControl(/Part test 7/)
   await captureScreen('upcoming-test')
+  await phone.pressControl('Back')
+  await phone.pressControl('Daily revision limit')
+  await phone.pressControl('2 h', 'radio')
+  await phone.closeSheet('Save')
+  await phone.pressControl('Daily revision limit')
+  await captureScreen('revision-limit-sheet-custom')
 })
 
 test('revisions', async ({ page, phone, captureScreen }) => {

@@ -27,6 +27,7 @@ test('mock tests', async ({ phone, captureScreen }) => {
   await phone.fillField('Total score', '498')
   await phone.fillField('Percentile (optional)', '91.2345678')
   await phone.closeSheet('Save test')
+  await phone.waitForSnackbarTimeout()
   await phone.pressControl(/^All India/)
   await captureScreen('mock-test-long-name')
   await phone.pressControl('Back')

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../../src/theme/scales'
 
 const OUTPUT_DIRECTORY = 'screenshots'
-const MAX_FULL_HEIGHT = 2000
+const MAX_FULL_HEIGHT = 3000
 
 // Light comes last, so that a test continues in it.
 const COLOR_SCHEMES = ['dark', 'light'] as const

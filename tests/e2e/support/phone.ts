@@ -76,6 +76,11 @@ export class Phone {
     await this.page.getByRole('dialog').waitFor({ state: 'detached' })
   }
 
+  async waitForSnackbarTimeout() {
+    await this.getControl('Undo').waitFor()
+    await this.getControl('Undo').waitFor({ state: 'detached' })
+  }
+
   /** Drags a row horizontally by `distance` pixels and keeps holding it. */
   async dragRow(name: RegExp, distance: number) {
     const row = this.getControl(name)
