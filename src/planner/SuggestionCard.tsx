@@ -8,6 +8,7 @@ import { DotLabel } from '../ui/DotLabel'
 import { GlassCard } from '../ui/GlassCard'
 import { IconButton } from '../ui/IconButton'
 import { Row } from '../ui/Row'
+import { useIsLargeText } from '../ui/useIsNarrow'
 import { getSuggestionMinutes } from './suggestions'
 import type { Suggestion } from './suggestions'
 
@@ -28,6 +29,7 @@ export function SuggestionCard({
 }: SuggestionCardProps): ReactNode {
   const { topic } = suggestion
   const { width, fontScale } = useWindowDimensions()
+  const isLargeText = useIsLargeText()
   return (
     <GlassCard style={{ width: Math.min(CARD_WIDTH * fontScale, width * 0.85) }}>
       <Row justify="space-between">
@@ -40,8 +42,8 @@ export function SuggestionCard({
           onPress={onDismiss}
         />
       </Row>
-      <Row>
-        <View style={styles.text}>
+      <Row canWrap={isLargeText}>
+        <View style={isLargeText ? styles.stackedText : styles.text}>
           <AppText variant="rowTitle">{topic.title}</AppText>
           <AppText variant="detail" color="textSecondary">
             {getSuggestionMinutes(suggestion)} min
@@ -77,4 +79,5 @@ function describeReason({ kind, topic }: Suggestion): string {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
+  stackedText: { width: '100%' },
 })

@@ -62,8 +62,8 @@ export function TaskSheet({
         form={form}
         name="title"
         label="Title"
-        placeholder="e.g. Solve 40 Optics questions"
-
+        placeholder="e.g. Optics MCQs"
+        multiline
         nextName="estimate"
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />

@@ -18,7 +18,7 @@ import { IconButton } from '../ui/IconButton'
 import { Logo } from '../ui/Logo'
 import { Row } from '../ui/Row'
 import { Screen } from '../ui/Screen'
-import { useIsNarrow } from '../ui/useIsNarrow'
+import { useIsLargeText, useIsNarrow } from '../ui/useIsNarrow'
 import { LegalLink } from './containers/LegalLink'
 import { useRouter } from './useRouter'
 
@@ -26,6 +26,7 @@ export function PaywallScreen(): ReactNode {
   const account = useAccount()
   const router = useRouter()
   const isNarrow = useIsNarrow()
+  const isLargeText = useIsLargeText()
   const isPremium = useAccountState(selectIsPremium)
   const isOnline = useAccountState((state) => state.isOnline)
   const { premiumExpiresAt, unverifiedReceipt } = useAccountState((state) => state.localState)
@@ -38,7 +39,7 @@ export function PaywallScreen(): ReactNode {
           <Callout
             isAnnounced
             icon="checkmark-circle"
-            message={`Active until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. You can manage it in Google Play or the App Store.`}
+            message={`Active until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. You can manage it in the store where you bought it.`}
           />
           <Button label="Continue" onPress={router.goBack} />
         </>
@@ -60,7 +61,7 @@ export function PaywallScreen(): ReactNode {
   return (
     <Screen
       actions={<IconButton icon="close" label="Close" onPress={router.goBack} />}
-      footer={footer}
+      footer={!isLargeText && footer}
     >
       <HeroCard style={styles.hero}>
         {!isNarrow && <Logo size={52} />}
@@ -72,6 +73,7 @@ export function PaywallScreen(): ReactNode {
         </AppText>
       </HeroCard>
       <BenefitList />
+      {isLargeText && footer}
     </Screen>
   )
 }

@@ -11,6 +11,7 @@ import { HeroCard } from '../ui/HeroCard'
 import { IconButton } from '../ui/IconButton'
 import { modalCountStore } from '../ui/sheets/modalCount'
 import { Touchable } from '../ui/Touchable'
+import { useIsLargeText } from '../ui/useIsNarrow'
 import { getStudyTitle } from './studyTitle'
 import { MAX_ELAPSED_MS } from './timer'
 import type { StudyTimer } from './timer'
@@ -35,6 +36,7 @@ export function TimerBar({
   onStop,
 }: TimerBarProps): ReactNode {
   const { floatingShadow } = useTheme()
+  const isLargeText = useIsLargeText()
   const elapsedMs = useElapsedMs(timer, clock)
   const isCapped = elapsedMs === MAX_ELAPSED_MS
   const isPaused = timer.runningSince === null
@@ -53,9 +55,11 @@ export function TimerBar({
         <AppText variant="heading" color="onHero" style={styles.time}>
           {formatStopwatch(elapsedMs)}
         </AppText>
-        <AppText color="onHero" numberOfLines={1}>
-          {isPaused ? `Paused · ${title}` : title}
-        </AppText>
+        {!isLargeText && (
+          <AppText color="onHero" numberOfLines={1}>
+            {isPaused ? `Paused · ${title}` : title}
+          </AppText>
+        )}
       </Touchable>
       <IconButton
         icon={isPaused ? 'play' : 'pause'}

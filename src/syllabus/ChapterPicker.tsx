@@ -11,6 +11,7 @@ import { Icon } from '../ui/Icon'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 import { SegmentedControl } from '../ui/SegmentedControl'
+import { useIsLargeText } from '../ui/useIsNarrow'
 import { CHAPTERS, CLASS_OPTIONS, SUBJECT_IDS, SUBJECT_NAMES } from './syllabus'
 import type { Chapter, SubjectId } from './syllabus'
 
@@ -31,6 +32,7 @@ export function ChapterPicker({
   getChapterDetail,
   onChange,
 }: ChapterPickerProps): ReactNode {
+  const isLargeText = useIsLargeText()
   const [classLevel, setClassLevel] = useState(11)
   const [expandedSubjectId, setExpandedSubjectId] = useState<SubjectId | null>(null)
   const classChapters = CHAPTERS.filter((chapter) => chapter.classLevel === classLevel)
@@ -72,7 +74,7 @@ export function ChapterPicker({
           onPress={() => setExpandedSubjectId(isExpanded ? null : subjectId)}
         />
         {isExpanded && (
-          <View style={styles.chapters}>
+          <View style={!isLargeText && styles.indent}>
             <DividedList>
               {chapters.map((chapter) => (
                 <CheckboxRow
@@ -111,5 +113,5 @@ export function ChapterPicker({
 }
 
 const styles = StyleSheet.create({
-  chapters: { paddingLeft: 36 },
+  indent: { paddingLeft: 36 },
 })

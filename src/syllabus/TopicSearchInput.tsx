@@ -16,7 +16,7 @@ export function TopicSearchInput({
   return (
     <Input
       aria-label="Search topics"
-      placeholder="Topic, chapter or keyword"
+      placeholder="Topic or chapter"
       value={query}
       maxLength={100}
       autoFocus

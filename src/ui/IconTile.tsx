@@ -8,6 +8,7 @@ import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import type { IconName } from './Icon'
+import { useIsLargeText } from './useIsNarrow'
 
 interface IconTileProps {
   icon?: IconName
@@ -17,6 +18,7 @@ interface IconTileProps {
   size?: 'medium' | 'large'
 }
 
+/** A medium tile only decorates the text beside it, so it gives up its width to large text. */
 export function IconTile({
   icon,
   text,
@@ -24,6 +26,8 @@ export function IconTile({
   size = 'medium',
 }: IconTileProps): ReactNode {
   const backgroundColor = getTint(useTheme(), tone)
+  const isLargeText = useIsLargeText()
+  if (isLargeText && size === 'medium') return null
   return (
     <View aria-hidden style={[styles.tile, styles[size], { backgroundColor }]}>
       {icon ? (

@@ -6,7 +6,7 @@ import type { Tone } from '../theme/themes'
 import { AppText } from './AppText'
 import { ProgressBar } from './ProgressBar'
 import { Row } from './Row'
-import { LARGE_TEXT_WIDTH, useIsNarrow } from './useIsNarrow'
+import { useIsLargeText } from './useIsNarrow'
 
 const LABEL_WIDTH = 76
 const PERCENT_WIDTH = 40
@@ -22,7 +22,7 @@ interface MeterRowProps {
 export function MeterRow({ label, ratio, value, tone }: MeterRowProps): ReactNode {
   const { fontScale } = useWindowDimensions()
   const valueText = value ?? formatPercent(ratio)
-  const isStacked = useIsNarrow(LARGE_TEXT_WIDTH)
+  const isStacked = useIsLargeText()
   const labelColumnStyle = { minWidth: LABEL_WIDTH * fontScale }
   const valueColumnStyle = { minWidth: (value ? LABEL_WIDTH : PERCENT_WIDTH) * fontScale }
   const bar = <ProgressBar ratio={ratio} tone={tone} />

@@ -10,3 +10,7 @@ export function useIsNarrow(minWidth = DEFAULT_MIN_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions()
   return width / fontScale < minWidth
 }
+
+export function useIsLargeText(): boolean {
+  return useIsNarrow(LARGE_TEXT_WIDTH)
+}

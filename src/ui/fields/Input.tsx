@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ComponentProps, ReactNode } from 'react'
 import { StyleSheet, TextInput } from 'react-native'
 
-import { TEXT_STYLES } from '../../theme/scales'
+import { SPACING, TEXT_STYLES } from '../../theme/scales'
 import { useTheme } from '../../theme/useTheme'
 import { useInputBoxStyle } from './useInputBoxStyle'
 
@@ -22,7 +22,13 @@ export function Input({ hasError = false, style, ...props }: InputProps): ReactN
       maxFontSizeMultiplier={2}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
-      style={[boxStyle, styles.input, { color: colors.text }, style]}
+      style={[
+        boxStyle,
+        styles.input,
+        props.multiline && styles.multiline,
+        { color: colors.text },
+        style,
+      ]}
       {...props}
     />
   )
@@ -30,4 +36,5 @@ export function Input({ hasError = false, style, ...props }: InputProps): ReactN
 
 const styles = StyleSheet.create({
   input: { fontFamily: TEXT_STYLES.paragraph.fontFamily, fontSize: TEXT_STYLES.paragraph.fontSize },
+  multiline: { paddingVertical: SPACING.md },
 })
