@@ -8,6 +8,7 @@ import { BottomSpacer } from './BottomSpacer'
 import { ScreenFrame } from './ScreenFrame'
 import type { ScreenHeaderProps } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
+import { useScrollDivider } from './useScrollDivider'
 
 // Leaves room for a floating button.
 const END_CLEARANCE = 72
@@ -36,6 +37,7 @@ export function ListScreen<Item>({
   ...headerProps
 }: ListScreenProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh)
+  const dividerProps = useScrollDivider()
   return (
     <ScreenFrame {...headerProps}>
       <Animated.FlatList
@@ -55,6 +57,7 @@ export function ListScreen<Item>({
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
+        {...dividerProps}
       />
       {overlay}
     </ScreenFrame>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SPACING } from '../theme/scales'
 import { useTheme } from '../theme/useTheme'
 import { createErrorScroller, ErrorScrollerContext } from './errorScroller'
+import { useScrollDivider } from './useScrollDivider'
 
 // Leaves room for a field's error message above the keyboard.
 const FIELD_CLEARANCE = 56
@@ -32,6 +33,7 @@ export function ScrollArea({
   const [footerHeight, setFooterHeight] = useState(0)
   const [errorScroller] = useState(createErrorScroller)
   const { setScrollView, setContentView } = errorScroller
+  const dividerProps = useScrollDivider()
   return (
     <ErrorScrollerContext value={errorScroller}>
       <KeyboardAwareScrollView
@@ -40,6 +42,7 @@ export function ScrollArea({
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        {...dividerProps}
       >
         <View ref={setContentView} style={styles.content}>
           {children}
