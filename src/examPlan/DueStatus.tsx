@@ -37,7 +37,7 @@ export function DueStatus({ input, plan, onOpenSyllabus }: DueStatusProps): Reac
       title={hasProgress ? title : 'Your revisions will appear here'}
       message={
         hasProgress
-          ? 'Learn a new topic, or take a break.'
+          ? 'Study a chapter, or take a break.'
           : 'Tick a topic, and it comes back before you forget it.'
       }
       action={<Button icon="library-outline" label="Open syllabus" onPress={onOpenSyllabus} />}

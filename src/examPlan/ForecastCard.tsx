@@ -36,7 +36,7 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
       />
       {plan.extraRevisions.length > 0 && (
         <AppText variant="detail" color="textSecondary">
-          Later days get their extra revisions on the day.
+          Extra revisions are added on the day itself.
         </AppText>
       )}
     </GlassCard>

@@ -8,6 +8,7 @@ import { countDaysBetween } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { HeroCard } from '../ui/HeroCard'
 import { Row } from '../ui/Row'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import { FINAL_ROUND_DAYS } from './finalRound'
 import type { Pace } from './pace'
 import { describePace, describePaceBasis } from './paceLabels'
@@ -30,6 +31,7 @@ export function PaceCard({
     },
     { name: 'Final round', dayCount: finalRoundDayCount },
   ].filter((phase) => phase.dayCount > 0)
+  const separator = useIsNarrow() && phases.length > 1 ? '\n' : ' · '
 
   return (
     <HeroCard>
@@ -55,10 +57,15 @@ export function PaceCard({
           ))}
         </Row>
       )}
-      <Row justify="space-between" canWrap>
-        {phases.map((phase) => (
-          <AppText key={phase.name} variant="detail" color="onHero">
-            {phase.name} · {formatCount(phase.dayCount, 'day')}
+      <Row justify="space-between">
+        {phases.map((phase, index) => (
+          <AppText
+            key={phase.name}
+            variant="detail"
+            color="onHero"
+            style={index > 0 && styles.endLabel}
+          >
+            {phase.name + separator + formatCount(phase.dayCount, 'day')}
           </AppText>
         ))}
       </Row>
@@ -68,4 +75,5 @@ export function PaceCard({
 
 const styles = StyleSheet.create({
   phase: { minWidth: 10, height: 10, marginTop: SPACING.xs, borderRadius: RADII.full },
+  endLabel: { textAlign: 'right' },
 })

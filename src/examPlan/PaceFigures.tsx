@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native'
 
 import { formatNumber, pluralize } from '../text/formatNumber'
 import { AppText } from '../ui/AppText'
-import { Callout } from '../ui/Callout'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
@@ -19,37 +18,34 @@ export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
   }
 
   return (
-    <>
-      <Columns>
-        <GlassCard style={styles.card}>
-          <Figure
-            label={pace.status === 'partial' ? 'You have time for' : 'You need'}
-            {...describeRate(requiredRate)}
-          />
-        </GlassCard>
-        <GlassCard style={styles.card}>
-          {pace.actualTopicsPerDay === null ? (
-            <AppText variant="detail" color="textSecondary">
-              Your pace shows after a week of new topics.
-            </AppText>
-          ) : (
-            <Figure
-              label="You are doing"
-              {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
-            />
-          )}
-        </GlassCard>
-      </Columns>
-      {pace.status === 'partial' && (
-        <Callout
-          icon="bulb-outline"
-          message="Every topic you finish earns marks. If you covered some chapters before, mark them as already studied."
+    <Columns>
+      <GlassCard style={styles.card}>
+        <Figure
+          label={pace.status === 'partial' ? 'You have time for' : 'You need'}
+          {...describeRate(requiredRate)}
         />
-      )}
-    </>
+      </GlassCard>
+      <GlassCard style={styles.card}>
+        {pace.actualTopicsPerDay === null ? (
+          <>
+            <AppText variant="label" color="textSecondary">
+              Your pace
+            </AppText>
+            <AppText variant="detail" color="textSecondary">
+              Shows after a week of new topics
+            </AppText>
+          </>
+        ) : (
+          <Figure
+            label="You are doing"
+            {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
+          />
+        )}
+      </GlassCard>
+    </Columns>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 1, gap: 2 },
 })

@@ -39,7 +39,7 @@ export function CountdownCard({
   const hasPassed = dayCount < 0
   const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
 
-  const nextStep = (
+  const nextStep = dayCount !== 0 && (
     <Row>
       {dayCount > 0 && (
         <Chip
@@ -60,7 +60,7 @@ export function CountdownCard({
     </Row>
   )
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={nextStep && styles.cardWithChip}>
       <Row>
         <View style={styles.countdown}>
           <Touchable onPress={hasPassed ? onChangeExamDate : onOpenExamPlan}>
@@ -110,7 +110,7 @@ export function CountdownCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingBottom: SPACING.md },
+  cardWithChip: { gap: SPACING.xs, paddingBottom: SPACING.md },
   countdown: { flex: 1, gap: SPACING.xs },
   figure: { alignItems: 'baseline' },
 })

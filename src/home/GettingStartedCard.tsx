@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
+import { PriorStudyRow } from './PriorStudyRow'
 
 interface GettingStartedCardProps {
   onOpenSyllabus(): void
@@ -22,13 +23,7 @@ export function GettingStartedCard({
         hasChevron
         onPress={onOpenSyllabus}
       />
-      <ListRow
-        leading={<IconTile icon="checkmark-done" />}
-        title="Already studied some chapters?"
-        detail="Add them all at once"
-        hasChevron
-        onPress={onOpenPriorStudy}
-      />
+      <PriorStudyRow onPress={onOpenPriorStudy} />
     </ListCard>
   )
 }

@@ -7,11 +7,13 @@ import { PaceCard } from '../examPlan/PaceCard'
 import { PaceFigures } from '../examPlan/PaceFigures'
 import { ShortfallCard } from '../examPlan/ShortfallCard'
 import { GettingStartedCard } from '../home/GettingStartedCard'
+import { PriorStudyRow } from '../home/PriorStudyRow'
 import { useAccount, useAccountState } from '../state/hooks'
 import { saveSetting } from '../state/profileActions'
 import { selectPace, selectPlanInput } from '../state/selectors'
 import { formatRelativeDate } from '../time/formatDate'
 import { Button } from '../ui/Button'
+import { Callout } from '../ui/Callout'
 import { EmptyState } from '../ui/EmptyState'
 import { IconButton } from '../ui/IconButton'
 import { IconTile } from '../ui/IconTile'
@@ -32,6 +34,7 @@ export function ExamPlanScreen(): ReactNode {
   const { today, examDate, completedTopics } = input
   const finalRoundStartDate = getFinalRoundStartDate(examDate)
   const shortfall = findRoundShortfall(input)
+  const openPriorStudy = (): void => router.navigate('PriorStudy')
 
   return (
     <Screen
@@ -69,12 +72,23 @@ export function ExamPlanScreen(): ReactNode {
         <PaceCard pace={pace} input={input} />
       )}
       {'targetDate' in pace && <PaceFigures pace={pace} />}
+      {pace.status === 'partial' && (
+        <Callout
+          icon="bulb-outline"
+          message="You need not finish everything. Every topic earns marks."
+        />
+      )}
+      {pace.status === 'partial' && completedTopics.length > 0 && (
+        <ListCard>
+          <PriorStudyRow onPress={openPriorStudy} />
+        </ListCard>
+      )}
       {completedTopics.length > 0 ? (
         <CoverageCard input={input} />
       ) : (
         <GettingStartedCard
           onOpenSyllabus={() => router.openTab({ screen: 'Syllabus' })}
-          onOpenPriorStudy={() => router.navigate('PriorStudy')}
+          onOpenPriorStudy={openPriorStudy}
         />
       )}
       {shortfall && (

@@ -176,7 +176,7 @@ describe('an extra revision', () => {
   it('adds a note that the forecast leaves out those of later days', async () => {
     await renderRevisions(({ account }) => recordPriorStudy(account, [IMPULSE]))
 
-    expect(screen.getByText(/^Later days get their extra revisions/)).toBeOnTheScreen()
+    expect(screen.getByText(/^Extra revisions are added on the day/)).toBeOnTheScreen()
   })
 
   it('has Done but no Snooze', async () => {

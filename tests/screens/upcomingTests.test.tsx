@@ -17,7 +17,7 @@ describe('adding an upcoming test', () => {
   beforeEach(async () => {
     await renderSignedInApp()
     await pressButton(/days to go/)
-    await pressButton('Add upcoming test')
+    await pressButton(/^Add upcoming test/)
     await typeText('Name', 'Part test 2')
   })
 

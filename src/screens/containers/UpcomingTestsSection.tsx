@@ -18,15 +18,19 @@ export function UpcomingTestsSection(): ReactNode {
     <>
       <SectionHeader
         title="Coming up"
-        action={<TextButton label="Add upcoming test" onPress={() => setIsAdding(true)} />}
+        action={
+          tests.length > 0 && (
+            <TextButton label="Add upcoming test" onPress={() => setIsAdding(true)} />
+          )
+        }
       />
       <UpcomingTestList tests={tests} />
       {tests.length === 0 && (
         <ListCard>
           <ListRow
             leading={<IconTile icon="document-text-outline" />}
-            title="Have a test coming?"
-            detail="Add it, and its chapters are revised first"
+            title="Add upcoming test"
+            detail="Its chapters are revised first"
             hasChevron
             onPress={() => setIsAdding(true)}
           />
