@@ -19,12 +19,25 @@ import type { MockTestValues } from './mockTestForm'
 export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
   const formState = useFormState({ control: form.control })
   const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
-  const labelStyle = useIsNarrow() ? styles.stackedLabel : styles.label
+  const isNarrow = useIsNarrow()
+  const labelStyle = isNarrow ? styles.stackedLabel : styles.label
   const subjectIds = listVisibleSubjectIds(answerCounts)
   const fieldNames = subjectIds.flatMap((id) =>
     ANSWER_KINDS.map((kind) => `answerCounts.${id}.${kind}` as const),
   )
   const error = fieldNames.map((name) => form.getFieldState(name, formState).error).find(Boolean)
+  const columnLabels = ANSWER_KINDS.map((kind) => (
+    <AppText
+      key={kind}
+      variant="label"
+      color="textSecondary"
+      isCentered
+      maxFontSizeMultiplier={1.15}
+      style={styles.cell}
+    >
+      {capitalize(kind)}
+    </AppText>
+  ))
 
   return (
     <View style={styles.grid}>
@@ -32,23 +45,13 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
         <AppText variant="label" color="textSecondary" style={labelStyle}>
           Answers (optional)
         </AppText>
-        {ANSWER_KINDS.map((kind) => (
-          <AppText
-            key={kind}
-            variant="label"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={1.15}
-            style={styles.cell}
-          >
-            {capitalize(kind)}
-          </AppText>
-        ))}
+        {!isNarrow && columnLabels}
       </Row>
       {subjectIds.map((subjectId) => (
         <Row key={subjectId} canWrap>
           <View style={labelStyle}>
             <DotLabel tone={subjectId} label={SUBJECT_NAMES[subjectId]} />
+            {isNarrow && <Row aria-hidden>{columnLabels}</Row>}
           </View>
           {ANSWER_KINDS.map((kind) => {
             const name = `answerCounts.${subjectId}.${kind}` as const
@@ -88,6 +91,6 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
 const styles = StyleSheet.create({
   grid: { gap: 10 },
   label: { width: 88 },
-  stackedLabel: { width: '100%', marginBottom: SPACING.xs },
+  stackedLabel: { width: '100%', gap: SPACING.xs },
   cell: { flex: 1, minWidth: 0, paddingHorizontal: 0, textAlign: 'center' },
 })

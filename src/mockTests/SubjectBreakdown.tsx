@@ -32,8 +32,8 @@ export function SubjectBreakdown({ results }: { results: SubjectResult[] }): Rea
         </GlassCard>
       </Columns>
       <AppText variant="detail" color="textSecondary" isCentered>
-        An incorrect answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, an unattempted one{' '}
-        {LOST_MARKS_PER_QUESTION.unattempted}.
+        An incorrect answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, and an unattempted
+        question {LOST_MARKS_PER_QUESTION.unattempted}.
       </AppText>
       <SectionHeader title="By subject" />
       {results.map(renderResult)}

@@ -63,7 +63,7 @@ it('accepts a score that differs from the total of the answer counts', () => {
 })
 
 it.each([
-  [{ score: '720', maxScore: '700' }, { score: "Score can't be more than the maximum of 700." }],
+  [{ score: '720', maxScore: '700' }, { score: 'Score can’t be more than the maximum of 700.' }],
   [{ maxScore: '0' }, { maxScore: 'Enter a whole number between 1 and 2,000.' }],
   [{ maxScore: '2001' }, { maxScore: 'Enter a whole number between 1 and 2,000.' }],
   [{ percentile: '101' }, { percentile: 'Enter a percentile between 0 and 100, like 94.2.' }],

@@ -15,7 +15,7 @@ describe('the score', () => {
   })
 
   it.each([
-    ['721', "Score can't be more than the maximum of 720."],
+    ['721', 'Score can’t be more than the maximum of 720.'],
     ['148/180', 'This score is out of 180, but the maximum is 720.'],
     ['76%', 'Enter your marks, not a percentage.'],
   ])('refuses %j with its cause', (text, expected) => {

@@ -21,7 +21,7 @@ export function getScoreError(text: string, maxScore: number): string | null {
     return `This score is out of ${denominator}, but the maximum is ${maxScore}.`
   }
   if (text.includes('%')) return 'Enter your marks, not a percentage.'
-  if (score > maxScore) return `Score can't be more than the maximum of ${maxScore}.`
+  if (score > maxScore) return `Score can’t be more than the maximum of ${maxScore}.`
   return score >= 0 ? null : `Enter a whole number between 0 and ${maxScore}.`
 }
 

@@ -5,7 +5,7 @@ import { findTopic } from '../syllabus/syllabus'
 import { formatDuration } from '../text/duration'
 import { joinDetails } from '../text/joinDetails'
 import { preventLineBreaks } from '../text/preventLineBreaks'
-import { formatRelativeDate, formatTime } from '../time/formatDate'
+import { formatShortDate, formatTime } from '../time/formatDate'
 import { toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { Checkbox } from '../ui/Checkbox'
@@ -83,7 +83,7 @@ function describeTask(
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
-    dueOn !== null && dueOn < today && formatRelativeDate(dueOn, today),
+    dueOn !== null && dueOn < today && `Was due ${formatShortDate(dueOn, today)}`,
     dueTime !== null && formatTime(dueTime),
     estMinutes !== null && preventLineBreaks(formatDuration(estMinutes)),
     priority === 'low' && 'Low priority',

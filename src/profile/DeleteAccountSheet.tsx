@@ -87,7 +87,7 @@ export function DeleteAccountSheet({
         <Callout
           tone="warning"
           icon="card-outline"
-          message="Your Premium subscription keeps billing until you cancel it in Google Play or the App Store."
+          message="Your Premium subscription keeps billing until you cancel it in the store where you bought it."
         />
       )}
     </Sheet>

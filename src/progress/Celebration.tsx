@@ -27,7 +27,7 @@ export function Celebration({
   onEnd(): void
 }): ReactNode {
   const { floatingShadow } = useTheme()
-  const top = useSafeAreaInsets().top + SPACING.sm
+  const { top } = useSafeAreaInsets()
   const { icon, title, message } = describeMilestone(milestone)
   useAnnouncement(title)
   useTimeout(onEnd, VISIBLE_MS, milestone)
@@ -39,16 +39,18 @@ export function Celebration({
       exiting={FADE_OUT}
       style={[styles.banner, { top, boxShadow: floatingShadow }]}
     >
-      <HeroCard>
-        <Row gap="lg">
+      <HeroCard style={styles.card}>
+        <Row gap="md">
           <Animated.View entering={ZOOM_IN}>
-            <Icon name={icon} size={36} color="onHero" />
+            <Icon name={icon} size={28} color="onHero" />
           </Animated.View>
           <View style={styles.text}>
-            <AppText variant="title" color="onHero">
+            <AppText variant="heading" color="onHero">
               {title}
             </AppText>
-            <AppText color="onHero">{message}</AppText>
+            <AppText variant="detail" color="onHero">
+              {message}
+            </AppText>
           </View>
         </Row>
       </HeroCard>
@@ -87,5 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     pointerEvents: 'none',
   },
+  // As tall as the header that it covers.
+  card: { paddingVertical: SPACING.sm },
   text: { flex: 1 },
 })

@@ -20,7 +20,7 @@ export function PermissionBanner({ permission, onEnable }: PermissionBannerProps
         title="Reminders are off"
         detail={
           isDenied
-            ? 'Allow notifications for Smaran in your phone’s settings.'
+            ? 'Allow notifications in your phone’s settings.'
             : 'Allow notifications to hear when revisions are due.'
         }
         minInlineWidth={WIDE_LAYOUT_MIN_WIDTH}

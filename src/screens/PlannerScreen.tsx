@@ -53,7 +53,7 @@ export function PlannerScreen(): ReactNode {
         <EmptyState
           illustration="tasks"
           title="No tasks — add one or take a suggestion"
-          message="Keep homework, question practice and reading in one list."
+          message="Keep your day in one list."
         />
       )}
     </ListScreen>

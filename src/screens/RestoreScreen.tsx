@@ -21,7 +21,7 @@ export function RestoreScreen(): ReactNode {
   if (isDisconnected && !isReceiving) {
     return (
       <StatusScreen
-        illustration="warning"
+        illustration="cloudWarning"
         title="Your backup has not arrived yet"
         message="Check your connection. We will carry on from where we stopped."
         action={

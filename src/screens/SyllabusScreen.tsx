@@ -67,14 +67,14 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
         subjectId={subjectId}
         completion={getCompletion(progressByTopicId, topics)}
       />
-      <Row justify="space-between" canWrap style={styles.filters}>
+      <Row gap="xs" justify="space-between" canWrap style={styles.filters}>
         <ChipGroup
           label="Class"
           options={FILTER_OPTIONS}
           value={classFilter}
           onChange={setClassFilter}
         />
-        <TextButton label="Already studied…" onPress={() => router.navigate('PriorStudy')} />
+        <TextButton label="Already studied" onPress={() => router.navigate('PriorStudy')} />
       </Row>
       {sections.map(({ label, chapters }) => (
         <Fragment key={subjectId + label}>

@@ -56,6 +56,7 @@ const LIGHT_COLORS = {
   onInverseSurface: '#FFFFFF',
   accent: '#066A51',
   danger: '#B3261E',
+  dangerTint: '#B3261E1A',
   warning: '#8A5200',
   physics: '#285DC4',
   chemistry: '#7445D1',
@@ -99,6 +100,8 @@ export const DARK_THEME: Theme = {
     onInverseSurface: '#10302A',
     accent: '#52DEB0',
     danger: '#FFA69E',
+    // A tint of the pale red would mix with the green surfaces into the warning's brown.
+    dangerTint: '#FF2D4629',
     warning: '#FFB95E',
     physics: '#9AC0FF',
     chemistry: '#CBB3FF',
@@ -110,7 +113,7 @@ export const DARK_THEME: Theme = {
 }
 
 export function getTint(theme: Theme, tone: Tone): string {
-  return theme.colors[tone] + TINT_HEX_ALPHA
+  return tone === 'danger' ? theme.colors.dangerTint : theme.colors[tone] + TINT_HEX_ALPHA
 }
 
 /** For content on an opaque surface, where a card's pale border would be invisible. */

@@ -5,6 +5,7 @@ import { SPACING } from '../theme/scales'
 import { Chip } from './Chip'
 import { Row } from './Row'
 import type { SelectionProps } from './selection'
+import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from './useIsNarrow'
 
 interface ChipGroupProps<Value> extends SelectionProps<Value> {
   variant?: 'glass' | 'tonal'
@@ -17,8 +18,16 @@ export function ChipGroup<Value>({
   variant,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
+  const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
   return (
-    <Row role="radiogroup" aria-label={label} justify="center" canWrap style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={isNarrow ? 'xs' : 'sm'}
+      justify="center"
+      canWrap
+      style={styles.group}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -34,5 +43,5 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexShrink: 1, columnGap: SPACING.xs, rowGap: SPACING.sm },
+  group: { flexShrink: 1, rowGap: SPACING.sm },
 })

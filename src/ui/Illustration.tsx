@@ -43,7 +43,16 @@ const DRAWINGS = {
     lines: 'M89 50v22M80 64l9 9 9-9',
     dots: 'M10 50q14-12 32-4M140 80q16 8 30-4',
   },
-  warning: { shape: CLOUD, lines: 'M89 47v15M89 72v1', dots: 'M10 50q14-12 32-4M140 80q16 8 30-4' },
+  warning: {
+    shape: 'M83 29a8 8 0 0 1 14 0l27 48a8 8 0 0 1-7 12H63a8 8 0 0 1-7-12z',
+    lines: 'M90 48v17M90 76v1',
+    dots: 'M12 62q18 10 40-8M128 54q20-16 40-6',
+  },
+  cloudWarning: {
+    shape: CLOUD,
+    lines: 'M89 47v15M89 72v1',
+    dots: 'M10 50q14-12 32-4M140 80q16 8 30-4',
+  },
 }
 
 export type IllustrationName = keyof typeof DRAWINGS

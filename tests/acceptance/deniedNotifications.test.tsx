@@ -18,7 +18,7 @@ describe('Revisions with notifications denied', () => {
 
   it('shows a banner that explains how to allow them', () => {
     expect(
-      screen.getByText('Allow notifications for Smaran in your phone’s settings.'),
+      screen.getByText('Allow notifications in your phone’s settings.'),
     ).toBeOnTheScreen()
   })
 

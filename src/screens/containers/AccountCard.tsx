@@ -16,6 +16,7 @@ export function AccountCard(): ReactNode {
   const router = useRouter()
   const { displayName } = useAccountState(selectProfile)
   const isPremium = useAccountState(selectIsPremium)
+  const isOnline = useAccountState((state) => state.isOnline)
   const isSyncing = useAccountState((state) => state.isSyncing)
   const { icon, title, detail } = useAccountState(
     useShallow((state) => describeSyncStatus(state, state.localState.lastSyncedAt)),
@@ -45,7 +46,9 @@ export function AccountCard(): ReactNode {
         title={title}
         detail={detail}
         trailingControl={
-          <TextButton label={isSyncing ? 'Syncing…' : 'Sync now'} onPress={jobs.sync.runNow} />
+          isOnline && (
+            <TextButton label={isSyncing ? 'Syncing…' : 'Sync now'} onPress={jobs.sync.runNow} />
+          )
         }
       />
     </ListCard>

@@ -67,7 +67,7 @@ export function SettingEditor({
       return (
         <DurationSheet
           title="Daily revision limit"
-          message="Extra revisions and Catch up stay within this time. It is half your daily goal until you change it."
+          message="Extra revisions and Catch up stay within this time. It starts at half your daily goal."
           minutes={limitMinutes}
           {...REVISION_LIMIT_OPTIONS}
           // Saving the default unchanged would stop it from following the daily goal.
@@ -88,7 +88,7 @@ export function SettingEditor({
       return (
         <OptionSheet
           label="Which class are you in?"
-          message="In Class 11, suggestions and weak areas leave out Class 12 chapters."
+          message="In Class 11, no Class 12 chapter appears in suggestions or weak areas."
           options={CLASS_LEVEL_OPTIONS}
           value={profile.classLevel}
           onChange={(value) => saveSetting(account, { name, value })}

@@ -43,6 +43,11 @@ test('revisions', async ({ page, phone, captureScreen }) => {
   await phone.closeSheet()
   await phone.openTab('Home')
   await captureScreen('home-backlog')
+  await phone.pressControl(/^How was Part test 7/)
+  await captureScreen('upcoming-test-passed')
+  await phone.openTab('Planner')
+  await phone.getText('Suggestions').waitFor()
+  await captureScreen('planner-overdue')
 })
 
 test('the days around the exam', async ({ phone, captureScreen }) => {

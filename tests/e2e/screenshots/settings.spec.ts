@@ -25,7 +25,7 @@ test('settings', async ({ phone, captureScreen }) => {
   await captureScreen('settings-delete-sheet-offline')
   await phone.closeSheet()
   await phone.pressControl('Licences')
-  await phone.pressControl(/^@expo\/vector-icons/)
+  await phone.pressControl(/^Ionicons/)
   await captureScreen('licenses')
 })
 
@@ -38,6 +38,10 @@ test('premium screens', async ({ page, phone, captureScreen }) => {
   await phone.getControl('Continue').waitFor()
   await captureScreen('paywall-purchased')
   await phone.pressControl('Continue')
+  await captureScreen('settings-premium')
+  await phone.pressControl('Delete my data')
+  await captureScreen('settings-delete-sheet-premium')
+  await phone.closeSheet()
 
   await phone.pressControl('Export')
   await captureScreen('export')
