@@ -4,7 +4,8 @@ import { createSession } from '../../tests/support/studyBuilders'
 import { DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
 import { summarizeStudyTime } from './studyTime'
 
-const range = { startDate: '2027-01-07', endDate: '2027-01-09' }
+const TODAY = '2027-01-09'
+const range = { startDate: '2027-01-07', endDate: TODAY }
 const minutesByDate = new Map([
   ['2027-01-06', 500],
   ['2027-01-07', 60],
@@ -15,7 +16,7 @@ const sessions = [
   createSession('2027-01-09', 25, DNA_REPLICATION),
   createSession('2027-01-09', 15),
 ]
-const summary = summarizeStudyTime(minutesByDate, sessions, range)
+const summary = summarizeStudyTime(minutesByDate, sessions, range, TODAY)
 
 it('lists every date of the range, with 0 for a date without study', () => {
   expect(summary.days.map(({ minutes }) => minutes)).toEqual([60, 0, 40])
@@ -39,11 +40,17 @@ it('counts a session without a topic as unassigned', () => {
 })
 
 it('counts minutes whose sessions were trimmed as unassigned', () => {
-  expect(summarizeStudyTime(minutesByDate, [], range).unassignedMinutes).toBe(100)
+  expect(summarizeStudyTime(minutesByDate, [], range, TODAY).unassignedMinutes).toBe(100)
 })
 
 it('leaves the dates before the first study time out of the average', () => {
-  const firstDaySummary = summarizeStudyTime(new Map([['2027-01-09', 90]]), [], range)
+  const firstDaySummary = summarizeStudyTime(new Map([['2027-01-09', 90]]), [], range, TODAY)
 
   expect(firstDaySummary.averageMinutes).toBe(90)
+})
+
+it('leaves today out of the average until it has study time', () => {
+  const morningSummary = summarizeStudyTime(new Map([['2027-01-07', 90]]), [], range, TODAY)
+
+  expect(morningSummary.averageMinutes).toBe(45)
 })

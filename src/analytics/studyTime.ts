@@ -9,7 +9,7 @@ import type { DateRange, LocalDate } from '../time/localDate'
 export interface StudyTimeSummary {
   days: { date: LocalDate; minutes: number }[]
   totalMinutes: number
-  /** Leaves out the days before the student's first study time. */
+  /** Leaves out the days before the student's first study time, and today until it has some. */
   averageMinutes: number
   subjects: { subjectId: SubjectId; minutes: number }[]
   /** Time without a topic, or whose study session is no longer in the backup. */
@@ -21,6 +21,7 @@ export function summarizeStudyTime(
   studyMinutesByDate: ReadonlyMap<LocalDate, number>,
   sessions: StudySessionDetails[],
   range: DateRange,
+  today: LocalDate,
 ): StudyTimeSummary {
   const days = listDates(range).map((date) => ({
     date,
@@ -32,7 +33,9 @@ export function summarizeStudyTime(
     minutes: sumSubjectMinutes(sessions, subjectId),
   }))
   const [firstStudyDate = range.startDate] = [...studyMinutesByDate.keys()].sort()
-  const countedDayCount = days.filter(({ date }) => date >= firstStudyDate).length
+  const countedDayCount = days.filter(
+    ({ date, minutes }) => date >= firstStudyDate && (date !== today || minutes > 0),
+  ).length
   return {
     days,
     totalMinutes,

@@ -13,7 +13,7 @@ export function PeriodStudyTime({ range }: { range: DateRange }): ReactNode {
   const { dailyGoalMin } = useAccountState(selectProfile)
   const studyMinutesByDate = useAccountState(selectStudyMinutes)
   const sessions = useStudySessions(range)
-  const summary = summarizeStudyTime(studyMinutesByDate, sessions ?? [], range)
+  const summary = summarizeStudyTime(studyMinutesByDate, sessions ?? [], range, today)
   return (
     <>
       <StudyTimeCard summary={summary} goalMinutes={dailyGoalMin} today={today} />
