@@ -36,7 +36,7 @@ export function PaceCard({
   return (
     <HeroCard>
       <AppText variant="label" color="onHero">
-        {describePaceBasis(pace)}
+        {describePaceBasis(pace, today)}
       </AppText>
       <AppText role="heading" variant="title" color="onHero">
         {describePace(pace, today)}

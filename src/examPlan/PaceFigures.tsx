@@ -2,47 +2,54 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { formatNumber, pluralize } from '../text/formatNumber'
+import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import type { LearningPace } from './pace'
-import { getRatePeriod } from './paceLabels'
+import { describeProjection, getRatePeriod, getRequiredRate } from './paceLabels'
 
-export function PaceFigures({ pace }: { pace: LearningPace }): ReactNode {
+export function PaceFigures({ pace, today }: { pace: LearningPace; today: LocalDate }): ReactNode {
   const period = getRatePeriod(pace)
-  const requiredRate = Math.ceil(pace.requiredTopicsPerDay * period.dayCount * 10) / 10
 
   function describeRate(rate: number): { value: string; unit: string } {
     return { value: formatNumber(rate), unit: `${pluralize(rate, 'topic')} a ${period.name}` }
   }
 
   return (
-    <Columns>
-      <GlassCard style={styles.card}>
-        <Figure
-          label={pace.status === 'partial' ? 'You have time for' : 'You need'}
-          {...describeRate(requiredRate)}
-        />
-      </GlassCard>
-      <GlassCard style={styles.card}>
-        {pace.actualTopicsPerDay === null ? (
-          <>
-            <AppText variant="label" color="textSecondary">
-              Your pace
-            </AppText>
-            <AppText variant="detail" color="textSecondary">
-              Shows after a week of new topics
-            </AppText>
-          </>
-        ) : (
+    <>
+      <Columns>
+        <GlassCard style={styles.card}>
           <Figure
-            label="You are doing"
-            {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
+            label={pace.status === 'partial' ? 'You have time for' : 'You need'}
+            {...describeRate(getRequiredRate(pace))}
           />
-        )}
-      </GlassCard>
-    </Columns>
+        </GlassCard>
+        <GlassCard style={styles.card}>
+          {pace.actualTopicsPerDay === null ? (
+            <>
+              <AppText variant="label" color="textSecondary">
+                Your pace
+              </AppText>
+              <AppText variant="detail" color="textSecondary">
+                Shows after a week of new topics
+              </AppText>
+            </>
+          ) : (
+            <Figure
+              label="You are doing"
+              {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
+            />
+          )}
+        </GlassCard>
+      </Columns>
+      {pace.actualTopicsPerDay !== null && (
+        <AppText variant="detail" color="textSecondary" isCentered>
+          {describeProjection(pace, today)}
+        </AppText>
+      )}
+    </>
   )
 }
 

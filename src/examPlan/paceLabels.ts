@@ -22,16 +22,24 @@ export function describePace(pace: Pace, today: LocalDate): string {
   const finishDate = getOnPaceFinishDate(pace)
   if (finishDate) return `On pace to finish ${describeDeadline(finishDate, today)}`
   if (pace.status === 'partial') return describeCoverage(pace)
-  return describeTarget(pace, today)
+  return describeTarget(pace)
 }
 
-export function describePaceBasis(pace: Pace): string {
+export function describePaceBasis(pace: Pace, today: LocalDate): string {
   if (pace.status === 'exam_reached') return 'No study days are left'
   if (pace.status === 'syllabus_complete') return 'Every topic is covered'
   if (getOnPaceFinishDate(pace)) return 'At your recent pace'
-  return pace.status === 'before_final_round'
-    ? 'To finish before the final round'
-    : 'With your daily goal and the days left'
+  if (pace.status === 'partial') return 'With your daily goal and the days left'
+
+  const milestone = pace.status === 'before_final_round' ? 'the final round' : 'your exam'
+  return `To finish ${describeDeadline(pace.targetDate, today)}, before ${milestone}`
+}
+
+/** Explains the actual rate, and gives the finish date that `describePace` leaves out. */
+export function describeProjection(pace: LearningPace, today: LocalDate): string {
+  const basis = 'Your pace averages up to 14 recent days.'
+  if (pace.projectedFinishDate === null || getOnPaceFinishDate(pace)) return basis
+  return `${basis} At this pace you finish ${describeDeadline(pace.projectedFinishDate, today)}.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
@@ -47,14 +55,19 @@ export function getRatePeriod(pace: LearningPace): { name: 'day' | 'week'; dayCo
     : { name: 'day', dayCount: 1 }
 }
 
-function describeTarget(pace: LearningPace, today: LocalDate): string {
-  const { remainingTopicCount, requiredTopicsPerDay, targetDate } = pace
-  const period = getRatePeriod(pace)
-  const topicCount = Math.ceil(requiredTopicsPerDay * period.dayCount)
-  const deadline = describeDeadline(targetDate, today)
-  return topicCount >= remainingTopicCount
-    ? `Just ${formatCount(remainingTopicCount, 'topic')} to go ${deadline}`
-    : `${formatCount(topicCount, 'topic')} a ${period.name} finishes ${deadline}`
+/** The topics needed in each period of `getRatePeriod`, rounded up to one decimal. */
+export function getRequiredRate(pace: LearningPace): number {
+  return Math.ceil(pace.requiredTopicsPerDay * getRatePeriod(pace).dayCount * 10) / 10
+}
+
+function describeTarget(pace: LearningPace): string {
+  const rate = getRequiredRate(pace)
+  const [minCount, maxCount] = [Math.floor(rate), Math.ceil(rate)]
+  if (maxCount >= pace.remainingTopicCount) {
+    return `Just ${formatCount(pace.remainingTopicCount, 'topic')} to go`
+  }
+  const rangePrefix = minCount > 0 && minCount < maxCount ? `${minCount}–` : ''
+  return `Aim for ${rangePrefix}${formatCount(maxCount, 'topic')} a ${getRatePeriod(pace).name}`
 }
 
 function describeDeadline(date: LocalDate, today: LocalDate): string {

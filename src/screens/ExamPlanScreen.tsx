@@ -71,7 +71,7 @@ export function ExamPlanScreen(): ReactNode {
       ) : (
         <PaceCard pace={pace} input={input} />
       )}
-      {'targetDate' in pace && <PaceFigures pace={pace} />}
+      {'targetDate' in pace && <PaceFigures pace={pace} today={today} />}
       {pace.status === 'partial' && (
         <Callout
           icon="bulb-outline"

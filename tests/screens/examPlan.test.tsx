@@ -21,7 +21,7 @@ function recordFirstTopics({ account }: TestDevice, topicCount: number) {
 it('states the pace that finishes before the final round', async () => {
   await renderExamPlan((device) => recordFirstTopics(device, 450))
 
-  expect(getHeading(/^2 topics a day finishes by \d Mar$/)).toBeOnTheScreen()
+  expect(getHeading('Aim for 2 topics a day')).toBeOnTheScreen()
 })
 
 it('offers the first steps when nothing is completed', async () => {
