@@ -10,6 +10,7 @@ import { toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { Checkbox } from '../ui/Checkbox'
 import { DotLabel } from '../ui/DotLabel'
+import { IconButton } from '../ui/IconButton'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
 import type { SwipeAction } from '../ui/SwipeActionPanel'
@@ -19,6 +20,8 @@ import type { Task } from './task'
 interface TaskRowProps {
   task: Task
   today: LocalDate
+  /** Adds a timer button to an open task that has a topic. */
+  onStartTimer?(topicId: string): void
   onSetDone(taskId: string, isDone: boolean): void
   onDelete(taskId: string): void
   onEdit(task: Task): void
@@ -27,11 +30,13 @@ interface TaskRowProps {
 export const TaskRow = memo(function TaskRow({
   task,
   today,
+  onStartTimer,
   onSetDone,
   onDelete,
   onEdit,
 }: TaskRowProps): ReactNode {
   const isDone = task.status === 'done'
+  const topic = findTopic(task.topicId)
   const detail = describeTask(task, today)
   const toggleAction: SwipeAction = {
     label: isDone ? 'Reopen' : 'Complete',
@@ -53,14 +58,24 @@ export const TaskRow = memo(function TaskRow({
         titleColor={isDone ? 'textSecondary' : 'text'}
         isStruckThrough={isDone}
         detail={
-          detail !== '' && (
-            <DotLabel variant="detail" tone={findTopic(task.topicId)?.subjectId} label={detail} />
-          )
+          detail !== '' && <DotLabel variant="detail" tone={topic?.subjectId} label={detail} />
         }
         leadingControl={
           <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
         }
         value={!isDone && task.priority === 'high' && <Pill tone="danger" label="High" />}
+        trailingControl={
+          topic &&
+          onStartTimer &&
+          !isDone && (
+            <IconButton
+              icon="play-circle-outline"
+              color="accent"
+              label={`Start timer: ${task.title}`}
+              onPress={() => onStartTimer(topic.id)}
+            />
+          )
+        }
         accessibilityActions={[
           { name: 'toggle', label: toggleAction.label },
           { name: 'delete', label: deleteAction.label },

@@ -1,18 +1,20 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactNode } from 'react'
-import { useController, useForm, useFormState } from 'react-hook-form'
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 
+import { describeTaskReminder } from '../reminders/taskReminder'
 import { findTopic } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
 import { TopicField } from '../syllabus/TopicField'
 import { formatRelativeDate, formatTime } from '../time/formatDate'
-import type { LocalDate } from '../time/localDate'
+import type { LocalDate, LocalTime, Timestamp } from '../time/localDate'
 import { Field } from '../ui/fields/Field'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { FormSheet } from '../ui/sheets/FormSheet'
 import { TextButton } from '../ui/TextButton'
+import { getDueTimestamp } from './task'
 import type { Task, TaskInput } from './task'
 import { taskSchema, toTaskInput, toTaskValues } from './taskForm'
 import type { TaskValues } from './taskForm'
@@ -26,6 +28,8 @@ const PRIORITY_OPTIONS = [
 interface TaskSheetProps {
   task: Task | undefined
   today: LocalDate
+  now: Timestamp
+  dayStartTime: LocalTime
   onSave(input: TaskInput): Promise<boolean>
   onDelete(): void
   onOpenTopic(topic: Topic): void
@@ -35,6 +39,8 @@ interface TaskSheetProps {
 export function TaskSheet({
   task,
   today,
+  now,
+  dayStartTime,
   onSave,
   onDelete,
   onOpenTopic,
@@ -46,6 +52,8 @@ export function TaskSheet({
   })
   const { field: priority } = useController({ control: form.control, name: 'priority' })
   const { isDirty } = useFormState({ control: form.control })
+  const [dueOn, dueTime] = useWatch({ control: form.control, name: ['dueOn', 'dueTime'] })
+  const dueAt = getDueTimestamp({ dueOn, dueTime }, dayStartTime)
   const topic = task && findTopic(task.topicId)
   return (
     <FormSheet
@@ -82,6 +90,7 @@ export function TaskSheet({
         label="Due time"
         mode="time"
         optional={{ placeholder: 'Add one to get a reminder', initialValue: '18:00' }}
+        hint={dueAt === null ? undefined : describeTaskReminder(dueAt, now)}
         formatValue={formatTime}
       />
       <Field label="Priority">

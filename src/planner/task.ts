@@ -1,6 +1,6 @@
 import type { RecordOf, TaskDetails, TaskStatus } from '../api/types'
 import { addDays, toTimestamp } from '../time/localDate'
-import type { LocalTime, Timestamp } from '../time/localDate'
+import type { LocalDate, LocalTime, Timestamp } from '../time/localDate'
 
 export interface Task extends TaskDetails, TaskStatus {
   id: string
@@ -29,11 +29,15 @@ export function buildTasks(
 
 /** `null` without a date and a time. A time before `dayStartTime` falls at the end of `dueOn`. */
 export function getDueTimestamp(
-  { dueOn, dueTime }: Task,
+  { dueOn, dueTime }: Pick<Task, 'dueOn' | 'dueTime'>,
   dayStartTime: LocalTime,
 ): Timestamp | null {
   if (dueOn === null || dueTime === null) return null
   return toTimestamp(dueTime < dayStartTime ? addDays(dueOn, 1) : dueOn, dueTime)
+}
+
+export function isOverdue({ status, dueOn }: Task, today: LocalDate): boolean {
+  return status === 'open' && dueOn !== null && dueOn < today
 }
 
 export function hasOpenTask(tasks: Task[], title: string): boolean {

@@ -40,6 +40,14 @@ it('orders tasks by date, then time, then priority', () => {
   ])
 })
 
+it('orders a time before the day start after the evening', () => {
+  const tasks = [null, '01:00', '21:00'].map((dueTime) => createTask({ dueTime }))
+
+  const dueTimes = listActiveTasks(tasks, TODAY, '04:00').map(({ dueTime }) => dueTime)
+
+  expect(dueTimes).toEqual(['21:00', '01:00', null])
+})
+
 it('keeps a done task active until the next day starts', () => {
   const tasks = [createDoneTask(TODAY, '03:59'), createDoneTask(TODAY, '04:00')]
 
@@ -91,6 +99,12 @@ it('drops done tasks first when limiting a list', () => {
   ]
 
   expect(listIds(limitTasks(tasks, 2))).toEqual(['2027-01-09 07:00', 'open'])
+})
+
+it('drops the longest overdue open task when limiting a list', () => {
+  const tasks = ['2027-01-02', '2027-01-08', TODAY].map((dueOn) => createTask({ id: dueOn, dueOn }))
+
+  expect(listIds(limitTasks(tasks, 2))).toEqual(['2027-01-08', '2027-01-09'])
 })
 
 it('totals the workload over open and done tasks', () => {

@@ -27,6 +27,8 @@ export function listActiveTasks(tasks: Task[], today: LocalDate, dayStartTime: L
     tasks.filter(({ doneAt }) => doneAt === null || doneAt >= dayStart),
     [
       (task) => task.dueOn ?? '',
+      // A time before `dayStartTime` falls in the night at the end of its date.
+      (task) => task.dueTime === null || task.dueTime < dayStartTime,
       (task) => task.dueTime ?? '24:00',
       (task) => PRIORITY_RANKS[task.priority],
       'createdAt',
@@ -38,9 +40,10 @@ export function listTasksDueBy(activeTasks: Task[], date: LocalDate): Task[] {
   return activeTasks.filter(({ dueOn }) => dueOn !== null && dueOn <= date)
 }
 
-/** Keeps the order of `tasks`, and drops done tasks before open ones. */
+/** Keeps the order of `tasks`. Drops done tasks first, then the longest overdue. */
 export function limitTasks(tasks: Task[], maxCount: number): Task[] {
-  return intersection(tasks, sortBy(tasks, [(task) => task.status === 'done']).slice(0, maxCount))
+  const rankedTasks = orderBy(tasks, [(task) => task.status === 'done', 'dueOn'], ['asc', 'desc'])
+  return intersection(tasks, rankedTasks.slice(0, maxCount))
 }
 
 export function listActiveSections(activeTasks: Task[], today: LocalDate): TaskSection[] {

@@ -8,14 +8,14 @@ import type { Reminder } from '../services/notifier'
 import { formatDuration } from '../text/duration'
 import { formatCount } from '../text/formatNumber'
 import { formatTime } from '../time/formatDate'
-import { addDays, MS_PER_MINUTE, toLocalDate, toLocalTime, toTimestamp } from '../time/localDate'
+import { addDays, toLocalDate, toLocalTime, toTimestamp } from '../time/localDate'
 import type { LocalTime, Timestamp } from '../time/localDate'
 import { getStudyDate } from '../time/studyDay'
+import { getTaskReminderTime } from './taskReminder'
 
 // iOS keeps at most 64 pending notifications.
 const MAX_REMINDER_COUNT = 60
 const DAILY_REMINDER_DAYS = 15
-const TASK_LEAD_MINUTES = 30
 const TASK_ID_PREFIX = 'task:'
 
 export interface ReminderInput {
@@ -60,7 +60,7 @@ function listTaskReminders({ tasks, dayStartTime }: ReminderInput, now: Timestam
     if (task.status === 'done' || dueAt === null || dueAt <= now) return []
     return {
       id: TASK_ID_PREFIX + task.id,
-      at: dueAt - TASK_LEAD_MINUTES * MS_PER_MINUTE,
+      at: getTaskReminderTime(dueAt),
       title: task.title,
       body: `Due at ${formatTime(toLocalTime(dueAt))}`,
     }

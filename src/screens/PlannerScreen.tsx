@@ -1,22 +1,31 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
+import { isOverdue } from '../planner/task'
 import type { Task } from '../planner/task'
 import { getDayWorkload } from '../planner/taskSections'
 import { WorkloadCard } from '../planner/WorkloadCard'
 import { useAccount, useAccountState } from '../state/hooks'
-import { selectProfile, selectTaskSections, selectTodayTasks } from '../state/selectors'
+import {
+  selectProfile,
+  selectTaskSections,
+  selectToday,
+  selectTodayTasks,
+} from '../state/selectors'
+import { rescheduleOverdueTasks } from '../state/taskActions'
 import { EmptyState } from '../ui/EmptyState'
 import { FloatingButton } from '../ui/FloatingButton'
 import { ListScreen } from '../ui/ListScreen'
 import { SectionHeader } from '../ui/SectionHeader'
+import { TextButton } from '../ui/TextButton'
 import { SuggestionStrip } from './containers/SuggestionStrip'
 import { SyncBadge } from './containers/SyncBadge'
 import { TaskEditor } from './containers/TaskEditor'
 import { TaskList } from './containers/TaskList'
 
 export function PlannerScreen(): ReactNode {
-  const { jobs } = useAccount()
+  const account = useAccount()
+  const today = useAccountState(selectToday)
   const { dailyGoalMin } = useAccountState(selectProfile)
   const todayTasks = useAccountState(selectTodayTasks)
   const sections = useAccountState(selectTaskSections)
@@ -32,11 +41,18 @@ export function PlannerScreen(): ReactNode {
       getKey={(section) => section.title}
       renderItem={({ title, tasks }) => (
         <>
-          <SectionHeader title={title} />
+          <SectionHeader
+            title={title}
+            action={
+              tasks.some((task) => isOverdue(task, today)) && (
+                <TextButton label="Move to today" onPress={() => rescheduleOverdueTasks(account)} />
+              )
+            }
+          />
           <TaskList tasks={tasks} onEdit={setEditedTask} />
         </>
       )}
-      onRefresh={jobs.sync.runNow}
+      onRefresh={account.jobs.sync.runNow}
       overlay={
         <>
           <FloatingButton label="Add task" onPress={() => setIsAdding(true)} />
@@ -48,7 +64,7 @@ export function PlannerScreen(): ReactNode {
       {todayTasks.length > 0 && (
         <WorkloadCard workload={getDayWorkload(todayTasks)} goalMinutes={dailyGoalMin} />
       )}
-      <SuggestionStrip />
+      <SuggestionStrip key={today} />
       {sections.length === 0 && (
         <EmptyState
           illustration="tasks"

@@ -1,9 +1,12 @@
+import { omit } from 'es-toolkit'
+
 import type { RecordDraft, SuggestionResponse } from '../api/types'
 import { createSuggestedTask } from '../planner/suggestions'
 import type { Suggestion } from '../planner/suggestions'
-import { hasOpenTask } from '../planner/task'
+import { hasOpenTask, isOverdue } from '../planner/task'
 import type { TaskInput, TaskTemplate } from '../planner/task'
 import { listRecords } from '../storage/recordQueries'
+import { formatCount } from '../text/formatNumber'
 import type { Account } from './account'
 import { isUnchanged } from './isUnchanged'
 import { runAction } from './runAction'
@@ -39,6 +42,21 @@ export function deleteTask(account: Account, id: string): Promise<boolean> {
     return {
       deletions: [{ type: 'task', id }],
       message: { title: task.title, detail: 'Task deleted' },
+    }
+  })
+}
+
+export function rescheduleOverdueTasks(account: Account): Promise<boolean> {
+  return runAction(account, ({ state, today }) => {
+    const tasks = selectActiveTasks(state).filter((task) => isOverdue(task, today))
+    if (tasks.length === 0) return null
+    return {
+      upserts: tasks.map((task) => ({
+        type: 'task',
+        id: task.id,
+        data: { ...omit(task, ['id', 'status', 'doneAt']), dueOn: today },
+      })),
+      message: { title: formatCount(tasks.length, 'task'), detail: 'Moved to today' },
     }
   })
 }

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
 import { countDaysBetween, toTimestamp } from './localDate'
-import type { LocalDate, LocalTime } from './localDate'
+import type { LocalDate, LocalTime, Timestamp } from './localDate'
 
 const DATE_PATTERNS = {
   weekday: 'EEE', // Sat
@@ -14,6 +14,7 @@ const DATE_PATTERNS = {
   dayMonthYear: 'd MMM yyyy', // 9 Jan 2027
   full: 'EEEE d MMMM yyyy', // Saturday 9 January 2027
 }
+const TIME_PATTERN = 'h:mm aaa'
 
 export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS): string {
   return format(parseISO(date), DATE_PATTERNS[style])
@@ -35,7 +36,12 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 
 /** `6:00 pm` */
 export function formatTime(time: LocalTime): string {
-  return format(toTimestamp('2000-01-01', time), 'h:mm aaa')
+  return format(toTimestamp('2000-01-01', time), TIME_PATTERN)
+}
+
+/** `Sat 9 Jan, 6:00 pm` */
+export function formatTimestamp(timestamp: Timestamp): string {
+  return format(timestamp, `${DATE_PATTERNS.weekdayDayMonth}, ${TIME_PATTERN}`)
 }
 
 function isDistantDate(date: LocalDate, today: LocalDate): boolean {

@@ -22,6 +22,10 @@ async function renderPlanner(arrange?: RenderOptions['arrange']) {
   return services
 }
 
+function listSectionTitles() {
+  return screen.getAllByRole('heading').map(({ children }) => children.join(''))
+}
+
 it('says what to do when there are no tasks', async () => {
   await renderPlanner()
 
@@ -37,9 +41,7 @@ it('groups tasks as overdue, today, upcoming, undated and done', async () => {
     await runOnDate(device, '2027-01-08', () => setTaskDone(device.account, doneTaskId, true))
   })
 
-  const titles = screen.getAllByRole('heading').map(({ children }) => children.join(''))
-
-  expect(titles.slice(-5)).toEqual([
+  expect(listSectionTitles().slice(-5)).toEqual([
     'Overdue',
     'Today · Sat 9 Jan',
     'Tomorrow',
@@ -121,4 +123,40 @@ it('opens the topic of a task', async () => {
   await pressButton('Open topic')
 
   expect(screen.getByRole('heading', { name: 'Impulse' })).toBeOnTheScreen()
+})
+
+it('starts the timer for the topic of a task', async () => {
+  await renderPlanner((device) => addTask(device, { title: 'Read notes', topicId: IMPULSE.id }))
+
+  await pressButton('Start timer: Read notes')
+
+  expect(screen.getByRole('button', { name: 'Open timer for Impulse' })).toBeOnTheScreen()
+})
+
+it('names the time of the reminder in the task form', async () => {
+  await renderPlanner((device) => addTask(device, { title: 'Read notes', dueTime: '18:00' }))
+
+  await pressButton(/^Read notes/)
+
+  expect(screen.getByText('Reminder on Sat 9 Jan, 5:30 pm')).toBeOnTheScreen()
+})
+
+describe('moving overdue tasks to today', () => {
+  beforeEach(async () => {
+    await renderPlanner(async (device) => {
+      for (const dueOn of ['2027-01-02', '2027-01-07', '2027-01-10'])
+        await addTask(device, { dueOn })
+    })
+    await pressButton('Move to today')
+  })
+
+  it('leaves later tasks on their dates', () => {
+    expect(listSectionTitles().slice(-3)).toEqual(['Suggestions', 'Today · Sat 9 Jan', 'Tomorrow'])
+  })
+
+  it('is taken back by Undo', async () => {
+    await pressButton('Undo')
+
+    expect(screen.getByText('Was due 2 Jan')).toBeOnTheScreen()
+  })
 })

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import type { Task } from '../../planner/task'
 import { TaskSheet } from '../../planner/TaskSheet'
 import { useAccount, useAccountState, useRecordId } from '../../state/hooks'
-import { selectToday } from '../../state/selectors'
+import { selectProfile, selectToday } from '../../state/selectors'
 import { deleteTask, saveTask } from '../../state/taskActions'
 import type { Topic } from '../../syllabus/syllabus'
 import { useRouter } from '../useRouter'
@@ -13,6 +13,7 @@ export function TaskEditor({ task, onClose }: { task?: Task; onClose(): void }):
   const account = useAccount()
   const router = useRouter()
   const today = useAccountState(selectToday)
+  const { dayStartTime } = useAccountState(selectProfile)
   const id = useRecordId(task?.id)
 
   function openTopic(topic: Topic): void {
@@ -24,6 +25,8 @@ export function TaskEditor({ task, onClose }: { task?: Task; onClose(): void }):
     <TaskSheet
       task={task}
       today={today}
+      now={account.services.clock.now()}
+      dayStartTime={dayStartTime}
       onSave={(input) => saveTask(account, id, input)}
       onDelete={() => deleteTask(account, id)}
       onOpenTopic={openTopic}

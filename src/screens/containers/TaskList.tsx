@@ -4,7 +4,8 @@ import type { ReactNode } from 'react'
 import type { Task } from '../../planner/task'
 import { TaskRow } from '../../planner/TaskRow'
 import { useAccount, useAccountState } from '../../state/hooks'
-import { selectToday } from '../../state/selectors'
+import { selectTimer, selectToday } from '../../state/selectors'
+import { startTimer } from '../../state/studyActions'
 import { deleteTask, setTaskDone } from '../../state/taskActions'
 import { ListCard } from '../../ui/ListCard'
 import { ListRow } from '../../ui/ListRow'
@@ -20,12 +21,14 @@ export function TaskList({
 }): ReactNode {
   const account = useAccount()
   const today = useAccountState(selectToday)
+  const timerTopicId = useAccountState(selectTimer)?.topicId
   const [visibleCount, setVisibleCount] = useState(TASKS_PER_PAGE)
   const handleSetDone = useCallback(
     (id: string, isDone: boolean) => setTaskDone(account, id, isDone),
     [account],
   )
   const handleDelete = useCallback((id: string) => deleteTask(account, id), [account])
+  const handleStartTimer = useCallback((topicId: string) => startTimer(account, topicId), [account])
   return (
     <ListCard>
       {tasks.slice(0, visibleCount).map((task) => (
@@ -33,6 +36,7 @@ export function TaskList({
           key={task.id}
           task={task}
           today={today}
+          onStartTimer={task.topicId === timerTopicId ? undefined : handleStartTimer}
           onSetDone={handleSetDone}
           onDelete={handleDelete}
           onEdit={onEdit}

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form'
 import type { FieldValues } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 
+import { AppText } from '../AppText'
 import { Field } from './Field'
 import type { FieldProps } from './fieldProps'
 import { LocalPicker } from './LocalPicker'
@@ -14,6 +15,7 @@ interface PickerFieldProps<Values extends FieldValues>
   extends FieldProps<Values>, Pick<LocalPickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   /** Lets the field be `null`. Opening it while empty selects `initialValue`. */
   optional?: { placeholder: string; initialValue: string }
+  hint?: string
   formatValue(value: string): string
 }
 
@@ -22,6 +24,7 @@ export function PickerField<Values extends FieldValues>({
   form,
   name,
   optional,
+  hint,
   formatValue,
   ...pickerProps
 }: PickerFieldProps<Values>): ReactNode {
@@ -67,6 +70,11 @@ export function PickerField<Values extends FieldValues>({
         onPress={togglePicker}
         onClear={optional && clearValue}
       />
+      {hint && (
+        <AppText variant="detail" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
       {isOpen && value !== null && (
         <LocalPicker {...pickerProps} value={value} onChange={selectValue} onClose={closePicker} />
       )}
