@@ -10,6 +10,7 @@ import type { NotificationPermission } from '../services/notifier'
 import type { Services } from '../services/services'
 import type { Database } from '../storage/database'
 import type { LocalState } from '../storage/localState'
+import type { StudyTimer } from '../study/timer'
 import type { OutboxCounts } from '../storage/outbox'
 import type { RetryingJob } from '../sync/retryingJob'
 import type { Timestamp } from '../time/localDate'
@@ -34,7 +35,8 @@ export interface AccountState extends ReadModels, OutboxCounts {
   notificationPermission: NotificationPermission | null
   snackbar: SnackbarMessage | null
   milestone: Milestone | null
-  isConfirmingTimer: boolean
+  /** A capped timer, for as long as the sheet that asks for its time is open. */
+  timerToConfirm: StudyTimer | null
   /** Set by a notification tap or a 403. The navigator opens the screen and clears it. */
   requestedScreen: 'Revisions' | 'Planner' | 'Paywall' | null
 }

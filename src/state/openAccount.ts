@@ -99,7 +99,7 @@ async function loadInitialState(queries: Queries, now: Timestamp): Promise<Accou
     notificationPermission: null,
     snackbar: null,
     milestone: null,
-    isConfirmingTimer: false,
+    timerToConfirm: null,
     requestedScreen: null,
   }
 }

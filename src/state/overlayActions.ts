@@ -9,7 +9,7 @@ export function clearMilestone({ store }: Account): void {
 }
 
 export function closeTimerConfirmation({ store }: Account): void {
-  store.setState({ isConfirmingTimer: false })
+  store.setState({ timerToConfirm: null })
 }
 
 export function clearRequestedScreen({ store }: Account): void {

@@ -36,8 +36,11 @@ export function setTimerPaused(account: Account, isPaused: boolean): Promise<boo
 
 /** A timer that has reached its cap is saved only after the student confirms the time. */
 export async function stopTimer(account: Account): Promise<void> {
-  if (hasCappedTimer(account)) account.store.setState({ isConfirmingTimer: true })
-  else await saveTimer(account)
+  if (hasCappedTimer(account)) {
+    account.store.setState((state) => ({ timerToConfirm: selectTimer(state) }))
+  } else {
+    await saveTimer(account)
+  }
 }
 
 export function saveTimer(account: Account, correctedMinutes?: number): Promise<boolean> {

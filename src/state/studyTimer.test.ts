@@ -181,7 +181,7 @@ describe('the 10-hour cap', () => {
 
       await action(device.account, null)
 
-      expect(device.getState().isConfirmingTimer).toBe(true)
+      expect(device.getState().timerToConfirm).not.toBeNull()
       expect(await readSessions(device)).toEqual([])
     },
   )

@@ -34,6 +34,8 @@ export function StudySessionSheet({
   onDelete,
   onClose,
 }: StudySessionSheetProps): ReactNode {
+  // A later day start can leave a saved study session dated after today. It may keep that date.
+  const maximumDate = session && session.recordedOn > today ? session.recordedOn : today
   const form = useForm<StudySessionValues>({
     defaultValues: session
       ? {
@@ -42,7 +44,7 @@ export function StudySessionSheet({
           topicId: session.topicId,
         }
       : { minutes: '', recordedOn: today, topicId },
-    resolver: yupResolver(createStudySessionSchema(today)),
+    resolver: yupResolver(createStudySessionSchema(maximumDate)),
   })
   const minutes = useWatch({ control: form.control, name: 'minutes' })
   return (
@@ -77,7 +79,7 @@ export function StudySessionSheet({
         name="recordedOn"
         label="Date"
         mode="date"
-        maximumDate={today}
+        maximumDate={maximumDate}
         formatValue={(date) => formatRelativeDate(date, today)}
       />
     </FormSheet>

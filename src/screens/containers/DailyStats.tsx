@@ -25,6 +25,8 @@ export function DailyStats(): ReactNode {
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
   const remainingMinutes = dailyGoalMin - minutesToday
+  const goalCaption =
+    remainingMinutes > 0 ? `${formatCompactDuration(remainingMinutes)} to go` : 'Goal reached'
 
   return (
     <Columns>
@@ -33,9 +35,7 @@ export function DailyStats(): ReactNode {
         value={formatCompactDuration(minutesToday)}
         unit={`of ${formatCompactDuration(dailyGoalMin)}`}
         ratio={minutesToday / dailyGoalMin}
-        caption={
-          remainingMinutes > 0 ? `${formatCompactDuration(remainingMinutes)} to go` : 'Goal reached'
-        }
+        caption={timer ? 'Plus your timer' : goalCaption}
         action={
           !timer && (
             <IconButton

@@ -6,10 +6,8 @@ import { useAccount, useAccountState } from '../../state/hooks'
 import { closeTimerConfirmation } from '../../state/overlayActions'
 import { selectTimer } from '../../state/selectors'
 import { discardTimer, saveTimer, setTimerPaused, stopTimer } from '../../state/studyActions'
-import { MAX_SESSION_MINUTES } from '../../study/studySession'
 import { TimerBar } from '../../study/TimerBar'
-import { Button } from '../../ui/Button'
-import { DurationSheet } from '../../ui/sheets/DurationSheet'
+import { TimerCapSheet } from '../../study/TimerCapSheet'
 
 export type RouteTarget = Pick<Route<string>, 'name' | 'params'>
 
@@ -21,7 +19,7 @@ interface TimerOverlayProps {
 export function TimerOverlay({ focusedRoute, onNavigate }: TimerOverlayProps): ReactNode {
   const account = useAccount()
   const timer = useAccountState(selectTimer)
-  const isConfirming = useAccountState((state) => state.isConfirmingTimer)
+  const timerToConfirm = useAccountState((state) => state.timerToConfirm)
   const timerRoute = timer?.topicId
     ? { name: 'Topic', params: { topicId: timer.topicId } }
     : { name: 'StudyTime' }
@@ -42,24 +40,13 @@ export function TimerOverlay({ focusedRoute, onNavigate }: TimerOverlayProps): R
           onStop={() => stopTimer(account)}
         />
       )}
-      {isConfirming && (
-        <DurationSheet
-          title="How long did you study?"
-          message="The timer stopped at 10 hours. If it was left running, correct the time before you save."
-          minutes={MAX_SESSION_MINUTES}
-          limits={{ min: 1, max: MAX_SESSION_MINUTES }}
-          step={30}
-          presets={[30, 60, 120, 240]}
+      {timerToConfirm && (
+        <TimerCapSheet
+          timer={timerToConfirm}
           onSave={(minutes) => saveTimer(account, minutes)}
+          onDiscard={() => discardTimer(account).then(closeConfirmation)}
           onClose={closeConfirmation}
-        >
-          <Button
-            variant="danger"
-            size="small"
-            label="Discard this timer"
-            onPress={() => discardTimer(account).then(closeConfirmation)}
-          />
-        </DurationSheet>
+        />
       )}
     </>
   )

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+
+import { joinDetails } from '../text/joinDetails'
+import { formatTimestamp } from '../time/formatDate'
+import { Button } from '../ui/Button'
+import { DurationSheet } from '../ui/sheets/DurationSheet'
+import { MAX_SESSION_MINUTES } from './studySession'
+import { getStudyTitle } from './studyTitle'
+import type { StudyTimer } from './timer'
+
+interface TimerCapSheetProps {
+  timer: StudyTimer
+  onSave(minutes: number): Promise<boolean>
+  onDiscard(): void
+  onClose(): void
+}
+
+export function TimerCapSheet({
+  timer,
+  onSave,
+  onDiscard,
+  onClose,
+}: TimerCapSheetProps): ReactNode {
+  const startedAt = timer.finishedSpans[0]?.startedAt ?? timer.runningSince
+  const summary = joinDetails([
+    getStudyTitle(timer.topicId),
+    startedAt !== null && `from ${formatTimestamp(startedAt)}`,
+  ])
+  return (
+    <DurationSheet
+      title="How long did you study?"
+      message={`${summary}\nThe timer stopped at 10 hours. If it was left running, correct the time before you save.`}
+      minutes={MAX_SESSION_MINUTES}
+      limits={{ min: 1, max: MAX_SESSION_MINUTES }}
+      step={30}
+      presets={[30, 60, 120, 240]}
+      onSave={onSave}
+      onClose={onClose}
+    >
+      <Button variant="danger" size="small" label="Discard this timer" onPress={onDiscard} />
+    </DurationSheet>
+  )
+}
