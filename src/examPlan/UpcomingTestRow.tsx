@@ -44,10 +44,9 @@ export function UpcomingTestRow({
     )
   }
 
-  const title = `${test.name} ${describeCountdown(dayCount)}`
   if (!isInPreparationPeriod(test, today)) {
     const detail = `${date} · ${formatCount(test.chapterIds.length, 'chapter')}`
-    return <ListRow leading={icon} title={title} detail={detail} hasChevron onPress={onOpen} />
+    return <ListRow leading={icon} title={test.name} detail={detail} hasChevron onPress={onOpen} />
   }
 
   const { readyTopicCount, topicCount } = getReadiness(test, progressByTopicId, today)
@@ -56,8 +55,8 @@ export function UpcomingTestRow({
       leading={
         <ProgressRing label="Ready" ratio={getRatio(readyTopicCount, topicCount)} size={46} />
       }
-      title={title}
-      detail={`${date} · ${readyTopicCount} of ${topicCount} topics ready`}
+      title={test.name}
+      detail={`${describeCountdown(dayCount)} · ${readyTopicCount} of ${topicCount} topics ready`}
       hasChevron
       onPress={onOpen}
     />
@@ -65,6 +64,6 @@ export function UpcomingTestRow({
 }
 
 function describeCountdown(dayCount: number): string {
-  if (dayCount === 0) return 'is today'
-  return dayCount === 1 ? 'is tomorrow' : `in ${dayCount} days`
+  if (dayCount === 0) return 'Today'
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`
 }

@@ -7,6 +7,7 @@ import {
   indexProgress,
   replayTopic,
 } from '../../tests/support/planBuilders'
+import { createMockTest } from '../../tests/support/studyBuilders'
 import { IMPULSE } from '../../tests/support/topics'
 import { CHAPTERS } from '../syllabus/syllabus'
 import { getReadiness, listPendingTests } from './upcomingTests'
@@ -46,6 +47,18 @@ describe('listPendingTests', () => {
   })
 
   it('omits a test that has a result', () => {
-    expect(listPendingTests([TEST], [{ upcomingTestId: TEST.id }])).toEqual([])
+    expect(listPendingTests([TEST], [createMockTest({ upcomingTestId: TEST.id })])).toEqual([])
+  })
+
+  it('omits a test whose result has its date and name', () => {
+    const result = createMockTest({ name: TEST.name.toUpperCase(), takenOn: TEST.scheduledOn })
+
+    expect(listPendingTests([TEST], [result])).toEqual([])
+  })
+
+  it('keeps a test that repeats the name of an earlier result', () => {
+    const result = createMockTest({ name: TEST.name, takenOn: '2026-12-01' })
+
+    expect(listPendingTests([TEST], [result])).toEqual([TEST])
   })
 })

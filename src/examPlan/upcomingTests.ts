@@ -1,6 +1,6 @@
-import { compact, sortBy } from 'es-toolkit'
+import { compact, difference, sortBy } from 'es-toolkit'
 
-import type { UpcomingTestDetails } from '../api/types'
+import type { MockTestDetails, UpcomingTestDetails } from '../api/types'
 import { listCompletedTopics, wasReviewedSince } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
 import { findChapters, listTopics } from '../syllabus/syllabus'
@@ -36,28 +36,45 @@ export function isInPreparationPeriod(test: UpcomingTest, today: LocalDate): boo
   return dayCount >= 0 && dayCount <= TEST_PREPARATION_DAYS
 }
 
+export function listUnreadyTopics(
+  test: UpcomingTest,
+  progressByTopicId: ProgressByTopicId,
+  today: LocalDate,
+  topics: Topic[],
+): Topic[] {
+  const startDate = getReadinessStartDate(test)
+  const readyTopics = listCompletedTopics(progressByTopicId, topics)
+    .filter(({ progress }) => wasReviewedSince(progress, startDate, today))
+    .map(({ topic }) => topic)
+  return difference(topics, readyTopics)
+}
+
 export function getReadiness(
   test: UpcomingTest,
   progressByTopicId: ProgressByTopicId,
   today: LocalDate,
-  topics: Topic[] = listTopics(findChapters(test.chapterIds)),
 ): Readiness {
-  const startDate = getReadinessStartDate(test)
-  const readyTopics = listCompletedTopics(progressByTopicId, topics).filter(({ progress }) =>
-    wasReviewedSince(progress, startDate, today),
-  )
-  return { readyTopicCount: readyTopics.length, topicCount: topics.length }
+  const topics = listTopics(findChapters(test.chapterIds))
+  const unreadyTopics = listUnreadyTopics(test, progressByTopicId, today, topics)
+  return { readyTopicCount: topics.length - unreadyTopics.length, topicCount: topics.length }
 }
 
 /** Tests without a recorded result, earliest first. A past one is waiting for its score. */
 export function listPendingTests(
   upcomingTests: UpcomingTest[],
-  results: { upcomingTestId: string | null }[],
+  results: MockTestDetails[],
 ): UpcomingTest[] {
-  const scoredTestIds = new Set(results.map((result) => result.upcomingTestId))
   return sortBy(
-    upcomingTests.filter((test) => !scoredTestIds.has(test.id)),
+    upcomingTests.filter((test) => !results.some((result) => isResultOf(result, test))),
     ['scheduledOn', 'id'],
+  )
+}
+
+/** A result entered with "Add test" has no `upcomingTestId`, so its date and name identify it. */
+function isResultOf(result: MockTestDetails, test: UpcomingTest): boolean {
+  if (result.upcomingTestId !== null) return result.upcomingTestId === test.id
+  return (
+    result.takenOn === test.scheduledOn && result.name.toLowerCase() === test.name.toLowerCase()
   )
 }
 

@@ -1,23 +1,19 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { getReadiness, getReadinessDayCount } from '../examPlan/upcomingTests'
+import { ChapterReadiness } from '../examPlan/ChapterReadiness'
+import { ReadinessCard } from '../examPlan/ReadinessCard'
 import { TestActions } from '../mockTests/TestActions'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteUpcomingTest } from '../state/mockTestActions'
 import { selectPendingTests, selectProgress, selectToday } from '../state/selectors'
-import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
 import { findChapters } from '../syllabus/syllabus'
-import { getRatio } from '../text/formatNumber'
 import { formatDate } from '../time/formatDate'
-import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
-import { Figure } from '../ui/Figure'
-import { GlassCard } from '../ui/GlassCard'
+import { EmptyState } from '../ui/EmptyState'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
-import { ProgressBar } from '../ui/ProgressBar'
 import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { DeletedRecordRedirect } from './containers/DeletedRecordRedirect'
@@ -35,46 +31,58 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
   const [openEditor, setOpenEditor] = useState<'test' | 'score' | null>(null)
   if (!test) return <DeletedRecordRedirect />
 
-  const { readyTopicCount, topicCount } = getReadiness(test, progressByTopicId, today)
+  const editTest = (): void => setOpenEditor('test')
+  const deleteTest = (): Promise<boolean> => deleteUpcomingTest(account, test.id)
+  const scoreButton = <Button icon="add" label="Add score" onPress={() => setOpenEditor('score')} />
   return (
     <Screen
       title={test.name}
       onBack={router.goBack}
-      actions={
-        <TestActions
-          onEdit={() => setOpenEditor('test')}
-          onDelete={() => deleteUpcomingTest(account, test.id)}
-        />
-      }
+      actions={<TestActions onEdit={editTest} onDelete={deleteTest} />}
     >
-      <GlassCard>
-        <Figure
-          label={formatDate(test.scheduledOn, 'full')}
-          value={`${readyTopicCount} of ${topicCount}`}
-          unit="topics ready"
-        />
-        <ProgressBar ratio={getRatio(readyTopicCount, topicCount)} />
-        <AppText variant="detail" color="textSecondary">
-          A topic is ready once you study or revise it in the {getReadinessDayCount(test)} days
-          before the test.
-        </AppText>
-      </GlassCard>
-      {test.scheduledOn <= today && (
-        <Button icon="add" label="Add score" onPress={() => setOpenEditor('score')} />
-      )}
-      <SectionHeader title="Chapters" />
-      <ListCard>
-        {findChapters(test.chapterIds).map((chapter) => (
-          <ListRow
-            key={chapter.id}
-            leading={<IconTile icon={SUBJECT_ICONS[chapter.subjectId]} tone={chapter.subjectId} />}
-            title={chapter.title}
-            detail={`${getReadiness(test, progressByTopicId, today, chapter.topics).readyTopicCount} of ${chapter.topics.length} ready`}
-            hasChevron
-            onPress={() => router.openChapter(chapter)}
+      {test.scheduledOn < today ? (
+        <>
+          <EmptyState
+            illustration="trend"
+            title="How did it go?"
+            message={`This test was on ${formatDate(test.scheduledOn, 'weekdayDayMonth')}.`}
+            action={scoreButton}
           />
-        ))}
-      </ListCard>
+          <SectionHeader title="Missed it?" />
+          <ListCard>
+            <ListRow
+              leading={<IconTile icon="calendar-outline" />}
+              title="Pick a new date"
+              hasChevron
+              onPress={editTest}
+            />
+            <ListRow
+              leading={<IconTile icon="close" />}
+              title="Remove it from my list"
+              onPress={deleteTest}
+            />
+          </ListCard>
+        </>
+      ) : (
+        <>
+          <ReadinessCard test={test} progressByTopicId={progressByTopicId} today={today} />
+          {test.scheduledOn === today && scoreButton}
+          <SectionHeader title="Chapters" />
+          <ListCard>
+            {findChapters(test.chapterIds).map((chapter) => (
+              <ChapterReadiness
+                key={chapter.id}
+                test={test}
+                chapter={chapter}
+                progressByTopicId={progressByTopicId}
+                today={today}
+                onOpenChapter={router.openChapter}
+                onOpenTopic={router.openTopic}
+              />
+            ))}
+          </ListCard>
+        </>
+      )}
       {openEditor === 'test' && (
         <UpcomingTestEditor test={test} onClose={() => setOpenEditor(null)} />
       )}

@@ -27,7 +27,7 @@ describe('adding an upcoming test', () => {
 
     await pressButton('Save test')
 
-    expect(getButton(/Part test 2 in 22 days Sun 31 Jan · 15 chapters/)).toBeOnTheScreen()
+    expect(getButton(/Part test 2 Sun 31 Jan · 15 chapters/)).toBeOnTheScreen()
   })
 
   it('needs a chapter', async () => {
@@ -48,13 +48,22 @@ describe('a test in 6 days', () => {
   )
 
   it('shows its readiness on Home', () => {
-    expect(getButton(/Part test 1 in 6 days.*1 of 10 topics ready/)).toBeOnTheScreen()
+    expect(getButton(/Part test 1 In 6 days · 1 of 10 topics ready/)).toBeOnTheScreen()
   })
 
   it('opens its readiness by chapter', async () => {
     await pressButton(/Part test 1/)
 
     expect(getButton(/Laws of Motion 1 of 10 ready/)).toBeOnTheScreen()
+  })
+
+  it('lists only the unready topics under a chapter', async () => {
+    await pressButton(/Part test 1/)
+
+    await pressButton(/^Laws of Motion/)
+
+    expect(screen.getAllByRole('button', { name: /To study/ })).toHaveLength(9)
+    expect(screen.queryByRole('button', { name: /^Impulse/ })).not.toBeOnTheScreen()
   })
 
   it('can be moved', async () => {
@@ -88,13 +97,29 @@ it('asks on Home for the score of a past test until it is entered', async () => 
   expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
 })
 
-it('renames a test whose date has passed', async () => {
-  await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-08') })
-  await pressButton(/^How was Part test 1/)
-  await pressButton('Edit test')
+describe('a test whose date has passed', () => {
+  beforeEach(async () => {
+    await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-08') })
+    await pressButton(/^How was Part test 1/)
+  })
 
-  await typeText('Name', 'Part test 2')
-  await pressButton('Save test')
+  it('shows no readiness', () => {
+    expect(screen.queryByText(/ready/)).not.toBeOnTheScreen()
+  })
 
-  expect(getHeading('Part test 2')).toBeOnTheScreen()
+  it('can be renamed', async () => {
+    await pressButton('Edit test')
+
+    await typeText('Name', 'Part test 2')
+    await pressButton('Save test')
+
+    expect(getHeading('Part test 2')).toBeOnTheScreen()
+  })
+
+  it('can be removed without a score', async () => {
+    await pressButton('Remove it from my list')
+
+    expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
+    expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
+  })
 })

@@ -16,6 +16,7 @@ test('home and the exam plan', async ({ phone, captureScreen }) => {
   await captureScreen('upcoming-test-sheet-error')
   await phone.closeSheet()
   await phone.pressControl(/Part test 7/)
+  await phone.pressControl(/^Current Electricity/)
   await captureScreen('upcoming-test')
   await phone.pressControl('Back')
   await phone.pressControl('Daily revision limit')
