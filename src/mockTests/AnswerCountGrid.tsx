@@ -29,7 +29,7 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
   const columnLabels = ANSWER_KINDS.map((kind) => (
     <AppText
       key={kind}
-      variant="label"
+      variant="caption"
       color="textSecondary"
       isCentered
       maxFontSizeMultiplier={1.15}

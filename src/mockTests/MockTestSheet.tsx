@@ -1,12 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup'
-import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 
-import { ChaptersField } from '../syllabus/ChaptersField'
 import { formatRelativeDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
-import { Button } from '../ui/Button'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { FormSheet } from '../ui/sheets/FormSheet'
@@ -16,6 +13,7 @@ import type { MockTestInput } from './mockTest'
 import { createMockTestSchema, toMockTestInput } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
 import { ScoreFields } from './ScoreFields'
+import { WeakChaptersField } from './WeakChaptersField'
 
 interface MockTestSheetProps {
   title: string
@@ -36,7 +34,6 @@ export function MockTestSheet({
     defaultValues: initialValues,
     resolver: yupResolver(createMockTestSchema(today)),
   })
-  const [showsChapters, setShowsChapters] = useState(initialValues.weakChapterIds.length > 0)
   return (
     <FormSheet
       title={title}
@@ -70,17 +67,7 @@ export function MockTestSheet({
         label="Percentile (optional)"
         keyboardType="decimal-pad"
       />
-      {showsChapters ? (
-        <ChaptersField form={form} name="weakChapterIds" label="Chapters that cost you marks" />
-      ) : (
-        <Button
-          variant="tonal"
-          size="small"
-          icon="add"
-          label="Add weak chapters"
-          onPress={() => setShowsChapters(true)}
-        />
-      )}
+      <WeakChaptersField form={form} />
     </FormSheet>
   )
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 
-import { formatCount } from '../text/formatNumber'
 import { Figure } from '../ui/Figure'
 import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
@@ -22,10 +21,8 @@ export function ScoreHeadline({ label, test, previousTest }: ScoreHeadlineProps)
   )
 }
 
-function renderChange({ amount, unit }: ScoreChange): ReactNode {
-  const size =
-    unit === 'marks' ? formatCount(Math.abs(amount), 'mark') : `${Math.abs(amount)}% of the total`
-  if (amount > 0) return <Pill icon="arrow-up" label={`Up ${size}`} />
-  if (amount < 0) return <Pill icon="arrow-down" tone="warning" label={`Down ${size}`} />
-  return <Pill label="Same as last time" />
+function renderChange(change: ScoreChange | null): ReactNode {
+  if (!change) return <Pill label="Same as last time" />
+  if (change.isImprovement) return <Pill icon="arrow-up" label={`Up ${change.description}`} />
+  return <Pill icon="arrow-down" tone="warning" label={`Down ${change.description}`} />
 }

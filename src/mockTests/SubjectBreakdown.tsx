@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 import type { SubjectResult } from '../api/types'
 import { SUBJECT_NAMES } from '../syllabus/syllabus'
-import { formatCount, formatPercent } from '../text/formatNumber'
+import { formatPercent } from '../text/formatNumber'
 import { AppText } from '../ui/AppText'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
@@ -15,6 +15,7 @@ import {
   getLostMarks,
   getMarksRatio,
   LOST_MARKS_PER_QUESTION,
+  sumAvailableMarks,
   sumMarks,
 } from './mockTest'
 
@@ -48,18 +49,20 @@ function renderResult(result: SubjectResult): ReactNode {
     <GlassCard key={subjectId}>
       <Row justify="space-between" canWrap>
         <AppText variant="rowTitle">{SUBJECT_NAMES[subjectId]}</AppText>
-        <AppText variant="heading">{formatCount(sumMarks([result]), 'mark')}</AppText>
+        <AppText variant="heading">
+          {sumMarks([result])}
+          <AppText
+            variant="detail"
+            color="textSecondary"
+          >{` of ${sumAvailableMarks([result])} marks`}</AppText>
+        </AppText>
       </Row>
       <ProgressBar ratio={getMarksRatio(result)} tone={subjectId} />
       <Row justify="space-between" canWrap>
         <AppText variant="detail" color="textSecondary">
           {correct} correct · {incorrect} incorrect · {unattempted} unattempted
         </AppText>
-        {accuracy !== null && (
-          <AppText variant="label" color={subjectId}>
-            {formatPercent(accuracy)} accuracy
-          </AppText>
-        )}
+        {accuracy !== null && <AppText variant="label">{formatPercent(accuracy)} accuracy</AppText>}
       </Row>
     </GlassCard>
   )

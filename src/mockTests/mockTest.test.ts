@@ -71,17 +71,24 @@ describe('the change since the previous test', () => {
   it('is in marks for the same maximum', () => {
     const change = getScoreChange(createMockTest({ score: 548 }), createMockTest({ score: 530 }))
 
-    expect(change).toEqual({ amount: -18, unit: 'marks' })
+    expect(change).toEqual({ isImprovement: false, description: '18 marks' })
   })
 
-  it('is in percentage points for different maximums', () => {
+  it('is in percentages for different maximums', () => {
     const change = getScoreChange(
       createMockTest({ score: 360 }),
       createMockTest({ score: 135, maxScore: 180 }),
     )
 
-    expect(change).toEqual({ amount: 25, unit: 'percentage_points' })
+    expect(change).toEqual({ isImprovement: true, description: 'from 50% to 75%' })
   })
+
+  it.each([{ score: 361 }, { score: 90, maxScore: 180 }])(
+    'is null from 361 of 720 to %j',
+    (test) => {
+      expect(getScoreChange(createMockTest({ score: 361 }), createMockTest(test))).toBeNull()
+    },
+  )
 })
 
 it.each([

@@ -2,7 +2,7 @@ import { sortBy, sumBy } from 'es-toolkit'
 
 import type { MockTestDetails, SubjectResult } from '../api/types'
 import type { SubjectId } from '../syllabus/syllabus'
-import { getRatio } from '../text/formatNumber'
+import { formatCount, formatPercent, getRatio } from '../text/formatNumber'
 
 export const RECENT_TEST_COUNT = 3
 const MARKS_PER_CORRECT_ANSWER = 4
@@ -22,9 +22,9 @@ export interface MockTest extends MockTestDetails {
 export type MockTestInput = Omit<MockTestDetails, 'createdAt'>
 
 export interface ScoreChange {
-  amount: number
-  /** Marks are comparable only between tests with the same maximum. */
-  unit: 'marks' | 'percentage_points'
+  isImprovement: boolean
+  /** `31 marks` or `from 54% to 58%` */
+  description: string
 }
 
 /** Oldest first. */
@@ -40,6 +40,14 @@ export function sumMarks(results: SubjectResult[]): number {
   )
 }
 
+export function sumAvailableMarks(results: SubjectResult[]): number {
+  const questionCount = sumBy(
+    results,
+    ({ correct, incorrect, unattempted }) => correct + incorrect + unattempted,
+  )
+  return questionCount * MARKS_PER_CORRECT_ANSWER
+}
+
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
   return {
     incorrect: sumBy(results, (result) => result.incorrect) * LOST_MARKS_PER_QUESTION.incorrect,
@@ -50,8 +58,7 @@ export function getLostMarks(results: SubjectResult[]): { incorrect: number; una
 
 /** The share of the available marks that `result` earned. A negative total counts as 0. */
 export function getMarksRatio(result: SubjectResult): number {
-  const questionCount = result.correct + result.incorrect + result.unattempted
-  return getRatio(Math.max(0, sumMarks([result])), questionCount * MARKS_PER_CORRECT_ANSWER)
+  return getRatio(Math.max(0, sumMarks([result])), sumAvailableMarks([result]))
 }
 
 /** `null` when no question was attempted. */
@@ -72,10 +79,16 @@ export function getRecentAccuracy(tests: MockTest[], subjectId: SubjectId): numb
   return getAccuracy(results)
 }
 
-export function getScoreChange(previousTest: MockTest, test: MockTest): ScoreChange {
+/** `null` without a change. Marks are comparable only between tests with the same maximum. */
+export function getScoreChange(previousTest: MockTest, test: MockTest): ScoreChange | null {
+  const previousRatio = previousTest.score / previousTest.maxScore
+  const ratio = test.score / test.maxScore
+  const isImprovement = ratio > previousRatio
   if (previousTest.maxScore === test.maxScore) {
-    return { amount: test.score - previousTest.score, unit: 'marks' }
+    const markCount = Math.abs(test.score - previousTest.score)
+    return markCount === 0 ? null : { isImprovement, description: formatCount(markCount, 'mark') }
   }
-  const ratioChange = test.score / test.maxScore - previousTest.score / previousTest.maxScore
-  return { amount: Math.round(ratioChange * 100), unit: 'percentage_points' }
+  const [previousPercent, percent] = [previousRatio, ratio].map(formatPercent)
+  if (percent === previousPercent) return null
+  return { isImprovement, description: `from ${previousPercent} to ${percent}` }
 }

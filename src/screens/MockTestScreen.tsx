@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
+import { sumAvailableMarks, sumMarks } from '../mockTests/mockTest'
 import { ScoreHeadline } from '../mockTests/ScoreHeadline'
 import { formatPercentile } from '../mockTests/scoreText'
 import { SubjectBreakdown } from '../mockTests/SubjectBreakdown'
@@ -14,6 +15,7 @@ import { joinDetails } from '../text/joinDetails'
 import { formatDate } from '../time/formatDate'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
+import { Callout } from '../ui/Callout'
 import { EmptyState } from '../ui/EmptyState'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
@@ -35,6 +37,9 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
   if (!test) return <DeletedRecordRedirect />
 
   const ratio = test.score / test.maxScore
+  const answerMarks = sumMarks(test.subjects)
+  const availableMarks = sumAvailableMarks(test.subjects)
+  const matchesAnswers = answerMarks === test.score && availableMarks === test.maxScore
   const weakAreas = listReportedWeakAreas(test)
   return (
     <Screen
@@ -62,6 +67,12 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
           ])}
         </AppText>
       </GlassCard>
+      {test.subjects.length > 0 && !matchesAnswers && (
+        <Callout
+          icon="information-circle-outline"
+          message={`The answers below add up to ${answerMarks} of ${availableMarks}.`}
+        />
+      )}
       {test.subjects.length > 0 ? (
         <SubjectBreakdown results={test.subjects} />
       ) : (

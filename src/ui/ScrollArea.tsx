@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SPACING } from '../theme/scales'
 import { useTheme } from '../theme/useTheme'
-import { createErrorScroller, ErrorScrollerContext } from './errorScroller'
+import { createFormScroller, FormScrollerContext } from './formScroller'
 import { useScrollDivider } from './useScrollDivider'
 
 // Leaves room for a field's error message above the keyboard.
@@ -31,11 +31,11 @@ export function ScrollArea({
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
-  const [errorScroller] = useState(createErrorScroller)
-  const { setScrollView, setContentView } = errorScroller
+  const [formScroller] = useState(createFormScroller)
+  const { setScrollView, setContentView } = formScroller
   const dividerProps = useScrollDivider()
   return (
-    <ErrorScrollerContext value={errorScroller}>
+    <FormScrollerContext value={formScroller}>
       <KeyboardAwareScrollView
         ref={setScrollView}
         enabled={avoidsKeyboard}
@@ -67,7 +67,7 @@ export function ScrollArea({
           </View>
         </KeyboardStickyView>
       )}
-    </ErrorScrollerContext>
+    </FormScrollerContext>
   )
 }
 

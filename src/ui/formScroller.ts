@@ -8,17 +8,18 @@ const ERROR_TOP_OFFSET = 140
 type ViewInstance = ComponentRef<typeof View>
 type ScrollViewInstance = Pick<ComponentRef<typeof ScrollView>, 'scrollTo'>
 
-interface ErrorScroller {
+interface FormScroller {
   setScrollView(view: ScrollViewInstance | null): void
   setContentView(view: ViewInstance | null): void
   /** Returns a function that removes `view`. */
   addErrorView(view: ViewInstance): () => void
   scrollToFirstError(): Promise<void>
+  scrollToView(view: ViewInstance): Promise<void>
 }
 
-export const ErrorScrollerContext = createContext<ErrorScroller | null>(null)
+export const FormScrollerContext = createContext<FormScroller | null>(null)
 
-export function createErrorScroller(): ErrorScroller {
+export function createFormScroller(): FormScroller {
   const errorViews = new Set<ViewInstance>()
   let scrollView: ScrollViewInstance | null = null
   let contentView: ViewInstance | null = null
@@ -44,6 +45,10 @@ export function createErrorScroller(): ErrorScroller {
       if (errorViews.size === 0) return
       const tops = await Promise.all([...errorViews].map(measureTop))
       scrollView?.scrollTo({ y: Math.max(0, Math.min(...tops) - ERROR_TOP_OFFSET) })
+    },
+    async scrollToView(view) {
+      const top = await measureTop(view)
+      scrollView?.scrollTo({ y: top })
     },
   }
 }

@@ -62,6 +62,18 @@ it('offers the +4/−1 total of the counts', async () => {
   expect(screen.getByLabelText('Total score')).toHaveDisplayValue('110')
 })
 
+it('offers the maximum too once every count is filled', async () => {
+  for (const subject of ['Physics', 'Chemistry', 'Botany', 'Zoology']) {
+    await typeText(`${subject} correct`, '10')
+    await typeText(`${subject} incorrect`, '3')
+    await typeText(`${subject} unattempted`, '2')
+  }
+
+  await pressButton('Use 148/240')
+
+  expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('240')
+})
+
 it('accepts a score that differs from the counts', async () => {
   await typeText('Physics correct', '30')
 

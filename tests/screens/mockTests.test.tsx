@@ -113,6 +113,10 @@ describe('with two tests', () => {
       expect(screen.getByLabelText('28 marks')).toBeOnTheScreen()
     })
 
+    it('says when the answers do not add up to the score', () => {
+      expect(screen.getByText('The answers below add up to 62 of 180.')).toBeOnTheScreen()
+    })
+
     it('offers a task for each weak chapter', () => {
       expect(getButton('Plan Equilibrium')).toBeOnTheScreen()
     })

@@ -3,19 +3,19 @@ import type { ComponentRef, ReactNode } from 'react'
 import type { View } from 'react-native'
 
 import { AppText } from '../AppText'
-import { ErrorScrollerContext } from '../errorScroller'
+import { FormScrollerContext } from '../formScroller'
 import { Icon } from '../Icon'
 import { Row } from '../Row'
 import { useAnnouncement } from '../useAnnouncement'
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  const errorScroller = use(ErrorScrollerContext)
+  const formScroller = use(FormScrollerContext)
   const viewRef = useRef<ComponentRef<typeof View>>(null)
   useAnnouncement(message)
 
   useEffect(() => {
-    if (viewRef.current) return errorScroller?.addErrorView(viewRef.current)
-  }, [errorScroller, message])
+    if (viewRef.current) return formScroller?.addErrorView(viewRef.current)
+  }, [formScroller, message])
 
   if (!message) return null
   return (

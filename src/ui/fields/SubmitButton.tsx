@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
 import { Button } from '../Button'
-import { ErrorScrollerContext } from '../errorScroller'
+import { FormScrollerContext } from '../formScroller'
 import { SaveFailure } from '../SaveFailure'
 
 interface SubmitButtonProps<Values extends FieldValues> {
@@ -19,14 +19,14 @@ export function SubmitButton<Values extends FieldValues>({
   label,
   onSubmit,
 }: SubmitButtonProps<Values>): ReactNode {
-  const errorScroller = use(ErrorScrollerContext)
+  const formScroller = use(FormScrollerContext)
   const { isSubmitting, submitCount } = useFormState({ control: form.control })
   const [hasFailed, setHasFailed] = useState(false)
   const submitForm = form.handleSubmit(async (values) => setHasFailed(!(await onSubmit(values))))
 
   useEffect(() => {
-    void errorScroller?.scrollToFirstError()
-  }, [errorScroller, submitCount])
+    void formScroller?.scrollToFirstError()
+  }, [formScroller, submitCount])
 
   return (
     <>

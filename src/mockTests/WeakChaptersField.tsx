@@ -1,0 +1,43 @@
+import { use, useEffect, useRef, useState } from 'react'
+import type { ComponentRef, ReactNode } from 'react'
+import type { UseFormReturn } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import { ChaptersField } from '../syllabus/ChaptersField'
+import { SPACING } from '../theme/scales'
+import { Button } from '../ui/Button'
+import { FormScrollerContext } from '../ui/formScroller'
+import type { MockTestValues } from './mockTestForm'
+
+/** The long chapter picker stays behind a button until the test has weak chapters. */
+export function WeakChaptersField({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
+  const formScroller = use(FormScrollerContext)
+  const viewRef = useRef<ComponentRef<typeof View>>(null)
+  const [hasInitialChapters] = useState(form.getValues('weakChapterIds').length > 0)
+  const [isAdding, setIsAdding] = useState(false)
+
+  useEffect(() => {
+    if (isAdding && viewRef.current) void formScroller?.scrollToView(viewRef.current)
+  }, [formScroller, isAdding])
+
+  if (!hasInitialChapters && !isAdding) {
+    return (
+      <Button
+        variant="tonal"
+        size="small"
+        icon="add"
+        label="Add weak chapters"
+        onPress={() => setIsAdding(true)}
+      />
+    )
+  }
+  return (
+    <View ref={viewRef} style={styles.field}>
+      <ChaptersField form={form} name="weakChapterIds" label="Chapters that cost you marks" />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.md },
+})
