@@ -26,7 +26,7 @@ export function Celebration({
   milestone: Milestone
   onEnd(): void
 }): ReactNode {
-  const { floatingShadow } = useTheme()
+  const { colors, floatingShadow } = useTheme()
   const { top } = useSafeAreaInsets()
   const { icon, title, message } = describeMilestone(milestone)
   useAnnouncement(title)
@@ -39,7 +39,7 @@ export function Celebration({
       exiting={FADE_OUT}
       style={[styles.banner, { top, boxShadow: floatingShadow }]}
     >
-      <HeroCard style={styles.card}>
+      <HeroCard style={[styles.card, { borderColor: colors.heroTrack }]}>
         <Row gap="md">
           <Animated.View entering={ZOOM_IN}>
             <Icon name={icon} size={28} color="onHero" />
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   // As tall as the header that it covers.
-  card: { paddingVertical: SPACING.sm },
+  card: { paddingVertical: SPACING.sm - 1, borderWidth: 1 },
   text: { flex: 1 },
 })

@@ -22,6 +22,7 @@ import { useIsNarrow } from '../ui/useIsNarrow'
 interface RevisionSheetProps {
   topic: Topic
   progress: TopicProgress | undefined
+  /** `undefined` while it loads. */
   noteText: string | undefined
   today: LocalDate
   intervals: number[]
@@ -84,10 +85,10 @@ export function RevisionSheet({
           title="Your notes"
           action={<TextButton label="Open topic" onPress={() => runAndClose(onOpenTopic)} />}
         />
-        {noteText ? (
-          <AppText variant="paragraph">{noteText}</AppText>
-        ) : (
+        {noteText === '' ? (
           <AppText color="textSecondary">No notes yet. Try recalling each point above.</AppText>
+        ) : (
+          <AppText variant="paragraph">{noteText}</AppText>
         )}
       </GlassCard>
     </Sheet>

@@ -66,6 +66,15 @@ describe('completeRevisions', () => {
     })
   })
 
+  it('says that the last revision masters the topic', async () => {
+    for (const date of ['2027-01-10', '2027-01-17', '2027-02-16']) {
+      resumeOn(device, date)
+      await completeRevisions(device.account, [IMPULSE])
+    }
+
+    expect(device.getState().snackbar?.detail).toBe('Mastered · +5 XP')
+  })
+
   it('counts as the next revision before the due date', async () => {
     await completeRevisions(device.account, [IMPULSE])
     resumeOn(device, '2027-01-12')

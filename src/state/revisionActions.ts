@@ -78,6 +78,9 @@ function createRevisionResult(
 
   const xp =
     revisions.filter(({ progress }) => !wasRevisedOn(progress, today)).length * XP_PER_REVISION
+  const isLastRevision = revisions.every(
+    ({ progress, event }) => progress.nextReviewOn !== null && event.nextReviewOn === null,
+  )
   const revisedTopics = revisions.map(({ topic }) => topic)
   const revisionRecords = revisions.flatMap(({ progress, event }) =>
     createRevisionRecords(progress, event, context),
@@ -92,7 +95,7 @@ function createRevisionResult(
     message: {
       title: describeTopics(revisedTopics),
       detail: describeOutcome(
-        summary,
+        isLastRevision ? 'Mastered' : summary,
         xp,
         revisions.map(({ event }) => event),
       ),
