@@ -51,6 +51,7 @@ export function ChapterReadiness({
       <ListRow
         leading={<IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} />}
         title={title}
+        isEmphasized={isExpanded}
         detail={`${topics.length - unreadyTopics.length} of ${topics.length} ready`}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         aria-expanded={isExpanded}

@@ -69,6 +69,6 @@ describe('describeProjection', () => {
   it('does not repeat the finish date of a student on pace', () => {
     const pace = createPace({ completedCount: 140, completedOn: '2027-01-03' })
 
-    expect(describeProjection(pace, '2027-01-09')).toBe('Your pace averages up to 14 recent days.')
+    expect(describeProjection(pace, '2027-01-09')).toBe('Your pace is based on the last two weeks.')
   })
 })

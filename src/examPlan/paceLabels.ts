@@ -37,9 +37,9 @@ export function describePaceBasis(pace: Pace, today: LocalDate): string {
 
 /** Explains the actual rate, and gives the finish date that `describePace` leaves out. */
 export function describeProjection(pace: LearningPace, today: LocalDate): string {
-  const basis = 'Your pace averages up to 14 recent days.'
+  const basis = 'Your pace is based on the last two weeks.'
   if (pace.projectedFinishDate === null || getOnPaceFinishDate(pace)) return basis
-  return `${basis} At this pace you finish ${describeDeadline(pace.projectedFinishDate, today)}.`
+  return `${basis}\nAt this pace you finish ${describeDeadline(pace.projectedFinishDate, today)}.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */

@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import type { SubjectResult } from '../api/types'
@@ -19,23 +20,23 @@ import {
   sumMarks,
 } from './mockTest'
 
+const LOSS_KINDS = ['incorrect', 'unattempted'] as const
+
 export function SubjectBreakdown({ results }: { results: SubjectResult[] }): ReactNode {
-  const { incorrect, unattempted } = getLostMarks(results)
+  const lostMarks = getLostMarks(results)
   return (
     <>
       <SectionHeader title="Marks lost" />
       <Columns>
-        <GlassCard>
-          <Figure label="Incorrect" value={String(incorrect)} unit="marks" />
-        </GlassCard>
-        <GlassCard>
-          <Figure label="Unattempted" value={String(unattempted)} unit="marks" />
-        </GlassCard>
+        {LOSS_KINDS.map((kind) => (
+          <GlassCard key={kind}>
+            <Figure label={capitalize(kind)} value={String(lostMarks[kind])} unit="marks" />
+            <AppText variant="detail" color="textSecondary">
+              {LOST_MARKS_PER_QUESTION[kind]} for each question
+            </AppText>
+          </GlassCard>
+        ))}
       </Columns>
-      <AppText variant="detail" color="textSecondary" isCentered>
-        An incorrect answer costs {LOST_MARKS_PER_QUESTION.incorrect} marks, and an unattempted
-        question {LOST_MARKS_PER_QUESTION.unattempted}.
-      </AppText>
       <SectionHeader title="By subject" />
       {results.map(renderResult)}
     </>

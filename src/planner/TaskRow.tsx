@@ -99,7 +99,7 @@ function describeTask(
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
     dueOn !== null && dueOn < today && `Was due ${formatShortDate(dueOn, today)}`,
-    dueTime !== null && formatTime(dueTime),
+    dueTime !== null && preventLineBreaks(formatTime(dueTime)),
     estMinutes !== null && preventLineBreaks(formatDuration(estMinutes)),
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,

@@ -73,10 +73,7 @@ export function ExamPlanScreen(): ReactNode {
       )}
       {'targetDate' in pace && <PaceFigures pace={pace} today={today} />}
       {pace.status === 'partial' && (
-        <Callout
-          icon="bulb-outline"
-          message="You need not finish everything. Every topic earns marks."
-        />
+        <Callout icon="bulb-outline" message="Every topic you finish earns marks." />
       )}
       {pace.status === 'partial' && completedTopics.length > 0 && (
         <ListCard>

@@ -1,6 +1,5 @@
 import { Fragment, useState } from 'react'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 
 import { ChapterRow } from '../progress/ChapterRow'
 import { getCompletion } from '../progress/completion'
@@ -15,7 +14,6 @@ import {
   SUBJECT_NAMES,
   SYLLABUS_EDITION,
 } from '../syllabus/syllabus'
-import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { ChipGroup } from '../ui/ChipGroup'
 import { IconButton } from '../ui/IconButton'
@@ -25,6 +23,7 @@ import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { TextButton } from '../ui/TextButton'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import { FreeTierAd } from './containers/FreeTierAd'
 import { SyncBadge } from './containers/SyncBadge'
 import type { ScreenProps } from './routes'
@@ -36,6 +35,7 @@ const FILTER_OPTIONS = [{ value: null, label: 'All' }, ...CLASS_OPTIONS]
 export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
   const { jobs } = useAccount()
   const router = useRouter()
+  const isNarrow = useIsNarrow()
   const progressByTopicId = useAccountState(selectProgress)
   const [classFilter, setClassFilter] = useState<number | null>(null)
   const subjectId = route.params?.subjectId ?? 'physics'
@@ -49,6 +49,9 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
   }))
   const topics = sections.flatMap(({ chapters }) => listTopics(chapters))
 
+  const priorStudyButton = (
+    <TextButton label="Already studied…" onPress={() => router.navigate('PriorStudy')} />
+  )
   const actions = (
     <>
       <SyncBadge />
@@ -67,18 +70,18 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
         subjectId={subjectId}
         completion={getCompletion(progressByTopicId, topics)}
       />
-      <Row gap="xs" justify="space-between" canWrap style={styles.filters}>
+      <Row justify="space-between">
         <ChipGroup
           label="Class"
           options={FILTER_OPTIONS}
           value={classFilter}
           onChange={setClassFilter}
         />
-        <TextButton label="Already studied" onPress={() => router.navigate('PriorStudy')} />
+        {!isNarrow && priorStudyButton}
       </Row>
-      {sections.map(({ label, chapters }) => (
+      {sections.map(({ label, chapters }, index) => (
         <Fragment key={subjectId + label}>
-          <SectionHeader title={label} />
+          <SectionHeader title={label} action={isNarrow && index === 0 && priorStudyButton} />
           <ListCard>
             {chapters.map((chapter) => (
               <ChapterRow
@@ -99,7 +102,3 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  filters: { rowGap: SPACING.md },
-})

@@ -44,6 +44,8 @@ test('revisions', async ({ page, phone, captureScreen }) => {
   await phone.closeSheet()
   await phone.openTab('Home')
   await captureScreen('home-backlog')
+  await phone.pressControl(/^NEET/)
+  await captureScreen('exam-plan-behind')
   await phone.pressControl(/^How was Part test 7/)
   await captureScreen('upcoming-test-passed')
   await phone.openTab('Planner')

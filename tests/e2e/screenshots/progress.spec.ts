@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test'
+
 import { recordSampleHistory } from '../../../dev/samples/sampleHistory'
 import { screenshotTest as test } from '../support/fixtures'
 
@@ -27,6 +29,7 @@ test('mock tests', async ({ phone, captureScreen }) => {
   await phone.fillField('Total score', '498')
   await phone.fillField('Percentile (optional)', '91.2345678')
   await phone.pressControl('Add weak chapters')
+  await expect(phone.getControl('All of Zoology', 'checkbox')).toBeInViewport({ ratio: 1 })
   await captureScreen('mock-test-sheet-weak-chapters')
   await phone.closeSheet('Save test')
   await phone.waitForSnackbarTimeout()
