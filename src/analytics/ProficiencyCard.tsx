@@ -21,7 +21,7 @@ const EXPLANATION =
   `${formatPercent(PROFICIENCY_WEIGHTS.completion)} comes from topics completed, ` +
   `${formatPercent(PROFICIENCY_WEIGHTS.adherence)} from revising on time (last ${DAYS_PER_PERIOD.month} days) ` +
   `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests). ` +
-  'Anything you have not started counts as 0 for now.'
+  'A part with nothing to measure counts as 0 for now.'
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false)
@@ -58,8 +58,8 @@ export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[
 function describeParts({ completion, adherence, accuracy }: Proficiency): string {
   return joinDetails([
     `${formatPercent(completion)} completed`,
-    adherence === null ? 'no scheduled revisions yet' : `${formatPercent(adherence)} on time`,
-    accuracy === null ? 'no test answers yet' : `${formatPercent(accuracy)} accuracy`,
+    adherence === null ? 'no recent revisions due' : `${formatPercent(adherence)} on time`,
+    accuracy === null ? 'no recent test answers' : `${formatPercent(accuracy)} accuracy`,
   ])
 }
 

@@ -17,7 +17,7 @@ interface StudyTimeCardProps {
 }
 
 export function StudyTimeCard({
-  summary: { days, averageMinutes },
+  summary: { days, countedDayCount, averageMinutes },
   goalMinutes,
   today,
 }: StudyTimeCardProps): ReactNode {
@@ -34,7 +34,7 @@ export function StudyTimeCard({
       <Figure
         label="Study time"
         value={formatCompactDuration(averageMinutes)}
-        unit="a day on average"
+        unit={countedDayCount > 1 ? `a day over ${countedDayCount} days` : 'a day on average'}
       />
       {studyDayCount >= MIN_CHART_POINTS ? (
         <BarChart

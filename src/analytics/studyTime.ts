@@ -10,6 +10,7 @@ export interface StudyTimeSummary {
   days: { date: LocalDate; minutes: number }[]
   totalMinutes: number
   /** Leaves out the days before the student's first study time, and today until it has some. */
+  countedDayCount: number
   averageMinutes: number
   subjects: { subjectId: SubjectId; minutes: number }[]
   /** Time without a topic, or whose study session is no longer in the backup. */
@@ -39,6 +40,7 @@ export function summarizeStudyTime(
   return {
     days,
     totalMinutes,
+    countedDayCount,
     averageMinutes: Math.round(getRatio(totalMinutes, countedDayCount)),
     subjects,
     unassignedMinutes: Math.max(0, totalMinutes - sumMinutes(subjects)),

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { formatNumber, pluralize } from '../text/formatNumber'
-import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import type { LearningPace } from './pace'
 import { describeProjection, getRatePeriod, getRequiredRate } from './paceLabels'
+import type { PlanInput } from './planInput'
 
-export function PaceFigures({ pace, today }: { pace: LearningPace; today: LocalDate }): ReactNode {
+export function PaceFigures({ pace, input }: { pace: LearningPace; input: PlanInput }): ReactNode {
   const period = getRatePeriod(pace)
 
   function describeRate(rate: number): { value: string; unit: string } {
@@ -46,7 +46,7 @@ export function PaceFigures({ pace, today }: { pace: LearningPace; today: LocalD
       </Columns>
       {pace.actualTopicsPerDay !== null && (
         <AppText variant="detail" color="textSecondary" isCentered>
-          {describeProjection(pace, today)}
+          {describeProjection(pace, input)}
         </AppText>
       )}
     </>

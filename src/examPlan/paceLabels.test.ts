@@ -63,12 +63,16 @@ describe('describeProjection', () => {
   it('gives the finish date to a student who is behind', () => {
     const pace = createPace({ completedCount: 28, completedOn: '2027-01-03' })
 
-    expect(describeProjection(pace, '2027-01-09')).toMatch(/you finish by\s19\sMay\.$/)
+    expect(describeProjection(pace, createPlanInput({}))).toMatch(
+      /you finish by\s19\sMay, after the exam\.$/,
+    )
   })
 
   it('does not repeat the finish date of a student on pace', () => {
     const pace = createPace({ completedCount: 140, completedOn: '2027-01-03' })
 
-    expect(describeProjection(pace, '2027-01-09')).toBe('Your pace is based on the last two weeks.')
+    expect(describeProjection(pace, createPlanInput({}))).toBe(
+      'Your pace is based on the last two weeks.',
+    )
   })
 })

@@ -3,6 +3,7 @@ import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import type { LearningPace, Pace } from './pace'
+import type { PlanInput } from './planInput'
 
 /** The projected finish date, or `null` when it is unknown or misses the target. */
 function getOnPaceFinishDate({ projectedFinishDate, targetDate }: LearningPace): LocalDate | null {
@@ -36,10 +37,12 @@ export function describePaceBasis(pace: Pace, today: LocalDate): string {
 }
 
 /** Explains the actual rate, and gives the finish date that `describePace` leaves out. */
-export function describeProjection(pace: LearningPace, today: LocalDate): string {
+export function describeProjection(pace: LearningPace, { today, examDate }: PlanInput): string {
   const basis = 'Your pace is based on the last two weeks.'
-  if (pace.projectedFinishDate === null || getOnPaceFinishDate(pace)) return basis
-  return `${basis}\nAt this pace you finish ${describeDeadline(pace.projectedFinishDate, today)}.`
+  const finishDate = pace.projectedFinishDate
+  if (finishDate === null || getOnPaceFinishDate(pace)) return basis
+  const suffix = finishDate > examDate ? ', after the exam' : ''
+  return `${basis}\nAt this pace you finish ${describeDeadline(finishDate, today)}${suffix}.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */

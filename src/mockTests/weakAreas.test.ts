@@ -36,6 +36,12 @@ describe('subjects', () => {
     })
   })
 
+  it('says how many of the recent tests have answers in the subject', () => {
+    const [firstArea] = listWeakAreas([test, createMockTest()], new Map(), '12')
+
+    expect(firstArea?.reason).toBe('50% accuracy in 1 of your last 2 tests')
+  })
+
   it('counts a subject towards the limit of 5', () => {
     expect(listWeakAreas([test], new Map(), '12')).toHaveLength(5)
   })

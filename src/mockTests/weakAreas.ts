@@ -51,8 +51,6 @@ export function listReportedWeakAreas(test: MockTest): WeakArea[] {
 }
 
 function listWeakSubjects(tests: MockTest[]): WeakArea[] {
-  const testCount = Math.min(tests.length, RECENT_TEST_COUNT)
-  const period = testCount === 1 ? 'your last test' : `your last ${testCount} tests`
   const subjects = SUBJECT_IDS.flatMap((subjectId) => {
     const accuracy = getRecentAccuracy(tests, subjectId)
     return accuracy !== null && accuracy < WEAK_ACCURACY_RATIO ? [{ subjectId, accuracy }] : []
@@ -61,9 +59,17 @@ function listWeakSubjects(tests: MockTest[]): WeakArea[] {
     id: subjectId,
     subjectId,
     title: SUBJECT_NAMES[subjectId],
-    reason: `${formatPercent(accuracy)} accuracy in ${period}`,
+    reason: `${formatPercent(accuracy)} accuracy in ${describeAccuracySource(tests, subjectId)}`,
     task: createPracticeTask(`${SUBJECT_NAMES[subjectId]} questions`),
   }))
+}
+
+function describeAccuracySource(tests: MockTest[], subjectId: SubjectId): string {
+  const recentTests = tests.slice(-RECENT_TEST_COUNT)
+  if (recentTests.length === 1) return 'your last test'
+  const period = `your last ${recentTests.length} tests`
+  const answeredTests = recentTests.filter((test) => getRecentAccuracy([test], subjectId) !== null)
+  return answeredTests.length < recentTests.length ? `${answeredTests.length} of ${period}` : period
 }
 
 function listWeakChapters(

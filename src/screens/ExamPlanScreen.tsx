@@ -71,7 +71,7 @@ export function ExamPlanScreen(): ReactNode {
       ) : (
         <PaceCard pace={pace} input={input} />
       )}
-      {'targetDate' in pace && <PaceFigures pace={pace} today={today} />}
+      {'targetDate' in pace && <PaceFigures pace={pace} input={input} />}
       {pace.status === 'partial' && (
         <Callout icon="bulb-outline" message="Every topic you finish earns marks." />
       )}

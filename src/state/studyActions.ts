@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit'
 
+import { DEFAULT_PROFILE } from '../profile/profile'
 import { listRecords } from '../storage/recordQueries'
 import { createSessionRecords, listSessionKeys, sumMinutes } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
@@ -8,6 +9,7 @@ import { createTimer, isTimerCapped, pauseTimer, resumeTimer } from '../study/ti
 import type { StudyTimer } from '../study/timer'
 import { listTimerSessions } from '../study/timerSessions'
 import { formatDuration } from '../text/duration'
+import type { LocalTime } from '../time/localDate'
 import type { Account } from './account'
 import { runAction } from './runAction'
 import type { ActionContext, ActionResult } from './runAction'
@@ -106,15 +108,17 @@ function createStopResult(
     localState: { timer: null },
     message: {
       title: getStudyTitle(timer.topicId),
-      detail: describeSavedSessions(sessions),
+      detail: describeSavedSessions(sessions, dayStartTime),
     },
   }
 }
 
-function describeSavedSessions(sessions: { minutes: number }[]): string {
+function describeSavedSessions(sessions: { minutes: number }[], dayStartTime: LocalTime): string {
   if (sessions.length === 0) return 'Under a minute, so nothing was saved'
   const summary = `${formatDuration(sumMinutes(sessions))} saved`
-  return sessions.length === 1
-    ? summary
-    : `${summary} over ${sessions.length} days. You can change when your day starts in Settings.`
+  if (sessions.length === 1) return summary
+  const splitSummary = `${summary} over ${sessions.length} days`
+  return dayStartTime === DEFAULT_PROFILE.dayStartTime
+    ? `${splitSummary}. You can change when your day starts in Settings.`
+    : splitSummary
 }

@@ -73,7 +73,9 @@ describe('on the free plan', () => {
   it('breaks proficiency down into its three parts', async () => {
     await pressButton('Show breakdown')
 
-    expect(screen.getByText('1% completed · 100% on time · no test answers yet')).toBeOnTheScreen()
+    expect(
+      screen.getByText('1% completed · 100% on time · no recent test answers'),
+    ).toBeOnTheScreen()
   })
 
   it.each([
