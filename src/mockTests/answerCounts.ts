@@ -69,13 +69,6 @@ export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
     }))
 }
 
-/** True when no visible count is blank, so that the counts cover the whole paper. */
-export function hasEveryCount(values: AnswerCountValues): boolean {
-  return listVisibleSubjectIds(values).every((subjectId) =>
-    ANSWER_KINDS.every((kind) => cleanText(values[subjectId][kind]) !== ''),
-  )
-}
-
 function parseCount(text: string): number {
   return cleanText(text) === '' ? 0 : parseInteger(text)
 }

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest'
+import { describe, expect, it } from 'vitest'
 
 import { createUpcomingTest } from '../../tests/support/planBuilders'
 import {
@@ -25,11 +25,11 @@ function submitForm(overrides: Partial<MockTestValues>) {
 }
 
 it('defaults a new test to today, out of 720', () => {
-  expect(createMockTestValues(TODAY)).toMatchObject({ takenOn: '2027-01-09', maxScore: '720' })
+  expect(createMockTestValues(TODAY, [])).toMatchObject({ takenOn: '2027-01-09', maxScore: '720' })
 })
 
 it('prefills the result of an upcoming test', () => {
-  expect(createMockTestValues(TODAY, createUpcomingTest('2027-01-07', []))).toMatchObject({
+  expect(createMockTestValues(TODAY, [], createUpcomingTest('2027-01-07', []))).toMatchObject({
     name: 'Unit test',
     takenOn: '2027-01-07',
     upcomingTestId: 'test-2027-01-07',
@@ -37,9 +37,31 @@ it('prefills the result of an upcoming test', () => {
 })
 
 it('dates the result today when an upcoming test was taken early', () => {
-  expect(createMockTestValues(TODAY, createUpcomingTest('2027-01-12', [])).takenOn).toBe(
+  expect(createMockTestValues(TODAY, [], createUpcomingTest('2027-01-12', [])).takenOn).toBe(
     '2027-01-09',
   )
+})
+
+it('keeps Biology combined after a test without Biology', () => {
+  const tests = ['biology', 'physics'].map((id) =>
+    createMockTest({ subjects: [createResult(id, 1, 1)] }),
+  )
+
+  expect(createMockTestValues(TODAY, tests).answerCounts.isBiologyCombined).toBe(true)
+})
+
+describe('a blank score', () => {
+  const answerCounts = toAnswerCountValues([
+    { subjectId: 'physics', correct: 14, incorrect: 10, unattempted: 6 },
+  ])
+
+  it('is taken from answers that cover the maximum', () => {
+    expect(submitForm({ score: '', maxScore: '120', answerCounts }).score).toBe(46)
+  })
+
+  it('is refused when the answers cover only part of the maximum', () => {
+    expect(() => submitForm({ score: '', answerCounts })).toThrow('between 0 and 720')
+  })
 })
 
 it('saves values pasted from a result sheet as clean values', () => {

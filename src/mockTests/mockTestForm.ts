@@ -2,6 +2,7 @@ import { array, object, string } from 'yup'
 import type { ObjectSchema } from 'yup'
 
 import type { UpcomingTestDetails } from '../api/types'
+import { cleanText } from '../text/cleanText'
 import {
   createFieldSchema,
   createIntegerSchema,
@@ -12,6 +13,7 @@ import { parseInteger } from '../text/parseNumber'
 import type { LocalDate } from '../time/localDate'
 import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
+import { getAnswerTotal } from './answerTotals'
 import type { MockTest, MockTestInput } from './mockTest'
 import {
   formatPercentile,
@@ -55,20 +57,34 @@ export function createMockTestSchema(today: LocalDate): ObjectSchema<MockTestVal
     answerCounts: answerCountsSchema,
     weakChapterIds: array(string().defined()).defined(),
     upcomingTestId: string().nullable().defined(),
-  })
+  }).transform(fillBlankScore)
 }
 
+/** Answers that cover the whole paper determine the score, so the student need not enter it. */
+function fillBlankScore(values: MockTestValues): MockTestValues {
+  const total = getAnswerTotal(values.answerCounts)
+  const canFill =
+    cleanText(values.score) === '' && total?.maxScore === parseInteger(values.maxScore)
+  return canFill ? { ...values, score: String(total.score) } : values
+}
+
+/** Biology is combined or split as in the latest of `tests` that has Biology counts. */
 export function createMockTestValues(
   today: LocalDate,
+  tests: MockTest[],
   upcomingTest?: UpcomingTestDetails & { id: string },
 ): MockTestValues {
+  const biologyResult = tests
+    .flatMap((test) => test.subjects)
+    .findLast(({ subjectId }) => subjectId !== 'physics' && subjectId !== 'chemistry')
+  const isBiologyCombined = biologyResult?.subjectId === 'biology'
   return {
     name: upcomingTest?.name ?? '',
     takenOn: upcomingTest && upcomingTest.scheduledOn < today ? upcomingTest.scheduledOn : today,
     score: '',
     maxScore: String(NEET_MAX_SCORE),
     percentile: '',
-    answerCounts: toAnswerCountValues([]),
+    answerCounts: { ...toAnswerCountValues([]), isBiologyCombined },
     weakChapterIds: [],
     upcomingTestId: upcomingTest?.id ?? null,
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { sumAvailableMarks, sumMarks } from '../mockTests/mockTest'
+import { describeAnswerMismatch } from '../mockTests/answerTotals'
 import { ScoreHeadline } from '../mockTests/ScoreHeadline'
 import { formatPercentile } from '../mockTests/scoreText'
 import { SubjectBreakdown } from '../mockTests/SubjectBreakdown'
@@ -37,9 +37,7 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
   if (!test) return <DeletedRecordRedirect />
 
   const ratio = test.score / test.maxScore
-  const answerMarks = sumMarks(test.subjects)
-  const availableMarks = sumAvailableMarks(test.subjects)
-  const matchesAnswers = answerMarks === test.score && availableMarks === test.maxScore
+  const mismatch = describeAnswerMismatch(test)
   const weakAreas = listReportedWeakAreas(test)
   return (
     <Screen
@@ -67,12 +65,7 @@ export function MockTestScreen({ route }: ScreenProps<'MockTest'>): ReactNode {
           ])}
         </AppText>
       </GlassCard>
-      {test.subjects.length > 0 && !matchesAnswers && (
-        <Callout
-          icon="information-circle-outline"
-          message={`The answers below add up to ${answerMarks} of ${availableMarks}.`}
-        />
-      )}
+      {mismatch && <Callout icon="information-circle-outline" message={mismatch} />}
       {test.subjects.length > 0 ? (
         <SubjectBreakdown results={test.subjects} />
       ) : (

@@ -163,7 +163,7 @@ it.each([
   ],
   ['7-decimal', '', { name: 'a', score: '715', percentile: '99.9999547' }],
 ])('syncs a mock test with %s values', (_name, count, fields) => {
-  const values = { ...createMockTestValues(TODAY), ...fields }
+  const values = { ...createMockTestValues(TODAY, []), ...fields }
   for (const subjectId of SUBJECT_IDS) {
     values.answerCounts[subjectId] = { correct: count, incorrect: count, unattempted: count }
   }

@@ -13,7 +13,11 @@ beforeEach(async () => {
   await renderComponent(
     <MockTestSheet
       title="Add mock test"
-      initialValues={{ ...createMockTestValues('2027-01-09'), name: 'Full test 1', score: '480' }}
+      initialValues={{
+        ...createMockTestValues('2027-01-09', []),
+        name: 'Full test 1',
+        score: '480',
+      }}
       today="2027-01-09"
       onSave={onSave}
       onClose={noop}
@@ -62,16 +66,24 @@ it('offers the +4/−1 total of the counts', async () => {
   expect(screen.getByLabelText('Total score')).toHaveDisplayValue('110')
 })
 
-it('offers the maximum too once every count is filled', async () => {
-  for (const subject of ['Physics', 'Chemistry', 'Botany', 'Zoology']) {
-    await typeText(`${subject} correct`, '10')
-    await typeText(`${subject} incorrect`, '3')
-    await typeText(`${subject} unattempted`, '2')
-  }
+it('sets the maximum of a part test from its counts', async () => {
+  await typeText('Physics correct', '14')
+  await typeText('Physics incorrect', '10')
+  await typeText('Physics unattempted', '6')
 
-  await pressButton('Use 148/240')
+  await pressButton('Use 46/120')
 
-  expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('240')
+  expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('120')
+})
+
+it('saves a blank score as the total of a complete paper', async () => {
+  await typeText('Total score', '')
+  await typeText('Physics correct', '100')
+  await typeText('Physics unattempted', '80')
+
+  await pressButton('Save test')
+
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 400, maxScore: 720 }))
 })
 
 it('accepts a score that differs from the counts', async () => {

@@ -6,7 +6,7 @@ import { createMockTestValues, toMockTestValues } from '../../mockTests/mockTest
 import { MockTestSheet } from '../../mockTests/MockTestSheet'
 import { useAccount, useAccountState, useRecordId } from '../../state/hooks'
 import { saveMockTest } from '../../state/mockTestActions'
-import { selectToday } from '../../state/selectors'
+import { selectMockTests, selectToday } from '../../state/selectors'
 
 interface MockTestEditorProps {
   /** Without one, adds a new test. */
@@ -19,11 +19,14 @@ interface MockTestEditorProps {
 export function MockTestEditor({ test, upcomingTest, onClose }: MockTestEditorProps): ReactNode {
   const account = useAccount()
   const today = useAccountState(selectToday)
+  const tests = useAccountState(selectMockTests)
   const id = useRecordId(test?.id)
   return (
     <MockTestSheet
       title={test ? 'Edit mock test' : 'Add mock test'}
-      initialValues={test ? toMockTestValues(test) : createMockTestValues(today, upcomingTest)}
+      initialValues={
+        test ? toMockTestValues(test) : createMockTestValues(today, tests, upcomingTest)
+      }
       today={today}
       onSave={(input) => saveMockTest(account, id, input)}
       onClose={onClose}

@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest'
+
+import { createMockTest } from '../../tests/support/studyBuilders'
+import { toAnswerCountValues } from './answerCounts'
+import { describeAnswerMismatch, getAnswerTotal } from './answerTotals'
+
+function getPhysicsTotal(correct: string, incorrect: string, unattempted: string) {
+  return getAnswerTotal({
+    ...toAnswerCountValues([]),
+    physics: { correct, incorrect, unattempted },
+  })
+}
+
+describe('getAnswerTotal', () => {
+  it('gives the maximum of a test in one subject', () => {
+    expect(getPhysicsTotal('14', '10', '6')).toMatchObject({ score: 46, maxScore: 120 })
+  })
+
+  it('gives no maximum without the unattempted count', () => {
+    expect(getPhysicsTotal('14', '10', '')).toMatchObject({ score: 46, maxScore: null })
+  })
+
+  it.each(['', 'six'])('is null when the only count is %j', (unattempted) => {
+    expect(getPhysicsTotal('', '', unattempted)).toBeNull()
+  })
+})
+
+describe('describeAnswerMismatch', () => {
+  const subjects = [{ subjectId: 'physics', correct: 14, incorrect: 10, unattempted: 0 }]
+
+  it('is null when the answers account for the result', () => {
+    expect(describeAnswerMismatch(createMockTest({ subjects, score: 46, maxScore: 96 }))).toBeNull()
+  })
+
+  it('names the marks that the answers leave out', () => {
+    const test = createMockTest({ subjects, score: 46, maxScore: 120 })
+
+    expect(describeAnswerMismatch(test)).toMatch(/leave out 24 marks/)
+  })
+})

@@ -1,0 +1,39 @@
+import { cleanText } from '../text/cleanText'
+import { formatCount } from '../text/formatNumber'
+import { toSubjectResults } from './answerCounts'
+import type { AnswerCountValues } from './answerCounts'
+import { sumAvailableMarks, sumMarks } from './mockTest'
+import type { MockTest } from './mockTest'
+
+interface AnswerTotal {
+  /** Can be negative, which `score` cannot. */
+  marks: number
+  score: number
+  /** `null` while a subject lacks its unattempted count, so its size is unknown. */
+  maxScore: number | null
+}
+
+/** `null` without counts, or when one is not a number. */
+export function getAnswerTotal(values: AnswerCountValues): AnswerTotal | null {
+  const results = toSubjectResults(values)
+  const availableMarks = sumAvailableMarks(results)
+  if (!(availableMarks > 0)) return null
+
+  const marks = sumMarks(results)
+  const isComplete = results.every(
+    ({ subjectId }) => cleanText(values[subjectId].unattempted) !== '',
+  )
+  return { marks, score: Math.max(0, marks), maxScore: isComplete ? availableMarks : null }
+}
+
+/** `null` when the answer counts are absent or account for the score and the maximum. */
+export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest): string | null {
+  const marks = sumMarks(subjects)
+  const availableMarks = sumAvailableMarks(subjects)
+  if (subjects.length === 0 || (marks === score && availableMarks === maxScore)) return null
+  if (marks === score && availableMarks < maxScore) {
+    const missingMarks = formatCount(maxScore - availableMarks, 'mark')
+    return `The answers below leave out ${missingMarks}. Add your unattempted questions, or correct the maximum.`
+  }
+  return `The answers below add up to ${marks} of ${availableMarks}.`
+}
