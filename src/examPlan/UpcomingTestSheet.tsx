@@ -5,12 +5,11 @@ import { useForm } from 'react-hook-form'
 import type { UpcomingTestDetails } from '../api/types'
 import { ChaptersField } from '../syllabus/ChaptersField'
 import { formatRelativeDate } from '../time/formatDate'
-import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
 import { FormSheet } from '../ui/sheets/FormSheet'
-import { createUpcomingTestSchema } from './upcomingTestForm'
+import { createUpcomingTestSchema, getDefaultTestDate } from './upcomingTestForm'
 
 interface UpcomingTestSheetProps {
   test: UpcomingTestDetails | undefined
@@ -25,7 +24,7 @@ export function UpcomingTestSheet({
   onSave,
   onClose,
 }: UpcomingTestSheetProps): ReactNode {
-  const { name = '', scheduledOn = addDays(today, 7), chapterIds = [] } = test ?? {}
+  const { name = '', scheduledOn = getDefaultTestDate(today), chapterIds = [] } = test ?? {}
   // A test whose date has passed may keep that date.
   const minimumDate = scheduledOn < today ? scheduledOn : today
   const form = useForm<UpcomingTestDetails>({
@@ -50,7 +49,7 @@ export function UpcomingTestSheet({
         minimumDate={minimumDate}
         formatValue={(date) => formatRelativeDate(date, today)}
       />
-      <ChaptersField form={form} name="chapterIds" label="Chapters" />
+      <ChaptersField form={form} name="chapterIds" label="Chapters" canSelectAll />
     </FormSheet>
   )
 }

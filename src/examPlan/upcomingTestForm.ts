@@ -4,7 +4,12 @@ import type { ObjectSchema } from 'yup'
 import type { UpcomingTestDetails } from '../api/types'
 import { testNameSchema } from '../mockTests/mockTestForm'
 import { createFieldSchema } from '../text/fieldSchemas'
+import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
+
+export function getDefaultTestDate(today: LocalDate): LocalDate {
+  return addDays(today, 7)
+}
 
 export function createUpcomingTestSchema(
   minimumDate: LocalDate,

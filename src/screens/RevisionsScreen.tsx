@@ -16,6 +16,7 @@ import { playLightHaptic } from '../ui/haptics'
 import { IconButton } from '../ui/IconButton'
 import { ListScreen } from '../ui/ListScreen'
 import { SectionHeader } from '../ui/SectionHeader'
+import { NextTests } from './containers/NextTests'
 import { ReminderPermission } from './containers/ReminderPermission'
 import { RevisionDetails } from './containers/RevisionDetails'
 import { SyncBadge } from './containers/SyncBadge'
@@ -103,6 +104,7 @@ export function RevisionsScreen(): ReactNode {
           onOpenSyllabus={() => router.openTab({ screen: 'Syllabus' })}
         />
       )}
+      {plan.remainingCount === 0 && <NextTests />}
     </ListScreen>
   )
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 
 import { ChapterReadiness } from '../examPlan/ChapterReadiness'
 import { ReadinessCard } from '../examPlan/ReadinessCard'
+import { getDefaultTestDate } from '../examPlan/upcomingTestForm'
 import { TestActions } from '../mockTests/TestActions'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteUpcomingTest } from '../state/mockTestActions'
@@ -28,17 +29,16 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
   const today = useAccountState(selectToday)
   const progressByTopicId = useAccountState(selectProgress)
   const test = useAccountState(selectPendingTests).find(({ id }) => id === route.params.testId)
-  const [openEditor, setOpenEditor] = useState<'test' | 'score' | null>(null)
+  const [openEditor, setOpenEditor] = useState<'test' | 'reschedule' | 'score' | null>(null)
   if (!test) return <DeletedRecordRedirect />
 
-  const editTest = (): void => setOpenEditor('test')
   const deleteTest = (): Promise<boolean> => deleteUpcomingTest(account, test.id)
   const scoreButton = <Button icon="add" label="Add score" onPress={() => setOpenEditor('score')} />
   return (
     <Screen
       title={test.name}
       onBack={router.goBack}
-      actions={<TestActions onEdit={editTest} onDelete={deleteTest} />}
+      actions={<TestActions onEdit={() => setOpenEditor('test')} onDelete={deleteTest} />}
     >
       {test.scheduledOn < today ? (
         <>
@@ -48,13 +48,13 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
             message={`This test was on ${formatDate(test.scheduledOn, 'weekdayDayMonth')}.`}
             action={scoreButton}
           />
-          <SectionHeader title="Missed it?" />
+          <SectionHeader title="No score to add?" />
           <ListCard>
             <ListRow
               leading={<IconTile icon="calendar-outline" />}
-              title="Pick a new date"
+              title="Take it on a later date"
               hasChevron
-              onPress={editTest}
+              onPress={() => setOpenEditor('reschedule')}
             />
             <ListRow
               leading={<IconTile icon="close" />}
@@ -85,6 +85,12 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
       )}
       {openEditor === 'test' && (
         <UpcomingTestEditor test={test} onClose={() => setOpenEditor(null)} />
+      )}
+      {openEditor === 'reschedule' && (
+        <UpcomingTestEditor
+          test={{ ...test, scheduledOn: getDefaultTestDate(today) }}
+          onClose={() => setOpenEditor(null)}
+        />
       )}
       {openEditor === 'score' && (
         <MockTestEditor upcomingTest={test} onClose={() => setOpenEditor(null)} />

@@ -10,6 +10,7 @@ import {
   pressControl,
   typeText,
 } from '../support/interactions'
+import { openMockTests } from '../support/openScreens'
 import { renderSignedInApp } from '../support/renderApp'
 import { IMPULSE } from '../support/topics'
 
@@ -28,6 +29,14 @@ describe('adding an upcoming test', () => {
     await pressButton('Save test')
 
     expect(getButton(/Part test 2 Sun 31 Jan · 15 chapters/)).toBeOnTheScreen()
+  })
+
+  it('picks both classes with Full syllabus', async () => {
+    await pressButton('Full syllabus')
+
+    await pressControl('radio', 'Class 12')
+
+    expect(screen.getByRole('checkbox', { name: 'All of Class 12' })).toBeChecked()
   })
 
   it('needs a chapter', async () => {
@@ -49,6 +58,12 @@ describe('a test in 6 days', () => {
 
   it('shows its readiness on Home', () => {
     expect(getButton(/Part test 1 In 6 days · 1 of 10 topics ready/)).toBeOnTheScreen()
+  })
+
+  it('follows a finished revision list', async () => {
+    await pressControl('tab', 'Revisions')
+
+    expect(getButton(/Part test 1.*1 of 10 topics ready/)).toBeOnTheScreen()
   })
 
   it('opens its readiness by chapter', async () => {
@@ -97,6 +112,18 @@ it('asks on Home for the score of a past test until it is entered', async () => 
   expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
 })
 
+it('takes a mock test added on the day of a planned test as its result', async () => {
+  await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-09') })
+  await openMockTests()
+
+  await pressButton('Add test')
+  await typeText('Name', 'Sunday mock')
+  await typeText('Total score', '512')
+  await pressButton('Save test')
+
+  expect(screen.queryByText('Part test 1')).not.toBeOnTheScreen()
+})
+
 describe('a test whose date has passed', () => {
   beforeEach(async () => {
     await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-08') })
@@ -114,6 +141,14 @@ describe('a test whose date has passed', () => {
     await pressButton('Save test')
 
     expect(getHeading('Part test 2')).toBeOnTheScreen()
+  })
+
+  it('can be moved to next week', async () => {
+    await pressButton('Take it on a later date')
+
+    await pressButton('Save test')
+
+    expect(screen.getByText('Saturday 16 January 2027')).toBeOnTheScreen()
   })
 
   it('can be removed without a score', async () => {

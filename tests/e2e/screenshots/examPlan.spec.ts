@@ -1,4 +1,6 @@
 import { recordSampleHistory } from '../../../dev/samples/sampleHistory'
+import { completeRevisions } from '../../../src/state/revisionActions'
+import { selectDailyPlan } from '../../../src/state/selectors'
 import { completeTopics, recordPriorStudy } from '../../../src/state/topicActions'
 import { TOPICS } from '../../../src/syllabus/syllabus'
 import { screenshotTest as test } from '../support/fixtures'
@@ -51,6 +53,25 @@ test('revisions', async ({ page, phone, captureScreen }) => {
   await phone.openTab('Planner')
   await phone.getText('Suggestions').waitFor()
   await captureScreen('planner-overdue')
+})
+
+test('a finished revision list', async ({ phone, captureScreen }) => {
+  await phone.openAccount(async (account, clock, today) => {
+    await recordSampleHistory(account, clock, today)
+    const { dueRevisions } = selectDailyPlan(account.store.getState())
+    await completeRevisions(
+      account,
+      dueRevisions.map(({ topic }) => topic),
+    )
+  })
+  await phone.openTab('Revisions')
+  await captureScreen('revisions-due-done')
+  await phone.pressControl('Exam plan')
+  await phone.pressControl('Daily revision limit')
+  await phone.pressControl('1 h', 'radio')
+  await phone.closeSheet('Save')
+  await phone.pressControl('Back')
+  await captureScreen('revisions-done')
 })
 
 test('the days around the exam', async ({ phone, captureScreen }) => {
