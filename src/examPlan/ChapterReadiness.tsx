@@ -7,13 +7,14 @@ import { isCompleted } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
 import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
 import type { Chapter, Topic } from '../syllabus/syllabus'
+import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { DividedList } from '../ui/DividedList'
 import { Icon } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
 import { useIsLargeText } from '../ui/useIsNarrow'
-import { listUnreadyTopics } from './upcomingTests'
+import { getReadinessStartDate, listUnreadyTopics } from './upcomingTests'
 import type { UpcomingTest } from './upcomingTests'
 
 interface ChapterReadinessProps {
@@ -41,9 +42,10 @@ export function ChapterReadiness({
 
   function describeTopic(topic: Topic): string {
     const progress = progressByTopicId.get(topic.id)
-    return progress && isCompleted(progress)
-      ? `To revise · ${describeLastReview(progress, today)}`
-      : `To study · ${topic.estMinutes} min`
+    if (!progress || !isCompleted(progress)) return `To study · ${topic.estMinutes} min`
+    const startDate = getReadinessStartDate(test)
+    if (today < startDate) return `Revise from ${formatShortDate(startDate, today)}`
+    return `To revise · ${describeLastReview(progress, today)}`
   }
 
   return (

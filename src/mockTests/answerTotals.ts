@@ -17,7 +17,7 @@ interface AnswerTotal {
 export function getAnswerTotal(values: AnswerCountValues): AnswerTotal | null {
   const results = toSubjectResults(values)
   const availableMarks = sumAvailableMarks(results)
-  if (!(availableMarks > 0)) return null
+  if (availableMarks === 0 || Number.isNaN(availableMarks)) return null
 
   const marks = sumMarks(results)
   const isComplete = results.every(

@@ -50,6 +50,17 @@ it('keeps Biology combined after a test without Biology', () => {
   expect(createMockTestValues(TODAY, tests).answerCounts.isBiologyCombined).toBe(true)
 })
 
+it.each([
+  [140, '0'],
+  [720, ''],
+])('reopens 0 unattempted of 35 questions out of %i as %j', (maxScore, expectedText) => {
+  const subjects = [{ subjectId: 'physics', correct: 30, incorrect: 5, unattempted: 0 }]
+
+  const { answerCounts } = toMockTestValues(createMockTest({ subjects, score: 115, maxScore }))
+
+  expect(answerCounts.physics.unattempted).toBe(expectedText)
+})
+
 describe('a blank score', () => {
   const answerCounts = toAnswerCountValues([
     { subjectId: 'physics', correct: 14, incorrect: 10, unattempted: 6 },

@@ -14,6 +14,7 @@ import type { LocalDate } from '../time/localDate'
 import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
 import { getAnswerTotal } from './answerTotals'
+import { sumAvailableMarks } from './mockTest'
 import type { MockTest, MockTestInput } from './mockTest'
 import {
   formatPercentile,
@@ -91,13 +92,20 @@ export function createMockTestValues(
 }
 
 export function toMockTestValues(test: MockTest): MockTestValues {
+  const answerCounts = toAnswerCountValues(test.subjects)
+  // A blank is stored as 0. Shown as 0, it would make the counts look like the whole paper.
+  if (sumAvailableMarks(test.subjects) < test.maxScore) {
+    for (const { subjectId, unattempted } of test.subjects) {
+      if (unattempted === 0) answerCounts[subjectId].unattempted = ''
+    }
+  }
   return {
     name: test.name,
     takenOn: test.takenOn,
     score: String(test.score),
     maxScore: String(test.maxScore),
     percentile: test.percentile === null ? '' : formatPercentile(test.percentile),
-    answerCounts: toAnswerCountValues(test.subjects),
+    answerCounts,
     weakChapterIds: test.weakChapterIds,
     upcomingTestId: test.upcomingTestId,
   }

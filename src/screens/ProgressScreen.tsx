@@ -2,7 +2,6 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { useAccount, useAccountState } from '../state/hooks'
-import { selectPendingTests, selectToday } from '../state/selectors'
 import { Button } from '../ui/Button'
 import { Chip } from '../ui/Chip'
 import { EmptyState } from '../ui/EmptyState'
@@ -26,8 +25,6 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
   const { jobs } = useAccount()
   const router = useRouter()
   const hasTests = useAccountState((state) => state.mockTests.length > 0)
-  const today = useAccountState(selectToday)
-  const todayTest = useAccountState(selectPendingTests).find((test) => test.scheduledOn === today)
   const [isAddingTest, setIsAddingTest] = useState(false)
   const section = route.params?.section ?? 'analytics'
   const openTestEditor = (): void => setIsAddingTest(true)
@@ -46,11 +43,7 @@ export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
       title="Progress"
       actions={actions}
       onRefresh={jobs.sync.runNow}
-      overlay={
-        isAddingTest && (
-          <MockTestEditor upcomingTest={todayTest} onClose={() => setIsAddingTest(false)} />
-        )
-      }
+      overlay={isAddingTest && <MockTestEditor onClose={() => setIsAddingTest(false)} />}
     >
       <SegmentedControl
         label="Section"

@@ -112,16 +112,42 @@ it('asks on Home for the score of a past test until it is entered', async () => 
   expect(screen.queryByText('How was Part test 1?')).not.toBeOnTheScreen()
 })
 
-it('takes a mock test added on the day of a planned test as its result', async () => {
-  await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-09') })
-  await openMockTests()
+describe('a mock test added on the day of a planned test', () => {
+  beforeEach(async () => {
+    await renderSignedInApp({ arrange: (device) => addUpcomingTest(device, '2027-01-09') })
+    await openMockTests()
+    await pressButton('Add test')
+    await typeText('Name', 'Weekly mock')
+    await typeText('Total score', '512')
+  })
 
-  await pressButton('Add test')
-  await typeText('Name', 'Sunday mock')
-  await typeText('Total score', '512')
-  await pressButton('Save test')
+  it('is taken as its result', async () => {
+    await pressButton('Save test')
 
-  expect(screen.queryByText('Part test 1')).not.toBeOnTheScreen()
+    expect(screen.queryByText('Part test 1')).not.toBeOnTheScreen()
+  })
+
+  it('leaves it planned when given another date', async () => {
+    await pickDateTime('Date', '2026-12-20T12:00')
+
+    await pressButton('Save test')
+
+    expect(screen.getByText('Part test 1')).toBeOnTheScreen()
+  })
+})
+
+it('says from when a revision counts for a distant test', async () => {
+  await renderSignedInApp({
+    async arrange(device) {
+      await addUpcomingTest(device, '2027-01-31')
+      await completeTopics(device.account, [IMPULSE])
+    },
+  })
+  await pressButton(/Part test 1/)
+
+  await pressButton(/^Laws of Motion/)
+
+  expect(getButton(/^Impulse Revise from 21 Jan/)).toBeOnTheScreen()
 })
 
 describe('a test whose date has passed', () => {
