@@ -2,7 +2,6 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactNode } from 'react'
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 
-import { describeTaskReminder } from '../reminders/taskReminder'
 import { findTopic } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
 import { TopicField } from '../syllabus/TopicField'
@@ -28,8 +27,8 @@ const PRIORITY_OPTIONS = [
 interface TaskSheetProps {
   task: Task | undefined
   today: LocalDate
-  now: Timestamp
   dayStartTime: LocalTime
+  getReminderHint(dueAt: Timestamp): string | undefined
   onSave(input: TaskInput): Promise<boolean>
   onDelete(): void
   onOpenTopic(topic: Topic): void
@@ -39,8 +38,8 @@ interface TaskSheetProps {
 export function TaskSheet({
   task,
   today,
-  now,
   dayStartTime,
+  getReminderHint,
   onSave,
   onDelete,
   onOpenTopic,
@@ -90,7 +89,7 @@ export function TaskSheet({
         label="Due time"
         mode="time"
         optional={{ placeholder: 'Add one to get a reminder', initialValue: '18:00' }}
-        hint={dueAt === null ? undefined : describeTaskReminder(dueAt, now)}
+        hint={dueAt === null ? undefined : getReminderHint(dueAt)}
         formatValue={formatTime}
       />
       <Field label="Priority">

@@ -141,6 +141,17 @@ it('names the time of the reminder in the task form', async () => {
   expect(screen.getByText('Reminder on Sat 9 Jan, 5:30 pm')).toBeOnTheScreen()
 })
 
+it('promises no reminder while notifications are denied', async () => {
+  await renderPlanner(async (device) => {
+    device.services.notifier.currentPermission = 'denied'
+    await addTask(device, { title: 'Read notes', dueTime: '18:00' })
+  })
+
+  await pressButton(/^Read notes/)
+
+  expect(screen.getByText(/^Reminders are off/)).toBeOnTheScreen()
+})
+
 describe('moving overdue tasks to today', () => {
   beforeEach(async () => {
     await renderPlanner(async (device) => {
@@ -154,7 +165,7 @@ describe('moving overdue tasks to today', () => {
     expect(listSectionTitles().slice(-3)).toEqual(['Suggestions', 'Today · Sat 9 Jan', 'Tomorrow'])
   })
 
-  it('is taken back by Undo', async () => {
+  it('is reverted by Undo', async () => {
     await pressButton('Undo')
 
     expect(screen.getByText('Was due 2 Jan')).toBeOnTheScreen()

@@ -24,6 +24,8 @@ beforeEach(async () => {
     <TaskSheet
       task={undefined}
       today="2027-01-09"
+      dayStartTime="00:00"
+      getReminderHint={jest.fn()}
       onSave={onSave}
       onDelete={noop}
       onClose={onClose}
