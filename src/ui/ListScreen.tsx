@@ -37,9 +37,10 @@ export function ListScreen<Item>({
   ...headerProps
 }: ListScreenProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh)
-  const dividerProps = useScrollDivider()
+  const { divider, onScroll } = useScrollDivider()
   return (
     <ScreenFrame {...headerProps}>
+      {divider}
       <Animated.FlatList
         data={items}
         keyExtractor={getKey}
@@ -57,7 +58,7 @@ export function ListScreen<Item>({
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-        {...dividerProps}
+        onScroll={onScroll}
       />
       {overlay}
     </ScreenFrame>

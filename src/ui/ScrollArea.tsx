@@ -33,16 +33,17 @@ export function ScrollArea({
   const [footerHeight, setFooterHeight] = useState(0)
   const [formScroller] = useState(createFormScroller)
   const { setScrollView, setContentView } = formScroller
-  const dividerProps = useScrollDivider()
+  const { divider, onScroll } = useScrollDivider()
   return (
     <FormScrollerContext value={formScroller}>
+      {divider}
       <KeyboardAwareScrollView
         ref={setScrollView}
         enabled={avoidsKeyboard}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        {...dividerProps}
+        onScroll={onScroll}
       >
         <View ref={setContentView} style={styles.content}>
           {children}

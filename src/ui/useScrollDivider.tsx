@@ -1,17 +1,24 @@
 import { useState } from 'react'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import type { ScrollViewProps } from 'react-native'
 
 import { useTheme } from '../theme/useTheme'
 
-type DividerProps = Pick<ScrollViewProps, 'style' | 'scrollEventThrottle' | 'onScroll'>
+interface ScrollDivider extends Pick<ScrollViewProps, 'onScroll'> {
+  divider: ReactNode
+}
 
-/** Props for a scroll view that draw a line along its top edge while content is cut off there. */
-export function useScrollDivider(): DividerProps {
+/** A line to render above a scroll view. It shows while content is cut off at that edge. */
+export function useScrollDivider(): ScrollDivider {
   const { colors } = useTheme()
   const [isScrolled, setIsScrolled] = useState(false)
   return {
-    style: { borderTopWidth: 1, borderTopColor: isScrolled ? colors.track : 'transparent' },
-    scrollEventThrottle: 16,
+    divider: <View style={[styles.divider, isScrolled && { backgroundColor: colors.track }]} />,
     onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
   }
 }
+
+const styles = StyleSheet.create({
+  divider: { height: 1 },
+})
