@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { describeDelay, describeLastReview, describeStage } from '../progress/topicLabels'
+import { describeLastReview, describeStage } from '../progress/topicLabels'
 import { RevisionRow } from '../revisions/RevisionRow'
 import type { RevisionHandlers } from '../revisions/RevisionRow'
 import { SPACING } from '../theme/scales'
 import type { LocalDate } from '../time/localDate'
 import { DotLabel } from '../ui/DotLabel'
 import { ListCard } from '../ui/ListCard'
-import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
 import { TextButton } from '../ui/TextButton'
 import type { RevisionGroup } from './revisionGroups'
@@ -30,10 +29,9 @@ export function RevisionGroupCard({
   return (
     <ListCard>
       <Row justify="space-between" style={styles.header}>
-        <Row justify="space-between" canWrap style={styles.heading}>
+        <View style={styles.heading}>
           <DotLabel tone={chapter.subjectId} label={chapter.title} />
-          {dueOn && dueOn < today && <Pill tone="danger" label={describeDelay(dueOn, today)} />}
-        </Row>
+        </View>
         {items.length > 1 && (
           <TextButton
             label="Mark all done"

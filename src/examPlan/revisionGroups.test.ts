@@ -39,7 +39,7 @@ it('splits a chapter by due date, oldest first', () => {
   ]
 
   expect(describeGroups({ completedTopics })).toEqual([
-    ['Overdue', 'Static, kinetic and rolling friction'],
+    ['Overdue · Yesterday', 'Static, kinetic and rolling friction'],
     ['Today', 'Impulse'],
   ])
 })
@@ -85,7 +85,7 @@ it('lists due revisions, then test topics, then the oldest topics up to the limi
   })
 
   expect(groups).toEqual([
-    ['Overdue', 'Buffer solutions'],
+    ['Overdue · Thu 7 Jan', 'Buffer solutions'],
     ['Today', 'Impulse'],
     ['For Unit test on Fri 15 Jan', 'Spectral series of hydrogen'],
     ['Not revised for a while', 'DNA replication'],

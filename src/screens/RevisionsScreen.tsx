@@ -7,11 +7,13 @@ import { DueStatus } from '../examPlan/DueStatus'
 import { ForecastCard } from '../examPlan/ForecastCard'
 import { RevisionGroupCard } from '../examPlan/RevisionGroupCard'
 import { listRevisionGroups } from '../examPlan/revisionGroups'
+import { describeDelay } from '../progress/topicLabels'
 import type { RevisionHandlers } from '../revisions/RevisionRow'
 import { useAccount, useAccountState } from '../state/hooks'
 import { completeRevisions, rescheduleBacklog, snoozeRevision } from '../state/revisionActions'
 import { selectDailyPlan, selectIntervals, selectPlanInput } from '../state/selectors'
 import type { Topic } from '../syllabus/syllabus'
+import { AppText } from '../ui/AppText'
 import { playLightHaptic } from '../ui/haptics'
 import { IconButton } from '../ui/IconButton'
 import { ListScreen } from '../ui/ListScreen'
@@ -62,7 +64,17 @@ export function RevisionsScreen(): ReactNode {
       renderItem={(group, index) => (
         <>
           {group.sectionTitle !== groups[index - 1]?.sectionTitle && (
-            <SectionHeader title={group.sectionTitle} />
+            <SectionHeader
+              title={group.sectionTitle}
+              action={
+                group.dueOn &&
+                group.dueOn < input.today && (
+                  <AppText variant="labelStrong" color="danger">
+                    {describeDelay(group.dueOn, input.today)}
+                  </AppText>
+                )
+              }
+            />
           )}
           <RevisionGroupCard
             group={group}
@@ -104,7 +116,7 @@ export function RevisionsScreen(): ReactNode {
           onOpenSyllabus={() => router.openTab({ screen: 'Syllabus' })}
         />
       )}
-      {plan.remainingCount === 0 && <NextTests />}
+      <NextTests isHidden={plan.remainingCount > 0} />
     </ListScreen>
   )
 }

@@ -5,8 +5,9 @@ import { useAccountState } from '../../state/hooks'
 import { selectPendingTests, selectToday } from '../../state/selectors'
 import { UpcomingTestList } from './UpcomingTestList'
 
-export function NextTests(): ReactNode {
+/** Hiding it, unlike unmounting it, keeps an open score form. */
+export function NextTests({ isHidden }: { isHidden?: boolean }): ReactNode {
   const today = useAccountState(selectToday)
   const pendingTests = useAccountState(selectPendingTests)
-  return <UpcomingTestList tests={listNextTests(pendingTests, today)} />
+  return <UpcomingTestList tests={isHidden ? [] : listNextTests(pendingTests, today)} />
 }
