@@ -16,7 +16,7 @@ interface StreakCardProps {
 export function StreakCard({ streak, longestStreak, children }: StreakCardProps): ReactNode {
   return (
     <GlassCard>
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" align="baseline" canWrap>
         <Figure value={formatCount(streak, 'day')} unit="in a row" />
         <AppText variant="detail" color="textSecondary">
           Best: {longestStreak}

@@ -34,7 +34,11 @@ export function StudyTimeCard({
       <Figure
         label="Study time"
         value={formatCompactDuration(averageMinutes)}
-        unit={countedDayCount > 1 ? `a day over ${countedDayCount} days` : 'a day on average'}
+        unit={
+          countedDayCount > 1 && averageMinutes > 0
+            ? `a day over ${countedDayCount} days`
+            : 'a day on average'
+        }
       />
       {studyDayCount >= MIN_CHART_POINTS ? (
         <BarChart

@@ -6,6 +6,7 @@ import { formatDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { Button } from '../ui/Button'
+import { Icon } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
 import { ProgressRing } from '../ui/ProgressRing'
@@ -53,7 +54,9 @@ export function UpcomingTestRow({
   return (
     <ListRow
       leading={
-        <ProgressRing label="Ready" ratio={getRatio(readyTopicCount, topicCount)} size={46} />
+        <ProgressRing label="Ready" ratio={getRatio(readyTopicCount, topicCount)} size={36}>
+          <Icon name="document-text-outline" size={16} color="accent" />
+        </ProgressRing>
       }
       title={test.name}
       detail={`${describeCountdown(dayCount)} · ${readyTopicCount} of ${topicCount} topics ready`}

@@ -52,7 +52,7 @@ describe('describePaceBasis', () => {
     [{}, 'To finish by\u00A01\u00A0May, before your exam'],
     [{ dailyGoalMin: 30 }, 'With your daily goal and the days left'],
     [{ completedCount: 400 }, 'To finish by\u00A02\u00A0Mar, before the final round'],
-    [{ completedCount: 140, completedOn: '2027-01-03' }, 'At your recent pace'],
+    [{ completedCount: 140, completedOn: '2027-01-03' }, 'Your syllabus'],
     [{ completedCount: 552 }, 'Every topic is covered'],
   ])('describes %j as %j', (options, expectedText) => {
     expect(describePaceBasis(createPace(options), '2027-01-09')).toBe(expectedText)

@@ -29,7 +29,7 @@ export function describePace(pace: Pace, today: LocalDate): string {
 export function describePaceBasis(pace: Pace, today: LocalDate): string {
   if (pace.status === 'exam_reached') return 'No study days are left'
   if (pace.status === 'syllabus_complete') return 'Every topic is covered'
-  if (getOnPaceFinishDate(pace)) return 'At your recent pace'
+  if (getOnPaceFinishDate(pace)) return 'Your syllabus'
   if (pace.status === 'partial') return 'With your daily goal and the days left'
 
   const milestone = pace.status === 'before_final_round' ? 'the final round' : 'your exam'

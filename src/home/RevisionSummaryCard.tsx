@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import type { DailyPlan } from '../examPlan/dailyPlan'
 import { formatDuration } from '../text/duration'
 import { formatCount } from '../text/formatNumber'
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { IconTile } from '../ui/IconTile'
@@ -46,10 +47,9 @@ export function RevisionSummaryCard({
             <AppText variant="detail" color="textSecondary">
               About {formatDuration(remainingMinutes)}
               {overdueCount > 0 && (
-                <AppText
-                  variant="detail"
-                  color="danger"
-                >{`${separator}${overdueCount}\u00A0overdue`}</AppText>
+                <AppText variant="detail" color="danger">
+                  {separator + preventLineBreaks(`${overdueCount} overdue`)}
+                </AppText>
               )}
             </AppText>
           )

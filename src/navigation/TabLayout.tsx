@@ -24,7 +24,7 @@ interface TabLayoutProps {
 
 /** Floats the snackbar, the timer bar and the tab bar over the current tab. */
 export function TabLayout({ state, navigation, children }: TabLayoutProps): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.md)
+  const gapHeight = Math.max(useSafeAreaInsets().bottom + SPACING.xs, SPACING.md)
   const [overlayHeight, setOverlayHeight] = useState(0)
 
   function selectTab(screen: TabScreenName, index: number): void {
@@ -42,9 +42,9 @@ export function TabLayout({ state, navigation, children }: TabLayoutProps): Reac
 
   const overlay = (
     <>
-      <BottomFade gapHeight={paddingBottom} />
+      <BottomFade gapHeight={gapHeight} />
       <View
-        style={[styles.bottomOverlay, { paddingBottom }]}
+        style={[styles.bottomOverlay, { bottom: gapHeight }]}
         onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
       >
         <AccountSnackbar />
@@ -56,7 +56,7 @@ export function TabLayout({ state, navigation, children }: TabLayoutProps): Reac
   )
   return (
     <BlurScope style={styles.content} overlay={overlay}>
-      <BottomOverlayContext value={overlayHeight}>{children}</BottomOverlayContext>
+      <BottomOverlayContext value={overlayHeight + gapHeight}>{children}</BottomOverlayContext>
     </BlurScope>
   )
 }

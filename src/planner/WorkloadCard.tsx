@@ -19,7 +19,7 @@ export function WorkloadCard({
   const excessMinutes = plannedMinutes - goalMinutes
   return (
     <GlassCard>
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" align="baseline" canWrap>
         <Figure
           value={formatCompactDuration(plannedMinutes)}
           unit={`planned of ${formatDuration(goalMinutes)}`}

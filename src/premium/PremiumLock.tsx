@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { RADII, SPACING } from '../theme/scales'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from '../ui/AppText'
@@ -30,7 +31,7 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
           See every week and month
         </AppText>
         <AppText color="textSecondary" isCentered>
-          {'The free plan shows your last\u00A07\u00A0days.'}
+          The free plan shows your {preventLineBreaks('last 7 days')}.
         </AppText>
         <Button size="small" label="Unlock with Premium" onPress={onUpgrade} />
       </View>

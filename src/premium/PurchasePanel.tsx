@@ -26,7 +26,8 @@ const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
   },
   unavailable: {
     icon: 'information-circle-outline',
-    message: 'Purchases are not available right now. Everything in the free plan keeps working.',
+    message:
+      'The store is not available right now, so try again later. The free plan keeps working.',
   },
   offline: {
     tone: 'warning',

@@ -2,9 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 import { object } from 'yup'
 
 import { createFieldSchema } from '../text/fieldSchemas'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Callout } from '../ui/Callout'
@@ -45,7 +47,7 @@ export function DeleteAccountSheet({
 
   // The field is in the footer, which stays above the keyboard on a small phone.
   const footer = (
-    <>
+    <View style={styles.footer}>
       <TextField
         form={form}
         name="confirmation"
@@ -60,7 +62,7 @@ export function DeleteAccountSheet({
         isBusy={form.formState.isSubmitting}
         onPress={submitForm}
       />
-    </>
+    </View>
   )
   return (
     <Sheet title="Delete my data" controller={sheet} footer={footer}>
@@ -93,3 +95,7 @@ export function DeleteAccountSheet({
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm + SPACING.md },
+})

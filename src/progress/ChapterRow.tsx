@@ -12,6 +12,7 @@ import { IconTile } from '../ui/IconTile'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Row } from '../ui/Row'
 import { Touchable } from '../ui/Touchable'
+import { useIsLargeText } from '../ui/useIsNarrow'
 
 interface ChapterRowProps {
   chapter: Chapter
@@ -25,6 +26,7 @@ export const ChapterRow = memo(function ChapterRow({
   onOpen,
 }: ChapterRowProps): ReactNode {
   const { title, subjectId, ncertChapterNumber, topics } = chapter
+  const hasInlineNumber = useIsLargeText() && ncertChapterNumber !== null
   const unnumberedIcon = ncertChapterNumber === null ? SUBJECT_ICONS[subjectId] : undefined
   const icon = completedCount === topics.length ? 'checkmark' : unnumberedIcon
   return (
@@ -36,7 +38,9 @@ export const ChapterRow = memo(function ChapterRow({
     >
       <IconTile icon={icon} text={String(ncertChapterNumber)} tone={subjectId} />
       <View style={styles.content}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <AppText variant="rowTitle">
+          {hasInlineNumber ? `${ncertChapterNumber}. ${title}` : title}
+        </AppText>
         <ProgressBar ratio={completedCount / topics.length} tone={subjectId} />
         <Row justify="space-between" canWrap>
           <AppText variant="detail" color="textSecondary">

@@ -30,7 +30,7 @@ export function ChapterSummaryCard({
   return (
     <GlassCard>
       <DotLabel tone={subjectId} label={location} />
-      <Row justify="space-between" canWrap>
+      <Row justify="space-between" align="baseline" canWrap>
         <Figure value={`${completedCount} of ${totalCount}`} unit="topics" />
         <AppText variant="detail" color="textSecondary">
           {remainingMinutes > 0 ? `${formatDuration(remainingMinutes)} left` : 'All covered'}

@@ -23,7 +23,7 @@ it('marks an overdue revision', () => {
 
   const [entry] = listHistoryEntries(progress, '2027-01-09', 3)
 
-  expect(entry).toMatchObject({ detail: 'Was due 5 Jan', tone: 'warning' })
+  expect(entry).toMatchObject({ detail: 'Was due Tue 5 Jan', tone: 'warning' })
 })
 
 it('lists no next revision for prior study', () => {

@@ -3,9 +3,10 @@ import { sortBy } from 'es-toolkit'
 import type { TopicEvent } from '../api/types'
 import type { Tone } from '../theme/themes'
 import { formatRelativeDate } from '../time/formatDate'
+import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import type { IconName } from '../ui/Icon'
-import { describeDueDate, describeStage } from './topicLabels'
+import { describeStage } from './topicLabels'
 import { getDueDate } from './topicProgress'
 import type { TopicProgress } from './topicProgress'
 
@@ -44,10 +45,16 @@ export function listHistoryEntries(
     entries.push({
       key: 'next',
       title: describeStage(progress.stage, intervalCount),
-      detail: `${dueOn < today ? 'Was due' : 'Due'} ${describeDueDate(dueOn, today)}`,
+      detail: describeDueStatus(dueOn, today),
       icon: 'time-outline',
       tone: dueOn <= today ? 'warning' : 'accent',
     })
   }
   return entries.reverse()
+}
+
+function describeDueStatus(dueOn: LocalDate, today: LocalDate): string {
+  const date = formatRelativeDate(dueOn, today)
+  const isAdjacent = Math.abs(countDaysBetween(today, dueOn)) <= 1
+  return `${dueOn < today ? 'Was due' : 'Due'} ${isAdjacent ? date.toLowerCase() : date}`
 }

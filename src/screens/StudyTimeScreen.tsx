@@ -42,6 +42,8 @@ export function StudyTimeScreen(): ReactNode {
   })
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
 
+  const remainingMinutes = dailyGoalMin - minutesToday
+
   return (
     <ListScreen
       title="Study time"
@@ -74,8 +76,11 @@ export function StudyTimeScreen(): ReactNode {
       <StudyTimerPanel
         topicId={timer?.topicId ?? null}
         target={{
-          minutes: Math.max(1, dailyGoalMin - minutesToday),
-          label: 'towards today’s goal',
+          minutes: Math.max(1, remainingMinutes),
+          label:
+            remainingMinutes > 0
+              ? `of ${formatDuration(remainingMinutes)} to go`
+              : 'beyond today’s goal',
         }}
       />
       {sessions?.length === 0 && (

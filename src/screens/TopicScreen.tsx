@@ -10,7 +10,6 @@ import { setTopicCompleted } from '../state/topicActions'
 import { KeywordList } from '../syllabus/KeywordList'
 import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
 import { getChapter, getTopic } from '../syllabus/syllabus'
-import { formatDuration } from '../text/duration'
 import { AppText } from '../ui/AppText'
 import { Chip } from '../ui/Chip'
 import { GlassCard } from '../ui/GlassCard'
@@ -54,12 +53,12 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
         topicId={topic.id}
         target={{
           minutes: topic.estMinutes,
-          label: `of about ${formatDuration(topic.estMinutes)}`,
+          label: `of about ${topic.estMinutes} min`,
         }}
       />
       <GlassCard>
         <AppText role="heading" variant="label" color="textSecondary">
-          What it covers · about {formatDuration(topic.estMinutes)}
+          What it covers · about {topic.estMinutes} min
         </AppText>
         <KeywordList topic={topic} />
       </GlassCard>

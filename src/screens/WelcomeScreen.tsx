@@ -14,6 +14,7 @@ import { toLocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { HeroBackdrop } from '../ui/HeroBackdrop'
+import { Icon } from '../ui/Icon'
 import { Logo } from '../ui/Logo'
 import { Row } from '../ui/Row'
 import { useAnnouncement } from '../ui/useAnnouncement'
@@ -65,6 +66,7 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
           </View>
           {message && (
             <Row style={panelStyle}>
+              <Icon name="alert-circle-outline" color="onHero" />
               <AppText role="alert" color="onHero" style={styles.fill}>
                 {message}
               </AppText>

@@ -88,6 +88,15 @@ describe('stopping the timer', () => {
   })
 })
 
+it('does not point to the day start setting once it is changed', async () => {
+  const device = await runTimer(120, '23:30')
+  await saveSetting(device.account, { name: 'dayStartTime', value: '01:00' })
+
+  await stopTimer(device.account)
+
+  expect(device.getState().snackbar?.detail).toBe('2 h saved over 2 days')
+})
+
 describe('a run from 23:30 to 00:45', () => {
   it('saves 30 minutes on the first date and 45 on the second', async () => {
     const device = await runTimer(75, '23:30')
@@ -95,6 +104,14 @@ describe('a run from 23:30 to 00:45', () => {
     await stopTimer(device.account)
 
     expect(getMinutesByDate(device)).toEqual({ '2027-01-09': 30, '2027-01-10': 45 })
+  })
+
+  it('points to the day start setting', async () => {
+    const device = await runTimer(75, '23:30')
+
+    await stopTimer(device.account)
+
+    expect(device.getState().snackbar?.detail).toMatch(/change when your day starts/)
   })
 
   it('earns 7 XP', async () => {

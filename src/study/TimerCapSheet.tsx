@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 
-import { joinDetails } from '../text/joinDetails'
 import { formatTimestamp } from '../time/formatDate'
 import { Button } from '../ui/Button'
 import { DurationSheet } from '../ui/sheets/DurationSheet'
@@ -22,14 +21,11 @@ export function TimerCapSheet({
   onClose,
 }: TimerCapSheetProps): ReactNode {
   const startedAt = timer.finishedSpans[0]?.startedAt ?? timer.runningSince
-  const summary = joinDetails([
-    getStudyTitle(timer.topicId),
-    startedAt !== null && `from ${formatTimestamp(startedAt)}`,
-  ])
+  const start = startedAt === null ? '' : ` started on ${formatTimestamp(startedAt)} and`
   return (
     <DurationSheet
       title="How long did you study?"
-      message={`${summary}\nThe timer stopped at 10 hours. If it was left running, correct the time before you save.`}
+      message={`Your timer for ${getStudyTitle(timer.topicId)}${start} stopped at 10 hours. If it was left running, correct the time.`}
       minutes={MAX_SESSION_MINUTES}
       limits={{ min: 1, max: MAX_SESSION_MINUTES }}
       step={30}

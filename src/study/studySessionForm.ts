@@ -14,10 +14,10 @@ export interface StudySessionValues {
   topicId: string | null
 }
 
-export function createStudySessionSchema(today: LocalDate): ObjectSchema<StudySessionValues> {
+export function createStudySessionSchema(maximumDate: LocalDate): ObjectSchema<StudySessionValues> {
   return object({
     minutes: createDurationSchema({ min: 1, max: MAX_SESSION_MINUTES }),
-    recordedOn: createPastDateSchema(today),
+    recordedOn: createPastDateSchema(maximumDate),
     topicId: string().nullable().defined(),
   })
 }

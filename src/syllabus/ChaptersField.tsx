@@ -27,7 +27,7 @@ export function ChaptersField<Values extends FieldValues>({
         action={
           canSelectAll && (
             <TextButton
-              label={isAllSelected ? 'Clear' : 'Full syllabus'}
+              label={isAllSelected ? 'Clear all' : 'Full syllabus'}
               onPress={() => onChange(isAllSelected ? [] : CHAPTERS.map(({ id }) => id))}
             />
           )

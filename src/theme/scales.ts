@@ -16,6 +16,7 @@ const { regular, medium, bold } = FONT_FAMILIES
 
 export const TEXT_STYLES = {
   caption: { fontFamily: medium, fontSize: 11, lineHeight: 15 },
+  captionStrong: { fontFamily: bold, fontSize: 11, lineHeight: 15 },
   detail: { fontFamily: regular, fontSize: 12, lineHeight: 17 },
   label: { fontFamily: medium, fontSize: 12, lineHeight: 17, letterSpacing: 0.2 },
   labelStrong: { fontFamily: bold, fontSize: 12, lineHeight: 17 },

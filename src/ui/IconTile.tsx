@@ -18,7 +18,7 @@ interface IconTileProps {
   size?: 'medium' | 'large'
 }
 
-/** A medium tile only decorates the text beside it, so it gives up its width to large text. */
+/** With large text a medium tile is left out, so that long words beside it stay whole. */
 export function IconTile({
   icon,
   text,

@@ -8,6 +8,9 @@ import type { ColorName } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 
+// In a smaller ring, "100%" at label size touches the track.
+const MIN_SIZE_FOR_LABEL_TEXT = 50
+
 interface ProgressRingProps {
   label: string
   ratio: number
@@ -43,7 +46,7 @@ export function ProgressRing({
       <View style={[StyleSheet.absoluteFill, styles.center]}>
         {children ?? (
           <AppText
-            variant={percent === '100%' ? 'caption' : 'labelStrong'}
+            variant={size < MIN_SIZE_FOR_LABEL_TEXT ? 'captionStrong' : 'labelStrong'}
             maxFontSizeMultiplier={1.1}
           >
             {percent}

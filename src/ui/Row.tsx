@@ -6,15 +6,23 @@ import { SPACING } from '../theme/scales'
 interface RowProps extends ComponentProps<typeof View> {
   gap?: keyof typeof SPACING
   justify?: 'center' | 'space-between'
+  align?: 'center' | 'baseline'
   canWrap?: boolean
 }
 
-export function Row({ gap = 'sm', justify, canWrap, style, ...props }: RowProps): ReactNode {
+export function Row({
+  gap = 'sm',
+  justify,
+  align = 'center',
+  canWrap,
+  style,
+  ...props
+}: RowProps): ReactNode {
   return (
     <View
       style={[
         styles.row,
-        { columnGap: SPACING[gap], justifyContent: justify },
+        { columnGap: SPACING[gap], justifyContent: justify, alignItems: align },
         canWrap && styles.wrap,
         style,
       ]}
@@ -24,6 +32,6 @@ export function Row({ gap = 'sm', justify, canWrap, style, ...props }: RowProps)
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.xs },
 })

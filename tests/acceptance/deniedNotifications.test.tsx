@@ -17,9 +17,7 @@ describe('Revisions with notifications denied', () => {
   })
 
   it('shows a banner that explains how to allow them', () => {
-    expect(
-      screen.getByText('Allow notifications in your phone’s settings.'),
-    ).toBeOnTheScreen()
+    expect(screen.getByText('Allow notifications in your phone’s settings.')).toBeOnTheScreen()
   })
 
   it('still completes a revision', async () => {

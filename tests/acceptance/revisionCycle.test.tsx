@@ -36,5 +36,5 @@ it('moves a stage 0 topic to stage 1, due 7 days later, when Done is tapped', as
 
   await openImpulseTopic()
   expect(screen.getByText('Revision 2 of 3')).toBeOnTheScreen()
-  expect(screen.getByText('Due 9 Mar')).toBeOnTheScreen()
+  expect(screen.getByText('Due Tue 9 Mar')).toBeOnTheScreen()
 })

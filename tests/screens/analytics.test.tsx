@@ -61,6 +61,10 @@ describe('on the free plan', () => {
     expect(screen.getByText('Yesterday: 2 h')).toBeOnTheScreen()
   })
 
+  it('says how many days the average covers', () => {
+    expect(screen.getByLabelText('24 min a day over 7 days')).toBeOnTheScreen()
+  })
+
   it('splits study time by subject', () => {
     expect(screen.getByLabelText('Physics, 2 h')).toBeOnTheScreen()
     expect(screen.getByLabelText('Chemistry, 45 min')).toBeOnTheScreen()

@@ -38,6 +38,17 @@ it('says how much of the syllabus a 30-minute goal covers', async () => {
   expect(getHeading(/^You can cover [1-9]% of topics$/)).toBeOnTheScreen()
 })
 
+it('offers Already studied when the goal cannot cover the syllabus', async () => {
+  await renderExamPlan(async (device) => {
+    await recordFirstTopics(device, 5)
+    await saveSetting(device.account, { name: 'dailyGoalMin', value: 30 })
+  })
+
+  await pressButton(/^Already studied/)
+
+  expect(getHeading('Already studied')).toBeOnTheScreen()
+})
+
 it('turns to revision when everything is completed', async () => {
   await renderExamPlan(({ account }) => recordPriorStudy(account, TOPICS))
 

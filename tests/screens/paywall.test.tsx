@@ -47,7 +47,7 @@ describe('with an offer', () => {
     await pressButton(BUY_LABEL)
     await pressButton('Continue')
 
-    await pressButton('Your plan')
+    await pressButton('View plan')
 
     expect(getHeading('You have Premium')).toBeOnTheScreen()
     expect(screen.getByText(/^Active until 9 Jan 2028/)).toBeOnTheScreen()

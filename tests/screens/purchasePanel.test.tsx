@@ -37,7 +37,7 @@ it.each([
   allowConsoleMessage(/billing is disconnected/)
   await renderPurchasePanel({ getOffer })
 
-  expect(screen.getByText(/^Purchases are not available/)).toBeOnTheScreen()
+  expect(screen.getByText(/^The store is not available/)).toBeOnTheScreen()
 })
 
 it('starts one purchase on a double tap', async () => {
@@ -60,7 +60,7 @@ it('blocks Restore while a purchase is in progress', async () => {
 it.each([
   ['cancelled', /^Purchase cancelled/],
   ['refused', /^The store declined the payment/],
-  ['unavailable', /^Purchases are not available/],
+  ['unavailable', /^The store is not available/],
   ['invalid', /could not confirm this purchase/],
   ['other_account', /belongs to another Smaran account/],
 ])('shows and announces the outcome %s', async (outcome, message) => {

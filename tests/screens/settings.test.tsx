@@ -94,6 +94,12 @@ it('shows the time of the last sync', () => {
   expect(screen.getByText(/^Last sync: today, 10:00 am$/i)).toBeOnTheScreen()
 })
 
+it('offers no Sync now while offline', async () => {
+  await setOnline(services, false)
+
+  expect(screen.queryByRole('button', { name: 'Sync now' })).not.toBeOnTheScreen()
+})
+
 it('shows the version', () => {
   expect(screen.getByText('Smaran 1.0.0')).toBeOnTheScreen()
 })

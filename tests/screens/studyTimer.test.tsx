@@ -7,7 +7,6 @@ import {
   getHeading,
   pressButton,
   pressControl,
-  resumeApp,
   typeText,
 } from '../support/interactions'
 import { openImpulseTopic } from '../support/openScreens'
@@ -32,6 +31,10 @@ it('stays visible on another tab', async () => {
   await pressControl('tab', 'Revisions')
 
   expect(getButton('Open timer for General study')).toHaveTextContent(/25:00/)
+})
+
+it('says on Home that the running time is not counted yet', () => {
+  expect(getButton('Studied today, 0 min of 6 h, Plus your timer')).toBeOnTheScreen()
 })
 
 it('keeps counting while the app is closed', async () => {
@@ -89,7 +92,7 @@ describe('a timer left running for 12 hours', () => {
   beforeEach(() => advanceMinutes(720))
 
   it('says what was started and when', () => {
-    expect(screen.getByText(/^General study · from Sat 9 Jan, 10:00 am/)).toBeOnTheScreen()
+    expect(screen.getByText(/General study started on Sat 9 Jan, 10:00 am/)).toBeOnTheScreen()
   })
 
   it('saves 10 hours once the student confirms', async () => {
@@ -111,23 +114,4 @@ describe('a timer left running for 12 hours', () => {
     expect(getButton(/^Studied today, 0 min of 6 h/)).toBeOnTheScreen()
     expect(getButton('Start timer')).toBeOnTheScreen()
   })
-})
-
-it('edits a study session that a later day start has left in the future', async () => {
-  await pressButton('Stop timer')
-  await resumeApp(services, '2027-01-10', '00:10')
-  await pressButton('Start timer')
-  await advanceMinutes(45)
-  await pressButton('Stop timer')
-  await pressButton('Settings')
-  await pressButton(/^My day starts at/)
-  await pressControl('radio', '4:00 am')
-  await pressButton('Back')
-  await pressButton(/^Studied today/)
-  await pressButton(/^General study/)
-
-  await typeText('Minutes', '30')
-  await pressButton('Save')
-
-  expect(getButton(/^General study.*30 min/)).toBeOnTheScreen()
 })

@@ -33,7 +33,7 @@ it('counts Revise now as the next revision, once a day', async () => {
 
   await pressButton('Revise now')
 
-  expect(screen.getByText('Due 16 Jan')).toBeOnTheScreen()
+  expect(screen.getByText('Due Sat 16 Jan')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Revise now' })).not.toBeOnTheScreen()
 })
 

@@ -36,7 +36,7 @@ export function AccountCard(): ReactNode {
           <Button
             size="small"
             variant={isPremium ? 'tonal' : 'primary'}
-            label={isPremium ? 'Your plan' : 'Upgrade'}
+            label={isPremium ? 'View plan' : 'Upgrade'}
             onPress={() => router.navigate('Paywall')}
           />
         }

@@ -88,7 +88,7 @@ export function SettingEditor({
       return (
         <OptionSheet
           label="Which class are you in?"
-          message="In Class 11, no Class 12 chapter appears in suggestions or weak areas."
+          message="Pick Class 11 to leave Class 12 chapters out of your suggestions and weak areas."
           options={CLASS_LEVEL_OPTIONS}
           value={profile.classLevel}
           onChange={(value) => saveSetting(account, { name, value })}

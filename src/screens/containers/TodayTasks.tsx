@@ -28,7 +28,7 @@ export function TodayTasks(): ReactNode {
         title="Today’s tasks"
         action={
           <TextButton
-            label={tasks.length > MAX_TASK_COUNT ? `See all ${tasks.length}` : 'See all'}
+            label={tasks.length > MAX_TASK_COUNT ? `See all ${tasks.length} tasks` : 'Open planner'}
             onPress={openPlanner}
           />
         }

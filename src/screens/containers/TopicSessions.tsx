@@ -28,7 +28,7 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
           <Figure
             label="Time on this topic"
             value={formatCompactDuration(totalMinutes)}
-            unit={`of about ${formatCompactDuration(estMinutes)}`}
+            unit={`of about ${estMinutes} min`}
           />
           <ProgressBar ratio={totalMinutes / estMinutes} />
         </GlassCard>

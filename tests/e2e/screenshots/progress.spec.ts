@@ -6,6 +6,7 @@ import { screenshotTest as test } from '../support/fixtures'
 test('analytics', async ({ phone, captureScreen }) => {
   await phone.openAccount(recordSampleHistory)
   await phone.openTab('Progress')
+  await phone.getText('Time by subject').waitFor()
   await captureScreen('analytics')
   await phone.pressControl('Month', 'radio')
   await captureScreen('analytics-locked')

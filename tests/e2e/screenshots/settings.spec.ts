@@ -19,10 +19,11 @@ test('settings', async ({ phone, captureScreen }) => {
     await phone.closeSheet()
   }
   await phone.pressControl('Delete my data')
-  await phone.pressControl('Delete everything')
-  await captureScreen('settings-delete-sheet-error')
   await phone.setOnline(false)
   await captureScreen('settings-delete-sheet-offline')
+  await phone.setOnline(true)
+  await phone.pressControl('Delete everything')
+  await captureScreen('settings-delete-sheet-error')
   await phone.closeSheet()
   await phone.pressControl('Licences')
   await phone.pressControl(/^Ionicons/)

@@ -1,6 +1,9 @@
 import { recordSampleHistory } from '../../../dev/samples/sampleHistory'
 import { screenshotTest as test } from '../support/fixtures'
 
+const NOTEBOOK_HTML = `<body style="margin: 40px; background: ivory; color: navy; font: italic 30px/2.4 serif">
+  <u>Impulse</u><br>J = F Δt<br>J = Δp = mv − mu<br>Area under the F–t graph<br>Unit: N s</body>`
+
 test('syllabus and search', async ({ phone, captureScreen }) => {
   await phone.openAccount(recordSampleHistory)
   await phone.openTab('Syllabus')
@@ -54,8 +57,11 @@ test('completing topics', async ({ phone, captureScreen }) => {
 })
 
 test('notes and photos', async ({ page, phone, captureScreen }) => {
+  await page.setContent(NOTEBOOK_HTML)
+  const jpegBase64 = (
+    await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 390, height: 520 } })
+  ).toString('base64')
   await phone.openAccount()
-  const jpegBase64 = (await page.screenshot({ type: 'jpeg' })).toString('base64')
   await phone.openChapter('Laws of Motion')
   await phone.pressControl(/^Impulse/)
   await page.evaluate((photo) => {
