@@ -39,7 +39,7 @@ it('splits a chapter by due date, oldest first', () => {
   ]
 
   expect(describeGroups({ completedTopics })).toEqual([
-    ['Overdue · Yesterday', 'Static, kinetic and rolling friction'],
+    ['Overdue · Fri 8 Jan', 'Static, kinetic and rolling friction'],
     ['Today', 'Impulse'],
   ])
 })

@@ -1,7 +1,7 @@
 import type { CompletedTopic } from '../progress/topicProgress'
 import type { ChapterGroup } from '../syllabus/groupByChapter'
 import { getChapter } from '../syllabus/syllabus'
-import { formatDate, formatRelativeDate } from '../time/formatDate'
+import { formatDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import type { DailyPlan } from './dailyPlan'
 import type { ExtraReason } from './extraRevisions'
@@ -28,7 +28,8 @@ export function listRevisionGroups(plan: DailyPlan, today: LocalDate): RevisionG
 
   for (const revision of plan.dueRevisions) {
     const { dueOn } = revision
-    const sectionTitle = dueOn < today ? `Overdue · ${formatRelativeDate(dueOn, today)}` : 'Today'
+    const sectionTitle =
+      dueOn < today ? `Overdue · ${formatDate(dueOn, 'weekdayDayMonth')}` : 'Today'
     addRevision(revision, dueOn, { sectionTitle, dueOn })
   }
   for (const revision of plan.extraRevisions) {

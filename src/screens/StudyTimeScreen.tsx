@@ -11,6 +11,7 @@ import {
   selectTimer,
   selectToday,
 } from '../state/selectors'
+import { describeGoalRemainder } from '../study/goalRemainder'
 import type { StudySession } from '../study/studySession'
 import { StudySessionList } from '../study/StudySessionList'
 import { getStudyTitle } from '../study/studyTitle'
@@ -77,10 +78,7 @@ export function StudyTimeScreen(): ReactNode {
         topicId={timer?.topicId ?? null}
         target={{
           minutes: Math.max(1, remainingMinutes),
-          label:
-            remainingMinutes > 0
-              ? `of ${formatDuration(remainingMinutes)} to go`
-              : 'beyond today’s goal',
+          getLabel: (elapsedMinutes) => describeGoalRemainder(remainingMinutes - elapsedMinutes),
         }}
       />
       {sessions?.length === 0 && (

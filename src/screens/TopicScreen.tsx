@@ -53,7 +53,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
         topicId={topic.id}
         target={{
           minutes: topic.estMinutes,
-          label: `of about ${topic.estMinutes} min`,
+          getLabel: () => `of about ${topic.estMinutes} min`,
         }}
       />
       <GlassCard>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatTimestamp } from '../time/formatDate'
 import { Button } from '../ui/Button'
 import { DurationSheet } from '../ui/sheets/DurationSheet'
@@ -21,7 +22,8 @@ export function TimerCapSheet({
   onClose,
 }: TimerCapSheetProps): ReactNode {
   const startedAt = timer.finishedSpans[0]?.startedAt ?? timer.runningSince
-  const start = startedAt === null ? '' : ` started on ${formatTimestamp(startedAt)} and`
+  const start =
+    startedAt === null ? '' : ` started on ${preventLineBreaks(formatTimestamp(startedAt))} and`
   return (
     <DurationSheet
       title="How long did you study?"

@@ -12,7 +12,7 @@ import { useElapsedMs } from './useElapsedMs'
 export interface TimerDialProps {
   timer: StudyTimer
   clock: Clock
-  target: { minutes: number; label: string }
+  target: { minutes: number; getLabel(elapsedMinutes: number): string }
 }
 
 export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
@@ -26,7 +26,9 @@ export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
           {formatStopwatch(elapsedMs)}
         </AppText>
         <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {timer.runningSince === null ? 'Paused' : target.label}
+          {timer.runningSince === null
+            ? 'Paused'
+            : target.getLabel(Math.floor(elapsedMs / MS_PER_MINUTE))}
         </AppText>
       </ProgressRing>
     </Row>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import type { SharedValue } from 'react-native-reanimated'
 
+import { RADII } from '../theme/scales'
 import type { Tone } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
@@ -42,5 +43,10 @@ export function SwipeActionPanel({ action, side, progress }: SwipeActionPanelPro
 }
 
 const styles = StyleSheet.create({
-  panel: { width: PANEL_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  panel: {
+    width: PANEL_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.card,
+  },
 })

@@ -63,7 +63,7 @@ it('counts Botany and Zoology together in the Biology ring', async () => {
 })
 
 it.each([
-  [190, 'Studied today, 3 h 10 m of 6 h, 2 h 50 m to go'],
+  [190, 'Studied today, 3 h 10 m of 6 h, 2 h 50 m to goal'],
   [360, 'Studied today, 6 h of 6 h, Goal reached'],
 ])('compares %i minutes with the daily goal', async (minutes, expectedLabel) => {
   await renderSignedInApp({ arrange: (device) => addStudySession(device, '2027-01-09', minutes) })

@@ -37,6 +37,14 @@ it('says on Home that the running time is not counted yet', () => {
   expect(getButton('Studied today, 0 min of 6 h, Plus your timer')).toBeOnTheScreen()
 })
 
+it('counts down to the daily goal on its dial', async () => {
+  await advanceMinutes(25)
+
+  await pressButton(/^Studied today/)
+
+  expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
+})
+
 it('keeps counting while the app is closed', async () => {
   await screen.unmount()
   services.clock.advanceMinutes(45)

@@ -10,6 +10,7 @@ import {
   selectTotalXp,
 } from '../../state/selectors'
 import { startTimer } from '../../state/studyActions'
+import { describeGoalRemainder } from '../../study/goalRemainder'
 import { formatCompactDuration } from '../../text/duration'
 import { formatNumber } from '../../text/formatNumber'
 import { Columns } from '../../ui/Columns'
@@ -24,9 +25,6 @@ export function DailyStats(): ReactNode {
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
-  const remainingMinutes = dailyGoalMin - minutesToday
-  const goalCaption =
-    remainingMinutes > 0 ? `${formatCompactDuration(remainingMinutes)} to go` : 'Goal reached'
 
   return (
     <Columns>
@@ -35,7 +33,7 @@ export function DailyStats(): ReactNode {
         value={formatCompactDuration(minutesToday)}
         unit={`of ${formatCompactDuration(dailyGoalMin)}`}
         ratio={minutesToday / dailyGoalMin}
-        caption={timer ? 'Plus your timer' : goalCaption}
+        caption={timer ? 'Plus your timer' : describeGoalRemainder(dailyGoalMin - minutesToday)}
         action={
           !timer && (
             <IconButton

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { useAccountState } from '../../state/hooks'
-import { selectPendingTests, selectToday } from '../../state/selectors'
+import { selectPendingTests } from '../../state/selectors'
 import { IconTile } from '../../ui/IconTile'
 import { ListCard } from '../../ui/ListCard'
 import { ListRow } from '../../ui/ListRow'
@@ -12,13 +12,12 @@ import { UpcomingTestEditor } from './UpcomingTestEditor'
 import { UpcomingTestList } from './UpcomingTestList'
 
 export function UpcomingTestsSection(): ReactNode {
-  const today = useAccountState(selectToday)
   const tests = useAccountState(selectPendingTests)
   const [isAdding, setIsAdding] = useState(false)
   return (
     <>
       <SectionHeader
-        title={tests.some((test) => test.scheduledOn < today) ? 'Planned tests' : 'Coming up'}
+        title="On your calendar"
         action={
           tests.length > 0 && (
             <TextButton label="Add upcoming test" onPress={() => setIsAdding(true)} />

@@ -45,7 +45,7 @@ export function BarChart({
   function renderPlot(width: number, touchedIndex: number | null): ReactNode {
     const columnWidth = width / points.length
     const barWidth = columnWidth * BAR_WIDTH_RATIO
-    const legendEndX = width - target.label.length * LABEL_CHARACTER_WIDTH - SPACING.sm
+    const legendEndX = width - target.label.length * LABEL_CHARACTER_WIDTH - SPACING.xs
     return (
       <>
         {values.map((value, index) => {
