@@ -18,6 +18,8 @@ export interface Readiness {
 }
 
 const TEST_PREPARATION_DAYS = 10
+// Under a week, so that a weekly test that repeats its name is not matched to the next result.
+const MAX_RESULT_DELAY_DAYS = 6
 const LARGE_TEST_CHAPTER_COUNT = 20
 const LARGE_TEST_READINESS_DAYS = 60
 
@@ -73,9 +75,9 @@ export function listPendingTests(
 /** A result entered with "Add test" has no `upcomingTestId`, so its date and name identify it. */
 function isResultOf(result: MockTestDetails, test: UpcomingTest): boolean {
   if (result.upcomingTestId !== null) return result.upcomingTestId === test.id
-  return (
-    result.takenOn === test.scheduledOn && result.name.toLowerCase() === test.name.toLowerCase()
-  )
+  if (result.name.toLowerCase() !== test.name.toLowerCase()) return false
+  const delayDays = countDaysBetween(test.scheduledOn, result.takenOn)
+  return delayDays >= 0 && delayDays <= MAX_RESULT_DELAY_DAYS
 }
 
 /** The latest test that still needs its score, and the next one to come. */

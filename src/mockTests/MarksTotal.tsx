@@ -1,3 +1,5 @@
+import { cloneDeep } from 'es-toolkit'
+import { useEffect, useRef } from 'react'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
@@ -6,31 +8,46 @@ import { preventLineBreaks } from '../text/preventLineBreaks'
 import { Callout } from '../ui/Callout'
 import { TextButton } from '../ui/TextButton'
 import { getAnswerTotal } from './answerTotals'
-import type { MockTestValues } from './mockTestForm'
+import { updateScoreFields } from './mockTestForm'
+import type { MockTestValues, ScoreValues } from './mockTestForm'
+import { formatMarks } from './scoreText'
 
-/** Offers the total of the answer counts. Any other score is accepted, since bonus marks occur. */
+/** Fills in the total of the answer counts. Any other score is accepted, since bonus marks occur. */
 export function MarksTotal({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
-  const total = getAnswerTotal(useWatch({ control: form.control, name: 'answerCounts' }))
+  const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
+  const [score, maxScore] = useWatch({ control: form.control, name: ['score', 'maxScore'] })
+  const previousCountsRef = useRef(cloneDeep(answerCounts))
+
+  useEffect(() => {
+    setScoreFields(form, updateScoreFields(form.getValues(), previousCountsRef.current))
+    // The form mutates its values in place.
+    previousCountsRef.current = cloneDeep(answerCounts)
+  }, [answerCounts, form])
+
+  const total = getAnswerTotal(answerCounts)
   if (!total) return null
 
-  const { marks, score, maxScore } = total
-  const message = `These answers add up to ${marks} ${preventLineBreaks('at +4 / −1')}.`
-
-  function applyTotal(): void {
-    const options = { shouldDirty: true, shouldValidate: true }
-    if (maxScore) form.setValue('maxScore', String(maxScore), options)
-    form.setValue('score', String(score), options)
-  }
-
+  const offer = { score: String(total.score), maxScore: String(total.maxScore ?? maxScore) }
+  const isApplied = offer.score === score && offer.maxScore === maxScore
+  const message = `These answers add up to ${formatMarks(total.marks)} ${preventLineBreaks('at +4 / −1')}.`
   return (
     <Callout
-      message={marks < 0 ? `${message} Scores here start at 0.` : message}
+      message={total.marks < 0 ? `${message} Scores here start at 0.` : message}
       action={
-        <TextButton
-          label={maxScore ? `Use ${score}/${maxScore}` : `Use ${score}`}
-          onPress={applyTotal}
-        />
+        !isApplied && (
+          <TextButton
+            label={total.maxScore ? `Use ${offer.score}/${offer.maxScore}` : `Use ${offer.score}`}
+            onPress={() => setScoreFields(form, offer)}
+          />
+        )
       }
     />
   )
+}
+
+function setScoreFields(form: UseFormReturn<MockTestValues>, values: ScoreValues): void {
+  for (const name of ['maxScore', 'score'] as const) {
+    const shouldValidate = form.getFieldState(name).invalid
+    form.setValue(name, values[name], { shouldDirty: true, shouldValidate })
+  }
 }

@@ -18,6 +18,8 @@ import { WeakChaptersField } from './WeakChaptersField'
 interface MockTestSheetProps {
   title: string
   initialValues: MockTestValues
+  /** The chapters of the planned test that this result belongs to. */
+  testChapterIds?: string[]
   today: LocalDate
   onSave(input: MockTestInput): Promise<boolean>
   onClose(): void
@@ -26,6 +28,7 @@ interface MockTestSheetProps {
 export function MockTestSheet({
   title,
   initialValues,
+  testChapterIds,
   today,
   onSave,
   onClose,
@@ -67,7 +70,7 @@ export function MockTestSheet({
         label="Percentile (optional)"
         keyboardType="decimal-pad"
       />
-      <WeakChaptersField form={form} />
+      <WeakChaptersField form={form} testChapterIds={testChapterIds} />
     </FormSheet>
   )
 }

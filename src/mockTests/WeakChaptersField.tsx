@@ -9,8 +9,13 @@ import { Button } from '../ui/Button'
 import { FormScrollerContext } from '../ui/formScroller'
 import type { MockTestValues } from './mockTestForm'
 
+interface WeakChaptersFieldProps {
+  form: UseFormReturn<MockTestValues>
+  testChapterIds: string[] | undefined
+}
+
 /** The long chapter picker stays behind a button until the test has weak chapters. */
-export function WeakChaptersField({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
+export function WeakChaptersField({ form, testChapterIds }: WeakChaptersFieldProps): ReactNode {
   const formScroller = use(FormScrollerContext)
   const viewRef = useRef<ComponentRef<typeof View>>(null)
   const [hasInitialChapters] = useState(form.getValues('weakChapterIds').length > 0)
@@ -33,7 +38,12 @@ export function WeakChaptersField({ form }: { form: UseFormReturn<MockTestValues
   }
   return (
     <View ref={viewRef} style={styles.field}>
-      <ChaptersField form={form} name="weakChapterIds" label="Chapters that cost you marks" />
+      <ChaptersField
+        form={form}
+        name="weakChapterIds"
+        label="Chapters that cost you marks"
+        candidateIds={testChapterIds}
+      />
     </View>
   )
 }

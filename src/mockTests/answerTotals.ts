@@ -4,6 +4,7 @@ import { toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
 import { sumAvailableMarks, sumMarks } from './mockTest'
 import type { MockTest } from './mockTest'
+import { formatMarks } from './scoreText'
 
 interface AnswerTotal {
   /** Can be negative, which `score` cannot. */
@@ -35,5 +36,5 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
     const missingMarks = formatCount(maxScore - availableMarks, 'mark')
     return `The answers below leave out ${missingMarks}. Add your unattempted questions, or correct the maximum.`
   }
-  return `The answers below add up to ${marks} of ${availableMarks}.`
+  return `Your answers total ${formatMarks(marks)} of ${availableMarks}.`
 }

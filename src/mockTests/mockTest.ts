@@ -48,6 +48,11 @@ export function sumAvailableMarks(results: SubjectResult[]): number {
   return questionCount * MARKS_PER_CORRECT_ANSWER
 }
 
+/** A blank count is stored as 0, so a 0 in answers that fall short of the maximum is a blank. */
+export function lacksUnattemptedCount(test: MockTest, result: SubjectResult): boolean {
+  return result.unattempted === 0 && sumAvailableMarks(test.subjects) < test.maxScore
+}
+
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
   return {
     incorrect: sumBy(results, (result) => result.incorrect) * LOST_MARKS_PER_QUESTION.incorrect,

@@ -13,6 +13,7 @@ import {
   createMockTestValues,
   toMockTestInput,
   toMockTestValues,
+  updateScoreFields,
 } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
 
@@ -61,17 +62,26 @@ it.each([
   expect(answerCounts.physics.unattempted).toBe(expectedText)
 })
 
-describe('a blank score', () => {
-  const answerCounts = toAnswerCountValues([
-    { subjectId: 'physics', correct: 14, incorrect: 10, unattempted: 6 },
-  ])
+describe('updateScoreFields from a total of 46/120 to one of 50/124', () => {
+  const [previousCounts, answerCounts] = [14, 15].map((correct) =>
+    toAnswerCountValues([{ subjectId: 'physics', correct, incorrect: 10, unattempted: 6 }]),
+  )
 
-  it('is taken from answers that cover the maximum', () => {
-    expect(submitForm({ score: '', maxScore: '120', answerCounts }).score).toBe(46)
-  })
+  it.each([
+    ['follows the counts', '46', '120', { score: '50', maxScore: '124' }],
+    ['fills a cleared score', '', '120', { score: '50', maxScore: '124' }],
+    ['keeps a typed score and its maximum', '48', '120', { score: '48', maxScore: '120' }],
+    [
+      'sets the maximum of a typed score that the counts reach',
+      '50',
+      '720',
+      { score: '50', maxScore: '124' },
+    ],
+    ['keeps a typed maximum', '46', '180', { score: '50', maxScore: '180' }],
+  ])('%s', (_, score, maxScore, expectedValues) => {
+    const formValues = { ...values, score, maxScore, answerCounts }
 
-  it('is refused when the answers cover only part of the maximum', () => {
-    expect(() => submitForm({ score: '', answerCounts })).toThrow('between 0 and 720')
+    expect(updateScoreFields(formValues, previousCounts)).toEqual(expectedValues)
   })
 })
 

@@ -1,8 +1,8 @@
+import { isEqual } from 'es-toolkit'
 import { array, object, string } from 'yup'
 import type { ObjectSchema } from 'yup'
 
 import type { UpcomingTestDetails } from '../api/types'
-import { cleanText } from '../text/cleanText'
 import {
   createFieldSchema,
   createIntegerSchema,
@@ -14,7 +14,7 @@ import type { LocalDate } from '../time/localDate'
 import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
 import { getAnswerTotal } from './answerTotals'
-import { sumAvailableMarks } from './mockTest'
+import { lacksUnattemptedCount } from './mockTest'
 import type { MockTest, MockTestInput } from './mockTest'
 import {
   formatPercentile,
@@ -38,6 +38,8 @@ export interface MockTestValues {
   upcomingTestId: string | null
 }
 
+export type ScoreValues = Pick<MockTestValues, 'score' | 'maxScore'>
+
 export const testNameSchema = createNameSchema(80, 'Give the test a name.')
 
 // A score is checked only against a readable maximum. Any other maximum shows its own error.
@@ -58,15 +60,7 @@ export function createMockTestSchema(today: LocalDate): ObjectSchema<MockTestVal
     answerCounts: answerCountsSchema,
     weakChapterIds: array(string().defined()).defined(),
     upcomingTestId: string().nullable().defined(),
-  }).transform(fillBlankScore)
-}
-
-/** Answers that cover the whole paper determine the score, so the student need not enter it. */
-function fillBlankScore(values: MockTestValues): MockTestValues {
-  const total = getAnswerTotal(values.answerCounts)
-  const canFill =
-    cleanText(values.score) === '' && total?.maxScore === parseInteger(values.maxScore)
-  return canFill ? { ...values, score: String(total.score) } : values
+  })
 }
 
 /** Biology is combined or split as in the latest of `tests` that has Biology counts. */
@@ -93,11 +87,8 @@ export function createMockTestValues(
 
 export function toMockTestValues(test: MockTest): MockTestValues {
   const answerCounts = toAnswerCountValues(test.subjects)
-  // A blank is stored as 0. Shown as 0, it would make the counts look like the whole paper.
-  if (sumAvailableMarks(test.subjects) < test.maxScore) {
-    for (const { subjectId, unattempted } of test.subjects) {
-      if (unattempted === 0) answerCounts[subjectId].unattempted = ''
-    }
+  for (const result of test.subjects) {
+    if (lacksUnattemptedCount(test, result)) answerCounts[result.subjectId].unattempted = ''
   }
   return {
     name: test.name,
@@ -109,6 +100,24 @@ export function toMockTestValues(test: MockTest): MockTestValues {
     weakChapterIds: test.weakChapterIds,
     upcomingTestId: test.upcomingTestId,
   }
+}
+
+/** The score and its maximum follow the answer counts until the student types other values. */
+export function updateScoreFields(
+  { score, maxScore, answerCounts }: MockTestValues,
+  previousCounts: AnswerCountValues,
+): ScoreValues {
+  const previousValues = toScoreValues(previousCounts)
+  const nextValues = toScoreValues(answerCounts)
+  const followsCounts = ['', previousValues.score, nextValues.score].includes(score)
+  if (!followsCounts || isEqual(answerCounts, previousCounts)) return { score, maxScore }
+  const isMaxTyped = ![previousValues.maxScore, String(NEET_MAX_SCORE)].includes(maxScore)
+  return isMaxTyped ? { ...nextValues, maxScore } : nextValues
+}
+
+function toScoreValues(answerCounts: AnswerCountValues): ScoreValues {
+  const total = getAnswerTotal(answerCounts)
+  return { score: String(total?.score ?? ''), maxScore: String(total?.maxScore ?? NEET_MAX_SCORE) }
 }
 
 export function toMockTestInput(values: MockTestValues): MockTestInput {

@@ -40,3 +40,7 @@ export function getPercentileError(text: string): string | null {
   const isValid = text === '' || (percentile >= 0 && percentile <= 100)
   return isValid ? null : 'Enter a percentile between 0 and 100, like 94.2.'
 }
+
+export function formatMarks(marks: number): string {
+  return String(marks).replace('-', '−')
+}

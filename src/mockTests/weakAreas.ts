@@ -66,10 +66,13 @@ function listWeakSubjects(tests: MockTest[]): WeakArea[] {
 
 function describeAccuracySource(tests: MockTest[], subjectId: SubjectId): string {
   const recentTests = tests.slice(-RECENT_TEST_COUNT)
-  if (recentTests.length === 1) return 'your last test'
-  const period = `your last ${recentTests.length} tests`
-  const answeredTests = recentTests.filter((test) => getRecentAccuracy([test], subjectId) !== null)
-  return answeredTests.length < recentTests.length ? `${answeredTests.length} of ${period}` : period
+  const testCount = recentTests.filter(
+    (test) => getRecentAccuracy([test], subjectId) !== null,
+  ).length
+  const period = testCount === 1 ? 'your last test' : `your last ${testCount} tests`
+  return testCount < recentTests.length
+    ? `${period} with ${SUBJECT_NAMES[subjectId]} answers`
+    : period
 }
 
 function listWeakChapters(

@@ -7,7 +7,12 @@ import { getDefaultTestDate } from '../examPlan/upcomingTestForm'
 import { TestActions } from '../mockTests/TestActions'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteUpcomingTest } from '../state/mockTestActions'
-import { selectPendingTests, selectProgress, selectToday } from '../state/selectors'
+import {
+  selectMockTests,
+  selectPendingTests,
+  selectProgress,
+  selectToday,
+} from '../state/selectors'
 import { findChapters } from '../syllabus/syllabus'
 import { formatDate } from '../time/formatDate'
 import { Button } from '../ui/Button'
@@ -19,17 +24,23 @@ import { Screen } from '../ui/Screen'
 import { SectionHeader } from '../ui/SectionHeader'
 import { DeletedRecordRedirect } from './containers/DeletedRecordRedirect'
 import { MockTestEditor } from './containers/MockTestEditor'
+import { MockTestReport } from './containers/MockTestReport'
 import { UpcomingTestEditor } from './containers/UpcomingTestEditor'
 import type { ScreenProps } from './routes'
 import { useRouter } from './useRouter'
 
 export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): ReactNode {
+  const { testId } = route.params
   const account = useAccount()
   const router = useRouter()
   const today = useAccountState(selectToday)
   const progressByTopicId = useAccountState(selectProgress)
-  const test = useAccountState(selectPendingTests).find(({ id }) => id === route.params.testId)
+  const test = useAccountState(selectPendingTests).find(({ id }) => id === testId)
+  const result = useAccountState(selectMockTests).find(
+    ({ upcomingTestId }) => upcomingTestId === testId,
+  )
   const [openEditor, setOpenEditor] = useState<'test' | 'reschedule' | 'score' | null>(null)
+  if (result) return <MockTestReport testId={result.id} />
   if (!test) return <DeletedRecordRedirect />
 
   const deleteTest = (): Promise<boolean> => deleteUpcomingTest(account, test.id)

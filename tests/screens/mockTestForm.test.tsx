@@ -76,14 +76,25 @@ it('sets the maximum of a part test from its counts', async () => {
   expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('120')
 })
 
-it('saves a blank score as the total of a complete paper', async () => {
-  await typeText('Total score', '')
-  await typeText('Physics correct', '100')
-  await typeText('Physics unattempted', '80')
+describe('counts typed while the score is blank', () => {
+  beforeEach(async () => {
+    await typeText('Total score', '')
+    await typeText('Physics correct', '33')
+    await typeText('Physics incorrect', '7')
+    await typeText('Physics unattempted', '5')
+  })
 
-  await pressButton('Save test')
+  it('fill in the score and the maximum', async () => {
+    await pressButton('Save test')
 
-  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 400, maxScore: 720 }))
+    expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 125, maxScore: 180 }))
+  })
+
+  it('leave the score free to be cleared and retyped', async () => {
+    await typeText('Total score', '')
+
+    expect(screen.getByLabelText('Total score')).toHaveDisplayValue('')
+  })
 })
 
 it('accepts a score that differs from the counts', async () => {

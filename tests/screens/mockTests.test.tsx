@@ -74,6 +74,16 @@ it('reaches the oldest test of a long list', async () => {
   expect(getButton(/^Full test 1/)).toBeOnTheScreen()
 })
 
+it('does not report blank unattempted counts as 0', async () => {
+  const subjects = [{ subjectId: 'physics', correct: 22, incorrect: 14, unattempted: 0 }]
+  await renderMockTests((device) => addMockTest(device, { name: 'Full test 1', subjects }))
+
+  await pressButton(/^Full test 1/)
+
+  expect(screen.getByText('Not entered')).toBeOnTheScreen()
+  expect(screen.getByText('22 correct · 14 incorrect')).toBeOnTheScreen()
+})
+
 describe('with two tests', () => {
   beforeEach(() =>
     renderMockTests(async (device) => {
@@ -114,7 +124,7 @@ describe('with two tests', () => {
     })
 
     it('says when the answers do not add up to the score', () => {
-      expect(screen.getByText('The answers below add up to 62 of 180.')).toBeOnTheScreen()
+      expect(screen.getByText('Your answers total 62 of 180.')).toBeOnTheScreen()
     })
 
     it('offers a task for each weak chapter', () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import type { UpcomingTest } from '../../examPlan/upcomingTests'
@@ -12,12 +11,18 @@ import { selectMockTests, selectPendingTests, selectToday } from '../../state/se
 interface MockTestEditorProps {
   /** Without one, adds a new test. */
   test?: MockTest
-  /** The planned test that a new result belongs to. Without one, today's is suggested. */
+  /** The planned test that a new result belongs to. */
   upcomingTest?: UpcomingTest
+  onSaved?(testId: string): void
   onClose(): void
 }
 
-export function MockTestEditor({ test, upcomingTest, onClose }: MockTestEditorProps): ReactNode {
+export function MockTestEditor({
+  test,
+  upcomingTest,
+  onSaved,
+  onClose,
+}: MockTestEditorProps): ReactNode {
   const account = useAccount()
   const today = useAccountState(selectToday)
   const tests = useAccountState(selectMockTests)
@@ -25,23 +30,22 @@ export function MockTestEditor({ test, upcomingTest, onClose }: MockTestEditorPr
     ({ scheduledOn }) => scheduledOn === today,
   )
   const id = useRecordId(test?.id)
-  const [initialValues] = useState(() =>
-    test ? toMockTestValues(test) : createMockTestValues(today, tests, upcomingTest ?? todayTest),
-  )
+  // Only the name is suggested, so a result that the student renames is not taken for that test.
+  const newValues = upcomingTest
+    ? createMockTestValues(today, tests, upcomingTest)
+    : { ...createMockTestValues(today, tests), name: todayTest?.name ?? '' }
 
-  function saveResult(input: MockTestInput): Promise<boolean> {
-    const isSuggestionDeclined = !test && !upcomingTest && input.takenOn !== initialValues.takenOn
-    return saveMockTest(
-      account,
-      id,
-      isSuggestionDeclined ? { ...input, upcomingTestId: null } : input,
-    )
+  async function saveResult(input: MockTestInput): Promise<boolean> {
+    const isSaved = await saveMockTest(account, id, input)
+    if (isSaved) onSaved?.(id)
+    return isSaved
   }
 
   return (
     <MockTestSheet
       title={test ? 'Edit mock test' : 'Add mock test'}
-      initialValues={initialValues}
+      initialValues={test ? toMockTestValues(test) : newValues}
+      testChapterIds={upcomingTest?.chapterIds}
       today={today}
       onSave={saveResult}
       onClose={onClose}

@@ -31,7 +31,11 @@ export function UpcomingTestList({ tests }: { tests: UpcomingTest[] }): ReactNod
         </ListCard>
       )}
       {selectedTest && (
-        <MockTestEditor upcomingTest={selectedTest} onClose={() => setSelectedTest(null)} />
+        <MockTestEditor
+          upcomingTest={selectedTest}
+          onSaved={(testId) => router.navigate('MockTest', { testId })}
+          onClose={() => setSelectedTest(null)}
+        />
       )}
     </>
   )
