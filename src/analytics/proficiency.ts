@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit'
+
 import { getRecentAccuracy } from '../mockTests/mockTest'
 import type { MockTest } from '../mockTests/mockTest'
 import { getCompletion } from '../progress/completion'
@@ -39,7 +41,7 @@ export function listProficiencies(
   })
 }
 
-export function getWeakestSubjectId(proficiencies: Proficiency[]): SubjectId {
-  return proficiencies.reduce((weakest, next) => (next.score < weakest.score ? next : weakest))
-    .subjectId
+/** Weakest first. */
+export function rankSubjects(proficiencies: Proficiency[]): SubjectId[] {
+  return sortBy(proficiencies, ['score']).map(({ subjectId }) => subjectId)
 }

@@ -2,7 +2,6 @@ import { memo } from 'react'
 import type { ReactNode } from 'react'
 
 import { findTopic } from '../syllabus/syllabus'
-import { formatDuration } from '../text/duration'
 import { joinDetails } from '../text/joinDetails'
 import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatShortDate, formatTime } from '../time/formatDate'
@@ -98,9 +97,10 @@ function describeTask(
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
-    dueOn !== null && dueOn < today && `Was due ${formatShortDate(dueOn, today)}`,
-    dueTime !== null && preventLineBreaks(formatTime(dueTime)),
-    estMinutes !== null && preventLineBreaks(formatDuration(estMinutes)),
+    dueOn !== null && dueOn < today
+      ? `Was due ${formatShortDate(dueOn, today)}`
+      : dueTime && formatTime(dueTime),
+    estMinutes !== null && preventLineBreaks(`${estMinutes} min`),
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])

@@ -6,6 +6,7 @@ import { findTopic } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
 import { TopicField } from '../syllabus/TopicField'
 import { formatRelativeDate, formatTime } from '../time/formatDate'
+import { addDays } from '../time/localDate'
 import type { LocalDate, LocalTime, Timestamp } from '../time/localDate'
 import { Field } from '../ui/fields/Field'
 import { PickerField } from '../ui/fields/PickerField'
@@ -27,6 +28,7 @@ const PRIORITY_OPTIONS = [
 interface TaskSheetProps {
   task: Task | undefined
   today: LocalDate
+  now: Timestamp
   dayStartTime: LocalTime
   getReminderHint(dueAt: Timestamp): string | undefined
   onSave(input: TaskInput): Promise<boolean>
@@ -38,6 +40,7 @@ interface TaskSheetProps {
 export function TaskSheet({
   task,
   today,
+  now,
   dayStartTime,
   getReminderHint,
   onSave,
@@ -54,6 +57,17 @@ export function TaskSheet({
   const [dueOn, dueTime] = useWatch({ control: form.control, name: ['dueOn', 'dueTime'] })
   const dueAt = getDueTimestamp({ dueOn, dueTime }, dayStartTime)
   const topic = task && findTopic(task.topicId)
+
+  function getNextDate(time: LocalTime | null): LocalDate {
+    const todayAt = getDueTimestamp({ dueOn: today, dueTime: time }, dayStartTime)
+    return todayAt !== null && todayAt <= now ? addDays(today, 1) : today
+  }
+
+  // As with an alarm, a new task is due when its time next comes, unless a date has been picked.
+  function updateDueDate(time: LocalTime | null): void {
+    if (!task && dueOn === getNextDate(dueTime)) form.setValue('dueOn', getNextDate(time))
+  }
+
   return (
     <FormSheet
       title={task ? 'Edit task' : 'Add task'}
@@ -91,6 +105,7 @@ export function TaskSheet({
         optional={{ placeholder: 'Add one to get a reminder', initialValue: '18:00' }}
         hint={dueAt === null ? undefined : getReminderHint(dueAt)}
         formatValue={formatTime}
+        onValueChange={updateDueDate}
       />
       <Field label="Priority">
         <SegmentedControl

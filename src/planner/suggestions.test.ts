@@ -9,7 +9,13 @@ import {
 import { createTask } from '../../tests/support/studyBuilders'
 import { BUFFER_SOLUTIONS, DNA_REPLICATION, IMPULSE } from '../../tests/support/topics'
 import type { SuggestionResponse } from '../api/types'
-import { getChapter, getTopic, listChaptersForClass, listTopics } from '../syllabus/syllabus'
+import {
+  getChapter,
+  getTopic,
+  listChaptersForClass,
+  listTopics,
+  TOPICS_BY_SUBJECT_ID,
+} from '../syllabus/syllabus'
 import { createSuggestedTask, listSuggestions } from './suggestions'
 import type { Suggestion } from './suggestions'
 
@@ -24,7 +30,7 @@ const input: Parameters<typeof listSuggestions>[0] = {
     createDueTopic(DNA_REPLICATION, '2027-01-05'),
     createDueTopic(IMPULSE, TODAY),
   ]),
-  weakestSubjectId: 'chemistry',
+  rankedSubjectIds: ['chemistry', 'zoology'],
   tasks: [],
   responses: [],
 }
@@ -145,4 +151,12 @@ it.each([
   ['next_topic', { title: 'Study: DNA replication', priority: 'medium', estMinutes: 90 }],
 ] as const)('creates the task for a suggestion of kind %s', (kind, expected) => {
   expect(createSuggestedTask({ kind, topic: DNA_REPLICATION }, TODAY)).toMatchObject(expected)
+})
+
+it('moves on to the next weakest subject when the weakest is complete', () => {
+  const progressByTopicId = indexProgress(TOPICS_BY_SUBJECT_ID.chemistry.map(createImportedTopic))
+
+  const [suggestion] = listSuggestions({ ...input, progressByTopicId })
+
+  expect(suggestion?.topic.subjectId).toBe('zoology')
 })

@@ -23,7 +23,8 @@ interface SuggestionInput {
   today: LocalDate
   classLevel: ClassLevel
   progressByTopicId: ProgressByTopicId
-  weakestSubjectId: SubjectId
+  /** Weakest first. */
+  rankedSubjectIds: SubjectId[]
   tasks: Task[]
   /** The suggestions added or dismissed today. */
   responses: SuggestionResponse[]
@@ -65,7 +66,7 @@ function getTaskTitle({ kind, topic }: Suggestion): string {
 }
 
 function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Topic[]> {
-  const { today, classLevel, progressByTopicId, weakestSubjectId, tasks, responses } = input
+  const { today, classLevel, progressByTopicId, rankedSubjectIds, tasks, responses } = input
   const openTasks = tasks.filter((task) => task.status === 'open')
   const openTitles = new Set(openTasks.map(({ title }) => title))
   const excludedIds = new Set([...openTasks, ...responses].map(({ topicId }) => topicId))
@@ -79,10 +80,16 @@ function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Top
     .filter(({ dueOn }) => dueOn < today)
     .map(({ topic }) => topic)
   const nextTopics = filterAvailable('next_topic', listNextTopics(progressByTopicId)).slice(0, 1)
-  const weakestSubjectTopics = listRemainingTopics(
+  const remainingTopics = listRemainingTopics(
     progressByTopicId,
     listTopics(listChaptersForClass(classLevel)),
-  ).filter((topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic))
+  )
+  const weakestSubjectId = rankedSubjectIds.find((id) =>
+    remainingTopics.some(({ subjectId }) => subjectId === id),
+  )
+  const weakestSubjectTopics = remainingTopics.filter(
+    (topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic),
+  )
   return {
     overdue_revision: filterAvailable('overdue_revision', overdueTopics),
     weakest_subject: filterAvailable('weakest_subject', weakestSubjectTopics),

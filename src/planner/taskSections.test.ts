@@ -70,6 +70,12 @@ it('orders sections as overdue, today, upcoming and undated', () => {
   ])
 })
 
+it('does not call a section overdue once all its tasks are done', () => {
+  const task = { ...createDoneTask(TODAY, '19:00'), dueOn: '2027-01-07' }
+
+  expect(listActiveSections([task], TODAY)[0]?.title).toBe('Caught up today')
+})
+
 it('groups tasks done before today by study date, latest first', () => {
   const tasks = [
     createDoneTask('2027-01-05', '12:00'),

@@ -5,6 +5,7 @@ import { formatDate, formatRelativeDate } from '../time/formatDate'
 import { toTimestamp } from '../time/localDate'
 import type { LocalDate, LocalTime } from '../time/localDate'
 import { getStudyDate } from '../time/studyDay'
+import { isOverdue } from './task'
 import type { Task } from './task'
 
 const PRIORITY_RANKS: Record<TaskPriority, number> = { high: 0, medium: 1, low: 2 }
@@ -47,10 +48,11 @@ export function limitTasks(tasks: Task[], maxCount: number): Task[] {
 }
 
 export function listActiveSections(activeTasks: Task[], today: LocalDate): TaskSection[] {
+  const hasOverdueTask = activeTasks.some((task) => isOverdue(task, today))
   const datedFirstTasks = sortBy(activeTasks, [(task) => task.dueOn === null])
   return groupIntoSections(datedFirstTasks, ({ dueOn }) => {
     if (dueOn === null) return 'No date'
-    if (dueOn < today) return 'Overdue'
+    if (dueOn < today) return hasOverdueTask ? 'Overdue' : 'Caught up today'
     if (dueOn === today) return `Today · ${formatDate(today, 'weekdayDayMonth')}`
     return formatRelativeDate(dueOn, today)
   })

@@ -1,7 +1,7 @@
 import { withTimeout } from 'es-toolkit'
 import { useEffect, useState } from 'react'
 
-import { getWeakestSubjectId } from '../analytics/proficiency'
+import { rankSubjects } from '../analytics/proficiency'
 import { readData } from '../api/apiError'
 import type { ApiClient } from '../api/client'
 import { listSuggestions } from '../planner/suggestions'
@@ -27,7 +27,7 @@ export function useSuggestions(): Suggestion[] {
     classLevel,
     progressByTopicId,
     tasks,
-    weakestSubjectId: getWeakestSubjectId(proficiencies),
+    rankedSubjectIds: rankSubjects(proficiencies),
     responses: responseRecords.map(({ data }) => data),
   })
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 
 import { TaskSheet } from '../../src/planner/TaskSheet'
+import { toTimestamp } from '../../src/time/localDate'
 import {
   getHeading,
   listAnnouncements,
@@ -24,6 +25,7 @@ beforeEach(async () => {
     <TaskSheet
       task={undefined}
       today="2027-01-09"
+      now={toTimestamp('2027-01-09', '10:00')}
       dayStartTime="00:00"
       getReminderHint={jest.fn()}
       onSave={onSave}
@@ -84,6 +86,34 @@ it.each([
   expect(screen.getByText(message)).toBeOnTheScreen()
   expect(screen.getByLabelText(label)).toHaveProp('value', text)
   expect(onSave).not.toHaveBeenCalled()
+})
+
+describe('a time that has passed today', () => {
+  it('moves a new task to tomorrow', async () => {
+    await pickDateTime('Due time', '2027-01-09T08:00')
+
+    expect(screen.getByText('Tomorrow')).toBeOnTheScreen()
+  })
+
+  it('is back on today once it is changed to a later one', async () => {
+    await pickDateTime('Due time', '2027-01-09T08:00')
+
+    await fireEvent(
+      screen.getByLabelText('Due time picker'),
+      'change',
+      new Date('2027-01-09T20:00'),
+    )
+
+    expect(screen.getByText('Today')).toBeOnTheScreen()
+  })
+
+  it('leaves a picked date alone', async () => {
+    await pickDateTime('Due date', '2027-01-12T12:00')
+
+    await pickDateTime('Due time', '2027-01-09T08:00')
+
+    expect(screen.getByText('Tue 12 Jan')).toBeOnTheScreen()
+  })
 })
 
 it('refuses a time without a date', async () => {

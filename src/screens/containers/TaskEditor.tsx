@@ -34,6 +34,7 @@ export function TaskEditor({ task, onClose }: { task?: Task; onClose(): void }):
     <TaskSheet
       task={task}
       today={today}
+      now={account.services.clock.now()}
       dayStartTime={dayStartTime}
       getReminderHint={getReminderHint}
       onSave={(input) => saveTask(account, id, input)}

@@ -17,6 +17,7 @@ interface PickerFieldProps<Values extends FieldValues>
   optional?: { placeholder: string; initialValue: string }
   hint?: string
   formatValue(value: string): string
+  onValueChange?(value: string | null): void
 }
 
 /** A date or a time of day. */
@@ -26,6 +27,7 @@ export function PickerField<Values extends FieldValues>({
   optional,
   hint,
   formatValue,
+  onValueChange,
   ...pickerProps
 }: PickerFieldProps<Values>): ReactNode {
   const {
@@ -36,26 +38,31 @@ export function PickerField<Values extends FieldValues>({
   // True while the field holds `initialValue` only because its picker was opened.
   const isProvisionalRef = useRef(false)
 
+  function changeValue(nextValue: string | null): void {
+    onChange(nextValue)
+    onValueChange?.(nextValue)
+  }
+
   function togglePicker(): void {
     Keyboard.dismiss()
     isProvisionalRef.current = value === null
-    if (value === null) onChange(optional?.initialValue)
+    if (value === null && optional) changeValue(optional.initialValue)
     setIsOpen(!isOpen)
   }
 
   function selectValue(selectedValue: string): void {
     isProvisionalRef.current = false
-    onChange(selectedValue)
+    changeValue(selectedValue)
   }
 
   function closePicker(): void {
-    if (isProvisionalRef.current) onChange(null)
+    if (isProvisionalRef.current) changeValue(null)
     setIsOpen(false)
   }
 
   function clearValue(): void {
     setIsOpen(false)
-    onChange(null)
+    changeValue(null)
   }
 
   return (
