@@ -72,7 +72,7 @@ describe('describeProjection', () => {
     const pace = createPace({ completedCount: 140, completedOn: '2027-01-03' })
 
     expect(describeProjection(pace, createPlanInput({}))).toBe(
-      'Your pace is based on the last two weeks.',
+      'Your pace looks back up to two weeks.',
     )
   })
 })

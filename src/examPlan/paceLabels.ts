@@ -38,7 +38,7 @@ export function describePaceBasis(pace: Pace, today: LocalDate): string {
 
 /** Explains the actual rate, and gives the finish date that `describePace` leaves out. */
 export function describeProjection(pace: LearningPace, { today, examDate }: PlanInput): string {
-  const basis = 'Your pace is based on the last two weeks.'
+  const basis = 'Your pace looks back up to two weeks.'
   const finishDate = pace.projectedFinishDate
   if (finishDate === null || getOnPaceFinishDate(pace)) return basis
   const suffix = finishDate > examDate ? ', after the exam' : ''

@@ -70,7 +70,7 @@ export function DeleteAccountSheet({
         <Callout
           tone="warning"
           icon="cloud-offline-outline"
-          message="You are offline. Deleting needs the internet, so that your backup goes too. Nothing has been deleted."
+          message="You are offline. Connect to the internet to delete your account and backup."
         />
       )}
       {isOnline && hasFailed && (

@@ -4,6 +4,7 @@ import {
   createDueTopic,
   createEventRecords,
   createImportedTopic,
+  replayTopic,
 } from '../../tests/support/planBuilders'
 import { IMPULSE } from '../../tests/support/topics'
 import { listHistoryEntries } from './topicHistory'
@@ -44,4 +45,14 @@ it('orders the events of two devices by date', () => {
   const details = listHistoryEntries(progress, '2027-01-09', 3).map(({ detail }) => detail)
 
   expect(details).toEqual(['Due today', 'Tue 5 Jan', 'Sat 2 Jan', 'Fri 1 Jan'])
+})
+
+it('gives the new date of a moved revision', () => {
+  const { progress } = replayTopic(
+    IMPULSE,
+    ['complete', '2027-01-08'],
+    ['reschedule', '2027-01-09'],
+  )
+
+  expect(listHistoryEntries(progress, '2027-01-09', 3)[1]?.detail).toBe('Today · to 10 Jan')
 })

@@ -2,7 +2,8 @@ import { sortBy } from 'es-toolkit'
 
 import type { TopicEvent } from '../api/types'
 import type { Tone } from '../theme/themes'
-import { formatRelativeDate } from '../time/formatDate'
+import { joinDetails } from '../text/joinDetails'
+import { formatRelativeDate, formatShortDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import type { IconName } from '../ui/Icon'
@@ -37,7 +38,12 @@ export function listHistoryEntries(
   const entries = events.map(({ id, data }): HistoryEntry => ({
     ...ACTION_APPEARANCE[data.action],
     key: id,
-    detail: formatRelativeDate(data.recordedOn, today),
+    detail: joinDetails([
+      formatRelativeDate(data.recordedOn, today),
+      data.action === 'reschedule' &&
+        data.nextReviewOn &&
+        `to ${formatShortDate(data.nextReviewOn, today)}`,
+    ]),
     tone: 'accent',
   }))
   const dueOn = getDueDate(progress, today)

@@ -6,13 +6,13 @@ import type { TopicProgress } from '../progress/topicProgress'
 import { KeywordList } from '../syllabus/KeywordList'
 import { getChapter } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
-import { joinDetails } from '../text/joinDetails'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Columns } from '../ui/Columns'
 import { DotLabel } from '../ui/DotLabel'
 import { GlassCard } from '../ui/GlassCard'
+import { Row } from '../ui/Row'
 import { SectionHeader } from '../ui/SectionHeader'
 import { Sheet } from '../ui/sheets/Sheet'
 import { useSheet } from '../ui/sheets/useSheet'
@@ -72,13 +72,14 @@ export function RevisionSheet({
   )
   return (
     <Sheet title={topic.title} controller={sheet} footer={footer}>
-      <DotLabel
-        tone={topic.subjectId}
-        label={joinDetails([
-          getChapter(topic.chapterId).title,
-          progress && describeLastReview(progress, today),
-        ])}
-      />
+      <Row justify="space-between" canWrap>
+        <DotLabel tone={topic.subjectId} label={getChapter(topic.chapterId).title} />
+        {progress && (
+          <AppText variant="detail" color="textSecondary">
+            {describeLastReview(progress, today)}
+          </AppText>
+        )}
+      </Row>
       <KeywordList topic={topic} />
       <GlassCard>
         <SectionHeader

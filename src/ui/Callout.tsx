@@ -29,7 +29,12 @@ export function Callout({
   const theme = useTheme()
   useAnnouncement(isAnnounced ? message : undefined)
   return (
-    <Row style={[styles.callout, { backgroundColor: theme.colors.surface }]}>
+    <Row
+      style={[
+        styles.callout,
+        { backgroundColor: theme.colors.surface, borderColor: theme.colors.cardBorder },
+      ]}
+    >
       <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(theme, tone) }]} />
       {icon && <Icon name={icon} color={tone} />}
       <AppText style={styles.message}>{message}</AppText>
@@ -39,6 +44,6 @@ export function Callout({
 }
 
 const styles = StyleSheet.create({
-  callout: { padding: SPACING.md, borderRadius: RADII.medium, overflow: 'hidden' },
+  callout: { padding: SPACING.md, borderWidth: 1, borderRadius: RADII.medium, overflow: 'hidden' },
   message: { flex: 1 },
 })

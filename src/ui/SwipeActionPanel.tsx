@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import type { SharedValue } from 'react-native-reanimated'
 
-import { RADII } from '../theme/scales'
+import { RADII, SPACING } from '../theme/scales'
 import type { Tone } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
@@ -33,20 +33,18 @@ export function SwipeActionPanel({ action, side, progress }: SwipeActionPanelPro
     transform: [{ translateX: hiddenOffset * (1 - progress.get()) }],
   }))
   return (
-    <Animated.View aria-hidden style={[styles.panel, { backgroundColor }, slideStyle]}>
-      <Icon name={action.icon} color="onAccent" />
-      <AppText variant="label" color="onAccent">
-        {action.label}
-      </AppText>
+    <Animated.View aria-hidden style={[styles.panel, slideStyle]}>
+      <View style={[styles.button, { backgroundColor }]}>
+        <Icon name={action.icon} color="onAccent" />
+        <AppText variant="label" color="onAccent" maxFontSizeMultiplier={1.5}>
+          {action.label}
+        </AppText>
+      </View>
     </Animated.View>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    width: PANEL_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.card,
-  },
+  panel: { width: PANEL_WIDTH, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.medium },
 })

@@ -150,7 +150,7 @@ describe('Delete my data', () => {
   it('explains that it cannot run offline', async () => {
     await setOnline(services, false)
 
-    expect(screen.getByText(/Deleting needs the internet/)).toBeOnTheScreen()
+    expect(screen.getByText(/Connect to the internet to delete/)).toBeOnTheScreen()
     expect(getButton('Delete everything')).toBeDisabled()
   })
 

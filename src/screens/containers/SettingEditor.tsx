@@ -67,7 +67,7 @@ export function SettingEditor({
       return (
         <DurationSheet
           title="Daily revision limit"
-          message="Extra revisions and Catch up stay within this time. It starts at half your daily goal."
+          message="Extra revisions and Catch up stay within this time. Half your daily goal is a good start."
           minutes={limitMinutes}
           {...REVISION_LIMIT_OPTIONS}
           // Saving the default unchanged would stop it from following the daily goal.

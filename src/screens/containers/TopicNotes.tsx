@@ -39,7 +39,7 @@ export function TopicNotes({ topicId }: { topicId: string }): ReactNode {
       <Row gap="lg">
         <TextButton label="Take photo" onPress={() => pickPhoto('camera')} />
         <TextButton
-          label="Add photo"
+          label="From gallery"
           accessibilityLabel="Add photo from gallery"
           onPress={() => pickPhoto('gallery')}
         />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { G, Line } from 'react-native-svg'
 
-import { SPACING } from '../../theme/scales'
 import { useTheme } from '../../theme/useTheme'
 import { AxisLabel } from './AxisLabel'
 import { ChartBar } from './ChartBar'
@@ -14,9 +13,6 @@ const MIN_BAR_HEIGHT = 4
 const BAR_WIDTH_RATIO = 0.68
 // Taller bars are cut off, so that one outlier cannot flatten the target line.
 const MAX_TARGET_MULTIPLE = 4
-const LABEL_CHARACTER_WIDTH = 5.5
-const LABEL_Y = TOP_MARGIN - 6
-const LEGEND_LINE_WIDTH = 17
 
 interface BarChartProps {
   label: string
@@ -39,13 +35,12 @@ export function BarChart({
   const baselineY = height - AXIS_HEIGHT
   const scale = (baselineY - TOP_MARGIN) / Math.max(target.value, ...values)
   const targetY = baselineY - target.value * scale
-  // Bars then come between the line and its label, which therefore gets a sample of the line.
-  const isTargetExceeded = values.some((value) => value > target.value)
+  // Taller bars separate the line from its label, which then needs a sample of the line.
+  const legend = Math.max(...values) > target.value ? `- - - ${target.label}` : target.label
 
   function renderPlot(width: number, touchedIndex: number | null): ReactNode {
     const columnWidth = width / points.length
     const barWidth = columnWidth * BAR_WIDTH_RATIO
-    const legendEndX = width - target.label.length * LABEL_CHARACTER_WIDTH - SPACING.xs
     return (
       <>
         {values.map((value, index) => {
@@ -70,18 +65,17 @@ export function BarChart({
             </G>
           )
         })}
-        <G stroke={colors.textSecondary} strokeDasharray="3 4">
-          <Line x1={0} x2={width} y1={targetY} y2={targetY} />
-          {isTargetExceeded && (
-            <Line
-              x1={legendEndX - LEGEND_LINE_WIDTH}
-              x2={legendEndX}
-              y1={LABEL_Y - 4}
-              y2={LABEL_Y - 4}
-            />
-          )}
-        </G>
-        <AxisLabel x={width} y={LABEL_Y} anchor="end" text={target.label} />
+        <Line
+          x1={0}
+          x2={width}
+          y1={targetY}
+          y2={targetY}
+          stroke={colors.textSecondary}
+          strokeDasharray="3 4"
+        />
+        {touchedIndex === null && (
+          <AxisLabel x={width} y={TOP_MARGIN - 6} anchor="end" text={legend} />
+        )}
       </>
     )
   }

@@ -53,6 +53,11 @@ test('completing topics', async ({ phone, captureScreen }) => {
   await captureScreen('chapter-menu')
   await phone.closeSheet(/^Tick the whole chapter/)
   await phone.getText('You reached level 2').waitFor()
+  await captureScreen('level-celebration')
+  await phone.openChapter('Units and Measurement')
+  await phone.pressControl('Chapter actions')
+  await phone.closeSheet(/^Tick the whole chapter/)
+  await phone.getText('Chapter complete').waitFor()
   await captureScreen('chapter-celebration')
 })
 
