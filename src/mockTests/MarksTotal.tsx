@@ -1,4 +1,4 @@
-import { cloneDeep } from 'es-toolkit'
+import { cloneDeep, compact } from 'es-toolkit'
 import { useEffect, useRef } from 'react'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -29,10 +29,14 @@ export function MarksTotal({ form }: { form: UseFormReturn<MockTestValues> }): R
 
   const offer = { score: String(total.score), maxScore: String(total.maxScore ?? maxScore) }
   const isApplied = offer.score === score && offer.maxScore === maxScore
-  const message = `These answers add up to ${formatMarks(total.marks)} ${preventLineBreaks('at +4 / −1')}.`
+  const sentences = [
+    `These answers add up to ${formatMarks(total.marks)} ${preventLineBreaks('at +4 / −1')}.`,
+    total.marks < 0 && 'Scores here start at 0.',
+    total.maxScore === null && 'Check the maximum below.',
+  ]
   return (
     <Callout
-      message={total.marks < 0 ? `${message} Scores here start at 0.` : message}
+      message={compact(sentences).join(' ')}
       action={
         !isApplied && (
           <TextButton

@@ -20,17 +20,19 @@ export function SubjectBreakdown({ test }: { test: MockTest }): ReactNode {
         <GlassCard style={styles.card}>
           <Figure label="Incorrect" value={String(incorrect)} unit="marks" />
           <AppText variant="detail" color="textSecondary">
-            {LOST_MARKS_PER_QUESTION.incorrect} each, with the −1
+            {LOST_MARKS_PER_QUESTION.incorrect} per question
           </AppText>
         </GlassCard>
         <GlassCard style={styles.card}>
           <Figure
             label="Unattempted"
-            value={isUnattemptedUnknown ? '?' : String(unattempted)}
-            unit="marks"
+            value={isUnattemptedUnknown ? '—' : String(unattempted)}
+            unit={isUnattemptedUnknown ? '' : 'marks'}
           />
           <AppText variant="detail" color="textSecondary">
-            {isUnattemptedUnknown ? 'Not entered' : `${LOST_MARKS_PER_QUESTION.unattempted} each`}
+            {isUnattemptedUnknown
+              ? 'Not entered'
+              : `${LOST_MARKS_PER_QUESTION.unattempted} per question`}
           </AppText>
         </GlassCard>
       </Columns>

@@ -11,7 +11,12 @@ import {
 } from '../text/fieldSchemas'
 import { parseInteger } from '../text/parseNumber'
 import type { LocalDate } from '../time/localDate'
-import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
+import {
+  answerCountsSchema,
+  listVisibleSubjectIds,
+  toAnswerCountValues,
+  toSubjectResults,
+} from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
 import { getAnswerTotal } from './answerTotals'
 import { lacksUnattemptedCount } from './mockTest'
@@ -117,7 +122,13 @@ export function updateScoreFields(
 
 function toScoreValues(answerCounts: AnswerCountValues): ScoreValues {
   const total = getAnswerTotal(answerCounts)
-  return { score: String(total?.score ?? ''), maxScore: String(total?.maxScore ?? NEET_MAX_SCORE) }
+  // The total of some subjects, with no maximum of its own, would be saved as a score out of 720.
+  const hasEverySubject =
+    toSubjectResults(answerCounts).length === listVisibleSubjectIds(answerCounts).length
+  return {
+    score: total && (total.maxScore || hasEverySubject) ? String(total.score) : '',
+    maxScore: String(total?.maxScore ?? NEET_MAX_SCORE),
+  }
 }
 
 export function toMockTestInput(values: MockTestValues): MockTestInput {

@@ -1,10 +1,11 @@
 import { memo } from 'react'
 import type { ReactNode } from 'react'
 
+import { describeDelay } from '../progress/topicLabels'
 import { findTopic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
 import { preventLineBreaks } from '../text/preventLineBreaks'
-import { formatShortDate, formatTime } from '../time/formatDate'
+import { formatTime } from '../time/formatDate'
 import { toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { Checkbox } from '../ui/Checkbox'
@@ -97,9 +98,7 @@ function describeTask(
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
-    dueOn !== null && dueOn < today
-      ? `Was due ${formatShortDate(dueOn, today)}`
-      : dueTime && formatTime(dueTime),
+    dueOn !== null && dueOn < today ? describeDelay(dueOn, today) : dueTime && formatTime(dueTime),
     estMinutes !== null && preventLineBreaks(`${estMinutes} min`),
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,

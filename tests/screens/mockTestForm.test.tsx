@@ -90,6 +90,12 @@ describe('counts typed while the score is blank', () => {
     expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 125, maxScore: 180 }))
   })
 
+  it('fill in no score for one subject without its unattempted count', async () => {
+    await typeText('Physics unattempted', '')
+
+    expect(screen.getByLabelText('Total score')).toHaveDisplayValue('')
+  })
+
   it('leave the score free to be cleared and retyped', async () => {
     await typeText('Total score', '')
 

@@ -168,6 +168,6 @@ describe('moving overdue tasks to today', () => {
   it('is reverted by Undo', async () => {
     await pressButton('Undo')
 
-    expect(screen.getByText('Was due 2 Jan')).toBeOnTheScreen()
+    expect(screen.getByText('7 days late')).toBeOnTheScreen()
   })
 })

@@ -54,6 +54,8 @@ test('mock tests', async ({ phone, captureScreen }) => {
   await phone.pressControl('Add score')
   await phone.fillField('Physics correct', '22')
   await phone.fillField('Physics incorrect', '14')
+  await phone.pressControl('Use 74')
+  await phone.fillField('Maximum score', '180')
   await phone.pressControl('Add weak chapters')
   await phone.pressControl('Human Health and Disease', 'checkbox')
   await captureScreen('mock-test-sheet-planned')
