@@ -86,10 +86,16 @@ describe('rows', () => {
     })
   })
 
+  it('leaves an unattempted count that was not entered empty', () => {
+    const test = createMockTest({ subjects: [createResult('physics', 22, 14)] })
+
+    expect(parseRows({ mockTests: [test] }).at(-1)).not.toHaveProperty('Unattempted')
+  })
+
   it('follows a mock test with a row per subject', () => {
     const test = createMockTest({
       percentile: 99.1234567,
-      subjects: [createResult('biology', 80, 10)],
+      subjects: [{ ...createResult('biology', 80, 10), unattempted: 2 }],
     })
     const testCells = { Date: '2027-01-03', Name: 'Full test 1' }
 
@@ -107,7 +113,7 @@ describe('rows', () => {
         Subject: 'Biology',
         Correct: '80',
         Incorrect: '10',
-        Unattempted: '0',
+        Unattempted: '2',
       },
     ])
   })

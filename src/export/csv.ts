@@ -1,6 +1,7 @@
 import { capitalize } from 'es-toolkit'
 import Papa from 'papaparse'
 
+import { lacksUnattemptedCount } from '../mockTests/mockTest'
 import { describeTopicStatus } from '../progress/topicLabels'
 import { getDueDate, getLastReviewDate } from '../progress/topicProgress'
 import { getStudyTitle } from '../study/studyTitle'
@@ -84,23 +85,23 @@ function listSessionRows({ sessions }: ExportData): CsvRow[] {
 }
 
 function listTestRows({ mockTests }: ExportData): CsvRow[] {
-  return mockTests.flatMap(({ takenOn, name, score, maxScore, percentile, subjects }) => [
+  return mockTests.flatMap((test) => [
     {
       Type: 'Mock test',
-      Date: takenOn,
-      Name: name,
-      Score: score,
-      'Maximum score': maxScore,
-      Percentile: percentile,
+      Date: test.takenOn,
+      Name: test.name,
+      Score: test.score,
+      'Maximum score': test.maxScore,
+      Percentile: test.percentile,
     },
-    ...subjects.map(({ subjectId, correct, incorrect, unattempted }) => ({
+    ...test.subjects.map((result) => ({
       Type: 'Mock test subject',
-      Date: takenOn,
-      Name: name,
-      Subject: SUBJECT_NAMES[subjectId],
-      Correct: correct,
-      Incorrect: incorrect,
-      Unattempted: unattempted,
+      Date: test.takenOn,
+      Name: test.name,
+      Subject: SUBJECT_NAMES[result.subjectId],
+      Correct: result.correct,
+      Incorrect: result.incorrect,
+      Unattempted: lacksUnattemptedCount(test, result) ? null : result.unattempted,
     })),
   ])
 }

@@ -1,5 +1,4 @@
-import { cloneDeep, compact } from 'es-toolkit'
-import { useEffect, useRef } from 'react'
+import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
@@ -8,22 +7,19 @@ import { preventLineBreaks } from '../text/preventLineBreaks'
 import { Callout } from '../ui/Callout'
 import { TextButton } from '../ui/TextButton'
 import { getAnswerTotal } from './answerTotals'
-import { updateScoreFields } from './mockTestForm'
-import type { MockTestValues, ScoreValues } from './mockTestForm'
+import type { MockTestValues } from './mockTestForm'
+import type { ScoreValues } from './scoreAutofill'
 import { formatMarks } from './scoreText'
 
-/** Fills in the total of the answer counts. Any other score is accepted, since bonus marks occur. */
-export function MarksTotal({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
+interface MarksTotalProps {
+  form: UseFormReturn<MockTestValues>
+  onApply(values: ScoreValues): void
+}
+
+/** Offers the total of the answer counts. Any other score is accepted, since bonus marks occur. */
+export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
   const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
   const [score, maxScore] = useWatch({ control: form.control, name: ['score', 'maxScore'] })
-  const previousCountsRef = useRef(cloneDeep(answerCounts))
-
-  useEffect(() => {
-    setScoreFields(form, updateScoreFields(form.getValues(), previousCountsRef.current))
-    // The form mutates its values in place.
-    previousCountsRef.current = cloneDeep(answerCounts)
-  }, [answerCounts, form])
-
   const total = getAnswerTotal(answerCounts)
   if (!total) return null
 
@@ -41,17 +37,13 @@ export function MarksTotal({ form }: { form: UseFormReturn<MockTestValues> }): R
         !isApplied && (
           <TextButton
             label={total.maxScore ? `Use ${offer.score}/${offer.maxScore}` : `Use ${offer.score}`}
-            onPress={() => setScoreFields(form, offer)}
+            onPress={() => {
+              onApply(offer)
+              if (total.maxScore === null) form.setFocus('maxScore')
+            }}
           />
         )
       }
     />
   )
-}
-
-function setScoreFields(form: UseFormReturn<MockTestValues>, values: ScoreValues): void {
-  for (const name of ['maxScore', 'score'] as const) {
-    const shouldValidate = form.getFieldState(name).invalid
-    form.setValue(name, values[name], { shouldDirty: true, shouldValidate })
-  }
 }

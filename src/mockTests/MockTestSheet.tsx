@@ -13,6 +13,7 @@ import type { MockTestInput } from './mockTest'
 import { createMockTestSchema, toMockTestInput } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
 import { ScoreFields } from './ScoreFields'
+import { useScoreAutofill } from './useScoreAutofill'
 import { WeakChaptersField } from './WeakChaptersField'
 
 interface MockTestSheetProps {
@@ -37,6 +38,7 @@ export function MockTestSheet({
     defaultValues: initialValues,
     resolver: yupResolver(createMockTestSchema(today)),
   })
+  const { enterScore, enterMaxScore, enterValues } = useScoreAutofill(form)
   return (
     <FormSheet
       title={title}
@@ -51,6 +53,7 @@ export function MockTestSheet({
         name="name"
         label="Name"
         placeholder="e.g. Full test 1"
+        multiline
         nextName="answerCounts.physics.correct"
       />
       <PickerField
@@ -62,8 +65,8 @@ export function MockTestSheet({
         formatValue={(date) => formatRelativeDate(date, today)}
       />
       <AnswerCountGrid form={form} />
-      <MarksTotal form={form} />
-      <ScoreFields form={form} />
+      <MarksTotal form={form} onApply={enterValues} />
+      <ScoreFields form={form} onChangeScore={enterScore} onChangeMaxScore={enterMaxScore} />
       <TextField
         form={form}
         name="percentile"

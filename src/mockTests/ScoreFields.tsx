@@ -9,8 +9,18 @@ import { FieldError } from '../ui/fields/FieldError'
 import { FormInput } from '../ui/fields/FormInput'
 import type { MockTestValues } from './mockTestForm'
 
+interface ScoreFieldsProps {
+  form: UseFormReturn<MockTestValues>
+  onChangeScore(text: string): void
+  onChangeMaxScore(text: string): void
+}
+
 /** The score and its maximum side by side, with their errors across both. */
-export function ScoreFields({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
+export function ScoreFields({
+  form,
+  onChangeScore,
+  onChangeMaxScore,
+}: ScoreFieldsProps): ReactNode {
   const { errors } = useFormState({ control: form.control })
   return (
     <View style={styles.fields}>
@@ -22,6 +32,7 @@ export function ScoreFields({ form }: { form: UseFormReturn<MockTestValues> }): 
             label="Total score"
             keyboardType="number-pad"
             nextName="maxScore"
+            onChangeText={onChangeScore}
           />
         </Field>
         <Field label="Maximum score">
@@ -32,6 +43,7 @@ export function ScoreFields({ form }: { form: UseFormReturn<MockTestValues> }): 
             keyboardType="number-pad"
             nextName="percentile"
             dependentName="score"
+            onChangeText={onChangeMaxScore}
           />
         </Field>
       </Columns>

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit'
 import { array, object, string } from 'yup'
 import type { ObjectSchema } from 'yup'
 
@@ -11,14 +10,8 @@ import {
 } from '../text/fieldSchemas'
 import { parseInteger } from '../text/parseNumber'
 import type { LocalDate } from '../time/localDate'
-import {
-  answerCountsSchema,
-  listVisibleSubjectIds,
-  toAnswerCountValues,
-  toSubjectResults,
-} from './answerCounts'
+import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
-import { getAnswerTotal } from './answerTotals'
 import { lacksUnattemptedCount } from './mockTest'
 import type { MockTest, MockTestInput } from './mockTest'
 import {
@@ -29,7 +22,7 @@ import {
   parseScore,
 } from './scoreText'
 
-const NEET_MAX_SCORE = 720
+export const DEFAULT_MAX_SCORE_TEXT = '720'
 const HIGHEST_MAX_SCORE = 2000
 
 export interface MockTestValues {
@@ -42,8 +35,6 @@ export interface MockTestValues {
   weakChapterIds: string[]
   upcomingTestId: string | null
 }
-
-export type ScoreValues = Pick<MockTestValues, 'score' | 'maxScore'>
 
 export const testNameSchema = createNameSchema(80, 'Give the test a name.')
 
@@ -82,7 +73,7 @@ export function createMockTestValues(
     name: upcomingTest?.name ?? '',
     takenOn: upcomingTest && upcomingTest.scheduledOn < today ? upcomingTest.scheduledOn : today,
     score: '',
-    maxScore: String(NEET_MAX_SCORE),
+    maxScore: DEFAULT_MAX_SCORE_TEXT,
     percentile: '',
     answerCounts: { ...toAnswerCountValues([]), isBiologyCombined },
     weakChapterIds: [],
@@ -104,30 +95,6 @@ export function toMockTestValues(test: MockTest): MockTestValues {
     answerCounts,
     weakChapterIds: test.weakChapterIds,
     upcomingTestId: test.upcomingTestId,
-  }
-}
-
-/** The score and its maximum follow the answer counts until the student types other values. */
-export function updateScoreFields(
-  { score, maxScore, answerCounts }: MockTestValues,
-  previousCounts: AnswerCountValues,
-): ScoreValues {
-  const previousValues = toScoreValues(previousCounts)
-  const nextValues = toScoreValues(answerCounts)
-  const followsCounts = ['', previousValues.score, nextValues.score].includes(score)
-  if (!followsCounts || isEqual(answerCounts, previousCounts)) return { score, maxScore }
-  const isMaxTyped = ![previousValues.maxScore, String(NEET_MAX_SCORE)].includes(maxScore)
-  return isMaxTyped ? { ...nextValues, maxScore } : nextValues
-}
-
-function toScoreValues(answerCounts: AnswerCountValues): ScoreValues {
-  const total = getAnswerTotal(answerCounts)
-  // The total of some subjects, with no maximum of its own, would be saved as a score out of 720.
-  const hasEverySubject =
-    toSubjectResults(answerCounts).length === listVisibleSubjectIds(answerCounts).length
-  return {
-    score: total && (total.maxScore || hasEverySubject) ? String(total.score) : '',
-    maxScore: String(total?.maxScore ?? NEET_MAX_SCORE),
   }
 }
 

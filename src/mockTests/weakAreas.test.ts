@@ -42,6 +42,12 @@ describe('subjects', () => {
     expect(firstArea?.reason).toBe('50% accuracy in your last test with Chemistry answers')
   })
 
+  it('does not round 59.7% up to the threshold', () => {
+    const closeTest = createTestWithResults(createResult('physics', 43, 29))
+
+    expect(listWeakAreas([closeTest], new Map(), '12')[0]?.reason).toMatch(/^Just under 60%/)
+  })
+
   it('counts a subject towards the limit of 5', () => {
     expect(listWeakAreas([test], new Map(), '12')).toHaveLength(5)
   })

@@ -59,9 +59,14 @@ function listWeakSubjects(tests: MockTest[]): WeakArea[] {
     id: subjectId,
     subjectId,
     title: SUBJECT_NAMES[subjectId],
-    reason: `${formatPercent(accuracy)} accuracy in ${describeAccuracySource(tests, subjectId)}`,
+    reason: `${describeWeakAccuracy(accuracy)} accuracy in ${describeAccuracySource(tests, subjectId)}`,
     task: createPracticeTask(`${SUBJECT_NAMES[subjectId]} questions`),
   }))
+}
+
+function describeWeakAccuracy(accuracy: number): string {
+  const percent = formatPercent(accuracy)
+  return percent === formatPercent(WEAK_ACCURACY_RATIO) ? `Just under ${percent}` : percent
 }
 
 function describeAccuracySource(tests: MockTest[], subjectId: SubjectId): string {

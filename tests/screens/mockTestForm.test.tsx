@@ -96,11 +96,29 @@ describe('counts typed while the score is blank', () => {
     expect(screen.getByLabelText('Total score')).toHaveDisplayValue('')
   })
 
+  it('keep their maximum beside a score with bonus marks', async () => {
+    await typeText('Total score', '129')
+
+    await typeText('Physics correct', '32')
+
+    expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('180')
+  })
+
   it('leave the score free to be cleared and retyped', async () => {
     await typeText('Total score', '')
 
     expect(screen.getByLabelText('Total score')).toHaveDisplayValue('')
   })
+})
+
+it('keeps a typed score that the running total passes through', async () => {
+  await typeText('Physics correct', '120')
+  await typeText('Physics unattempted', '0')
+  await typeText('Physics incorrect', '4')
+
+  await pressButton('Save test')
+
+  expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ score: 480, maxScore: 720 }))
 })
 
 it('accepts a score that differs from the counts', async () => {

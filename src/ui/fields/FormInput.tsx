@@ -20,6 +20,7 @@ export function FormInput<Values extends FieldValues>({
   label,
   nextName,
   dependentName,
+  onChangeText,
   ...inputProps
 }: FormInputProps<Values>): ReactNode {
   const {
@@ -34,7 +35,10 @@ export function FormInput<Values extends FieldValues>({
       hasError={fieldState.invalid}
       returnKeyType={nextName ? 'next' : 'done'}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text)
+        onChangeText?.(text)
+      }}
       onSubmitEditing={nextName && (() => form.setFocus(nextName))}
       {...inputProps}
     />

@@ -1,0 +1,48 @@
+import { useEffect, useRef } from 'react'
+import { useWatch } from 'react-hook-form'
+import type { UseFormReturn } from 'react-hook-form'
+
+import { DEFAULT_MAX_SCORE_TEXT } from './mockTestForm'
+import type { MockTestValues } from './mockTestForm'
+import { getEnteredValues, resolveScoreValues } from './scoreAutofill'
+import type { ScoreValues } from './scoreAutofill'
+
+interface ScoreAutofill {
+  enterScore(score: string): void
+  enterMaxScore(maxScore: string): void
+  enterValues(values: ScoreValues): void
+}
+
+/** Fills the score fields when an answer count changes, and never replaces an entered value. */
+export function useScoreAutofill(form: UseFormReturn<MockTestValues>): ScoreAutofill {
+  const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
+  const enteredRef = useRef(getEnteredValues(form.getValues()))
+
+  useEffect(() => {
+    setScoreValues(form, resolveScoreValues(enteredRef.current, answerCounts))
+  }, [answerCounts, form])
+
+  return {
+    enterScore(score) {
+      enteredRef.current.score = score
+      // A score typed beside a filled-in maximum is out of that maximum.
+      const maxScore = form.getValues('maxScore')
+      if (score !== '' && maxScore !== DEFAULT_MAX_SCORE_TEXT)
+        enteredRef.current.maxScore = maxScore
+    },
+    enterMaxScore(maxScore) {
+      enteredRef.current.maxScore = maxScore
+    },
+    enterValues(values) {
+      setScoreValues(form, values)
+      enteredRef.current = getEnteredValues(form.getValues())
+    },
+  }
+}
+
+function setScoreValues(form: UseFormReturn<MockTestValues>, values: ScoreValues): void {
+  for (const name of ['maxScore', 'score'] as const) {
+    const shouldValidate = form.getFieldState(name).invalid
+    form.setValue(name, values[name], { shouldDirty: true, shouldValidate })
+  }
+}
