@@ -22,7 +22,7 @@ import { selectDailyPlan, selectMockTests, selectProgress, selectToday } from '.
 
 type RecordScope = { topicId?: string } & Partial<DateRange>
 
-export function useRecords<Type extends RecordType>(
+function useRecords<Type extends RecordType>(
   type: Type,
   { topicId, startDate, endDate }: RecordScope,
 ): RecordOf<Type>[] | undefined {
@@ -74,7 +74,7 @@ export function useProficiencies(): Proficiency[] | undefined {
  * Runs `query`, which must be memoized, again whenever a record of `type` changes.
  * The result is `undefined` until the first run ends. A failure reaches the error boundary.
  */
-function useDatabaseQuery<Result>(
+export function useDatabaseQuery<Result>(
   type: RecordType,
   query: (queries: Queries) => Promise<Result>,
 ): Result | undefined {

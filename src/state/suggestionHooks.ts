@@ -1,14 +1,16 @@
 import { withTimeout } from 'es-toolkit'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
 import { rankSubjects } from '../analytics/proficiency'
 import { readData } from '../api/apiError'
 import type { ApiClient } from '../api/client'
 import { listSuggestions } from '../planner/suggestions'
 import type { Suggestion } from '../planner/suggestions'
+import type { Queries } from '../storage/database'
+import { listRecords } from '../storage/recordQueries'
 import { getChapter } from '../syllabus/syllabus'
 import { useAccount, useAccountState } from './hooks'
-import { useProficiencies, useRecords } from './queryHooks'
+import { useDatabaseQuery, useProficiencies } from './queryHooks'
 import { selectActiveTasks, selectProfile, selectProgress, selectToday } from './selectors'
 
 const REPHRASE_TIMEOUT_MS = 5000
@@ -19,16 +21,24 @@ export function useSuggestions(): Suggestion[] {
   const progressByTopicId = useAccountState(selectProgress)
   const tasks = useAccountState(selectActiveTasks)
   const proficiencies = useProficiencies()
-  const responseRecords = useRecords('suggestion_response', { startDate: today, endDate: today })
-  if (!proficiencies || !responseRecords) return []
+  // The tasks arrive with the responses. A new task without its response would free a slot.
+  const query = useCallback(
+    async (queries: Queries) => {
+      const dateRange = { startDate: today, endDate: today }
+      const records = await listRecords(queries, 'suggestion_response', { dateRange })
+      return { tasks, responses: records.map(({ data }) => data) }
+    },
+    [tasks, today],
+  )
+  const plannerState = useDatabaseQuery('suggestion_response', query)
+  if (!proficiencies || !plannerState) return []
 
   return listSuggestions({
     today,
     classLevel,
     progressByTopicId,
-    tasks,
+    ...plannerState,
     rankedSubjectIds: rankSubjects(proficiencies),
-    responses: responseRecords.map(({ data }) => data),
   })
 }
 

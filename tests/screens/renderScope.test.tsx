@@ -72,3 +72,12 @@ it('renders only the dial of a topic as its timer counts', async () => {
 
   expect(texts).toEqual(['01:00', 'of about 45 min'])
 })
+
+it('never renders a fourth suggestion while one is being added', async () => {
+  await renderSignedInApp()
+  await pressControl('tab', 'Planner')
+
+  const texts = await listRenderedTexts(() => pressButton(`Add ${TOPICS[0].title}`))
+
+  expect(texts).not.toContain(TOPICS[3].title)
+})
