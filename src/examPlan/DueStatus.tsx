@@ -34,7 +34,7 @@ export function DueStatus({ input, plan, onOpenSyllabus }: DueStatusProps): Reac
   return (
     <EmptyState
       illustration="revisions"
-      title={hasProgress ? title : 'Your revisions will appear here'}
+      title={hasProgress ? title : 'No revisions yet'}
       message={
         hasProgress
           ? 'Study a chapter, or take a break.'

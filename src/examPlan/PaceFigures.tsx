@@ -3,15 +3,19 @@ import { StyleSheet } from 'react-native'
 
 import { formatNumber, pluralize } from '../text/formatNumber'
 import { AppText } from '../ui/AppText'
+import { Callout } from '../ui/Callout'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
+import { useIsNarrow } from '../ui/useIsNarrow'
 import type { LearningPace } from './pace'
 import { describeProjection, getRatePeriod, getRequiredRate } from './paceLabels'
 import type { PlanInput } from './planInput'
 
 export function PaceFigures({ pace, input }: { pace: LearningPace; input: PlanInput }): ReactNode {
   const period = getRatePeriod(pace)
+  const projection = describeProjection(pace, input)
+  const isStacked = useIsNarrow()
 
   function describeRate(rate: number): { value: string; unit: string } {
     return { value: formatNumber(rate), unit: `${pluralize(rate, 'topic')} a ${period.name}` }
@@ -23,6 +27,7 @@ export function PaceFigures({ pace, input }: { pace: LearningPace; input: PlanIn
         <GlassCard style={styles.card}>
           <Figure
             label={pace.status === 'partial' ? 'You have time for' : 'You need'}
+            isStacked={isStacked}
             {...describeRate(getRequiredRate(pace))}
           />
         </GlassCard>
@@ -38,17 +43,14 @@ export function PaceFigures({ pace, input }: { pace: LearningPace; input: PlanIn
             </>
           ) : (
             <Figure
-              label="You are doing"
+              label={`Your last ${pace.measuredDayCount} days`}
+              isStacked={isStacked}
               {...describeRate(pace.actualTopicsPerDay * period.dayCount)}
             />
           )}
         </GlassCard>
       </Columns>
-      {pace.actualTopicsPerDay !== null && (
-        <AppText variant="detail" color="textSecondary" isCentered>
-          {describeProjection(pace, input)}
-        </AppText>
-      )}
+      {projection && <Callout icon="trending-up" message={projection} />}
     </>
   )
 }

@@ -22,6 +22,7 @@ export function ShortfallCard({ shortfall, onChangeLimit }: ShortfallCardProps):
       <AppText color="textSecondary">
         The final round needs {formatCount(requiredDayCount, 'day')} at your daily limit, and you
         have {availableDayCount}.
+        {requiredLimitMinutes && ' A higher limit leaves less of your day for anything else.'}
       </AppText>
       {requiredLimitMinutes && (
         <Button

@@ -40,7 +40,7 @@ export function UpcomingTestSheet({
       onSubmit={onSave}
       onClose={onClose}
     >
-      <TextField form={form} name="name" label="Name" placeholder="e.g. Part test 1" />
+      <TextField form={form} name="name" label="Name" placeholder="e.g. Part test 1" multiline />
       <PickerField
         form={form}
         name="scheduledOn"

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit'
+import { clamp, maxBy } from 'es-toolkit'
 
 import type { Completion } from '../progress/completion'
 import { addDays, countDaysBetween, isInRange } from '../time/localDate'
@@ -19,6 +19,8 @@ export interface LearningPace {
   coverageRatio: number
   /** `null` with under a week of history. */
   actualTopicsPerDay: number | null
+  /** The days that `actualTopicsPerDay` is averaged over, or 0 without it. */
+  measuredDayCount: number
   projectedFinishDate: LocalDate | null
 }
 
@@ -36,7 +38,7 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
   const deadline = status === 'before_final_round' ? getFinalRoundStartDate(examDate) : examDate
   const dayCount = countDaysBetween(today, deadline)
   const reachableCount = remainingCount * Math.min(1, dayCount / requiredDayCount)
-  const actualTopicsPerDay = getActualTopicsPerDay(input)
+  const { actualTopicsPerDay, measuredDayCount } = measureRate(input)
   return {
     status,
     targetDate: addDays(deadline, -1),
@@ -44,6 +46,7 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
     requiredTopicsPerDay: reachableCount / dayCount,
     coverageRatio: (completedCount + reachableCount) / totalCount,
     actualTopicsPerDay,
+    measuredDayCount,
     projectedFinishDate: actualTopicsPerDay
       ? addDays(today, Math.ceil(remainingCount / actualTopicsPerDay) - 1)
       : null,
@@ -61,7 +64,10 @@ function getDeadlineStatus(
 }
 
 // Prior study has no `completedOn`, so it does not count.
-function getActualTopicsPerDay({ completedTopics, today }: PlanInput): number | null {
+function measureRate({
+  completedTopics,
+  today,
+}: PlanInput): Pick<LearningPace, 'actualTopicsPerDay' | 'measuredDayCount'> {
   const completionDates = completedTopics
     .map(({ progress }) => progress.completedOn)
     .filter((date) => date !== null)
@@ -70,14 +76,23 @@ function getActualTopicsPerDay({ completedTopics, today }: PlanInput): number | 
     (earliest, date) => (date < earliest ? date : earliest),
     today,
   )
-  if (countDaysBetween(firstDate, today) + 1 < MIN_HISTORY_DAYS) return null
+  if (countDaysBetween(firstDate, today) + 1 < MIN_HISTORY_DAYS) {
+    return { actualTopicsPerDay: null, measuredDayCount: 0 }
+  }
 
-  function getRateEndingOn(endDate: LocalDate): number {
+  function getRateEndingOn(endDate: LocalDate): {
+    actualTopicsPerDay: number
+    measuredDayCount: number
+  } {
     const historyDayCount = countDaysBetween(firstDate, endDate) + 1
     const dayCount = clamp(historyDayCount, MIN_HISTORY_DAYS, PACE_WINDOW_DAYS)
     const range = { startDate: addDays(endDate, 1 - dayCount), endDate }
-    return completionDates.filter((date) => isInRange(date, range)).length / dayCount
+    const topicCount = completionDates.filter((date) => isInRange(date, range)).length
+    return { actualTopicsPerDay: topicCount / dayCount, measuredDayCount: dayCount }
   }
   // Today is not over, so it can raise the rate but not lower it.
-  return Math.max(getRateEndingOn(addDays(today, -1)), getRateEndingOn(today))
+  return maxBy(
+    [getRateEndingOn(addDays(today, -1)), getRateEndingOn(today)],
+    (rate) => rate.actualTopicsPerDay,
+  )
 }

@@ -30,19 +30,21 @@ export function describePaceBasis(pace: Pace, today: LocalDate): string {
   if (pace.status === 'exam_reached') return 'No study days are left'
   if (pace.status === 'syllabus_complete') return 'Every topic is covered'
   if (getOnPaceFinishDate(pace)) return 'Your syllabus'
-  if (pace.status === 'partial') return 'With your daily goal and the days left'
+  if (pace.status === 'partial') return 'If your whole daily goal goes to new topics'
 
   const milestone = pace.status === 'before_final_round' ? 'the final round' : 'your exam'
   return `To finish ${describeDeadline(pace.targetDate, today)}, before ${milestone}`
 }
 
-/** Explains the actual rate, and gives the finish date that `describePace` leaves out. */
-export function describeProjection(pace: LearningPace, { today, examDate }: PlanInput): string {
-  const basis = 'Your pace looks back up to two weeks.'
+/** The finish date that `describePace` leaves out for a student who is behind. */
+export function describeProjection(
+  pace: LearningPace,
+  { today, examDate }: PlanInput,
+): string | null {
   const finishDate = pace.projectedFinishDate
-  if (finishDate === null || getOnPaceFinishDate(pace)) return basis
+  if (finishDate === null || getOnPaceFinishDate(pace)) return null
   const suffix = finishDate > examDate ? ', after the exam' : ''
-  return `${basis}\nAt this pace you finish ${describeDeadline(finishDate, today)}${suffix}.`
+  return `At this pace you finish ${describeDeadline(finishDate, today)}${suffix}. Each extra topic brings that closer.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */

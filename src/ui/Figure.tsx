@@ -7,10 +7,12 @@ interface FigureProps {
   label?: string
   value: string
   unit: string
+  /** Puts the unit below the value, where it otherwise goes only when it does not fit. */
+  isStacked?: boolean
 }
 
 /** The one large number that a card states. */
-export function Figure({ label, value, unit }: FigureProps): ReactNode {
+export function Figure({ label, value, unit, isStacked }: FigureProps): ReactNode {
   return (
     <View style={styles.figure}>
       {label && (
@@ -18,7 +20,7 @@ export function Figure({ label, value, unit }: FigureProps): ReactNode {
           {label}
         </AppText>
       )}
-      <View accessible aria-label={`${value} ${unit}`} style={styles.valueRow}>
+      <View accessible aria-label={`${value} ${unit}`} style={!isStacked && styles.valueRow}>
         <AppText variant="figure">{value}</AppText>
         <AppText variant="detail" color="textSecondary">
           {unit}
