@@ -1,7 +1,11 @@
 import { useEffect } from 'react'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/scales'
 import { Input } from '../ui/fields/Input'
+import { Icon } from '../ui/Icon'
+import { IconButton } from '../ui/IconButton'
 import { prepareSearchIndex } from './searchTopics'
 
 export function TopicSearchInput({
@@ -14,16 +18,41 @@ export function TopicSearchInput({
   // Builds the index while the keyboard opens, not on the first keystroke.
   useEffect(() => prepareSearchIndex(), [])
   return (
-    <Input
-      aria-label="Search topics"
-      placeholder="Topic or chapter"
-      value={query}
-      maxLength={100}
-      autoFocus
-      autoCorrect={false}
-      autoCapitalize="none"
-      returnKeyType="search"
-      onChangeText={onChange}
-    />
+    <View style={styles.box}>
+      <Input
+        aria-label="Search topics"
+        placeholder="Topic or chapter"
+        value={query}
+        maxLength={100}
+        autoFocus
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+        onChangeText={onChange}
+        style={[styles.input, query !== '' && styles.inputWithButton]}
+      />
+      <View style={styles.icon}>
+        <Icon name="search-outline" size={18} color="textSecondary" />
+      </View>
+      {query !== '' && (
+        <View style={styles.clearButton}>
+          <IconButton
+            icon="close-circle"
+            size={20}
+            color="textSecondary"
+            label="Clear"
+            onPress={() => onChange('')}
+          />
+        </View>
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  input: { paddingLeft: 38 },
+  inputWithButton: { paddingRight: MIN_TOUCH_SIZE },
+  icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 0, padding: SPACING.md },
+})

@@ -48,6 +48,14 @@ describe('search', () => {
     expect(getButton(/^DNA replication.*Okazaki fragments/)).toBeOnTheScreen()
   })
 
+  it('empties the field with its Clear button', async () => {
+    await typeText('Search topics', 'okazaki')
+
+    await pressButton('Clear')
+
+    expect(screen.getByLabelText('Search topics')).toHaveDisplayValue('')
+  })
+
   it('ticks a topic in the results', async () => {
     await typeText('Search topics', 'buffer solutions')
 
