@@ -28,6 +28,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'tests/e2e/journeys', timeout: 180_000 },
-    { name: 'screenshots', testDir: 'tests/e2e/screenshots', timeout: 600_000 },
+    {
+      name: 'screenshots',
+      testDir: 'tests/e2e/screenshots',
+      timeout: 600_000,
+      // No capture then catches an animation halfway.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 })

@@ -9,9 +9,9 @@ import { joinDetails } from '../text/joinDetails'
 import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
 import { Callout } from '../ui/Callout'
+import { CardHeader } from '../ui/CardHeader'
 import { GlassCard } from '../ui/GlassCard'
 import { MeterRow } from '../ui/MeterRow'
-import { SectionHeader } from '../ui/SectionHeader'
 import { TextButton } from '../ui/TextButton'
 import { DAYS_PER_PERIOD } from './period'
 import { PROFICIENCY_WEIGHTS } from './proficiency'
@@ -20,14 +20,13 @@ import type { Proficiency } from './proficiency'
 const EXPLANATION =
   `${formatPercent(PROFICIENCY_WEIGHTS.completion)} comes from topics completed, ` +
   `${formatPercent(PROFICIENCY_WEIGHTS.adherence)} from revising on time (last ${DAYS_PER_PERIOD.month} days) ` +
-  `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests). ` +
-  'A part with nothing to measure counts as 0 for now.'
+  `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests).`
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false)
   return (
     <GlassCard>
-      <SectionHeader
+      <CardHeader
         title="Proficiency"
         action={
           <TextButton
@@ -58,8 +57,8 @@ export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[
 function describeParts({ completion, adherence, accuracy }: Proficiency): string {
   return joinDetails([
     `${formatPercent(completion)} completed`,
-    adherence === null ? 'no recent revisions due' : `${formatPercent(adherence)} on time`,
-    accuracy === null ? 'no recent test answers' : `${formatPercent(accuracy)} accuracy`,
+    adherence === null ? 'no recent revisions due, so 0%' : `${formatPercent(adherence)} on time`,
+    accuracy === null ? 'no recent test answers, so 0%' : `${formatPercent(accuracy)} accuracy`,
   ])
 }
 

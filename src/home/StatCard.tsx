@@ -11,6 +11,8 @@ interface StatCardProps {
   label: string
   value: string
   unit: string
+  /** A screen reader still reads it. */
+  isUnitHidden?: boolean
   ratio: number
   /** What is left until the bar is full. */
   caption: string
@@ -23,6 +25,7 @@ export function StatCard({
   label,
   value,
   unit,
+  isUnitHidden,
   ratio,
   caption,
   action,
@@ -36,7 +39,7 @@ export function StatCard({
         style={styles.card}
       >
         <View style={styles.figure}>
-          <Figure label={label} value={value} unit={unit} />
+          <Figure label={label} value={value} unit={isUnitHidden ? '' : unit} />
         </View>
         <ProgressBar ratio={ratio} />
         <AppText variant="detail" color="textSecondary">

@@ -73,7 +73,7 @@ export function PhotoViewer({ photo, onDelete, onClose }: PhotoViewerProps): Rea
       {isConfirming && (
         <ConfirmPanel
           title="Delete this photo?"
-          message="It will also be deleted from your backup and your other devices."
+          message="Any copy in your backup or on your other devices is deleted too."
           cancelLabel="Keep"
           confirmLabel="Delete"
           controller={{ isClosing: false, close: cancelDeletion }}

@@ -11,6 +11,7 @@ import type { LocalDate, LocalTime, Timestamp } from '../time/localDate'
 import { Field } from '../ui/fields/Field'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
+import { Row } from '../ui/Row'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { FormSheet } from '../ui/sheets/FormSheet'
 import { TextButton } from '../ui/TextButton'
@@ -88,7 +89,11 @@ export function TaskSheet({
         nextName="estimate"
       />
       <TopicField form={form} name="topicId" label="Topic (optional)" />
-      {topic && !isDirty && <TextButton label="Open topic" onPress={() => onOpenTopic(topic)} />}
+      {topic && !isDirty && (
+        <Row>
+          <TextButton label="Open topic" onPress={() => onOpenTopic(topic)} />
+        </Row>
+      )}
       <PickerField
         form={form}
         name="dueOn"

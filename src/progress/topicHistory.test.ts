@@ -54,5 +54,5 @@ it('gives the new date of a moved revision', () => {
     ['reschedule', '2027-01-09'],
   )
 
-  expect(listHistoryEntries(progress, '2027-01-09', 3)[1]?.detail).toBe('Today · to 10 Jan')
+  expect(listHistoryEntries(progress, '2027-01-09', 3)[1]?.title).toBe('Revision moved to 10 Jan')
 })

@@ -2,7 +2,6 @@ import { sortBy } from 'es-toolkit'
 
 import type { TopicEvent } from '../api/types'
 import type { Tone } from '../theme/themes'
-import { joinDetails } from '../text/joinDetails'
 import { formatRelativeDate, formatShortDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
@@ -36,14 +35,10 @@ export function listHistoryEntries(
 ): HistoryEntry[] {
   const events = sortBy(progress.events, [({ data }) => data.recordedOn])
   const entries = events.map(({ id, data }): HistoryEntry => ({
-    ...ACTION_APPEARANCE[data.action],
     key: id,
-    detail: joinDetails([
-      formatRelativeDate(data.recordedOn, today),
-      data.action === 'reschedule' &&
-        data.nextReviewOn &&
-        `to ${formatShortDate(data.nextReviewOn, today)}`,
-    ]),
+    icon: ACTION_APPEARANCE[data.action].icon,
+    title: describeEvent(data, today),
+    detail: formatRelativeDate(data.recordedOn, today),
     tone: 'accent',
   }))
   const dueOn = getDueDate(progress, today)
@@ -57,6 +52,13 @@ export function listHistoryEntries(
     })
   }
   return entries.reverse()
+}
+
+function describeEvent({ action, nextReviewOn }: TopicEvent, today: LocalDate): string {
+  const { title } = ACTION_APPEARANCE[action]
+  return action === 'reschedule' && nextReviewOn
+    ? `${title} to ${formatShortDate(nextReviewOn, today)}`
+    : title
 }
 
 function describeDueStatus(dueOn: LocalDate, today: LocalDate): string {

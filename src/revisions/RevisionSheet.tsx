@@ -9,11 +9,10 @@ import type { Topic } from '../syllabus/syllabus'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
+import { CardHeader } from '../ui/CardHeader'
 import { Columns } from '../ui/Columns'
 import { DotLabel } from '../ui/DotLabel'
 import { GlassCard } from '../ui/GlassCard'
-import { Row } from '../ui/Row'
-import { SectionHeader } from '../ui/SectionHeader'
 import { Sheet } from '../ui/sheets/Sheet'
 import { useSheet } from '../ui/sheets/useSheet'
 import { TextButton } from '../ui/TextButton'
@@ -45,6 +44,7 @@ export function RevisionSheet({
 }: RevisionSheetProps): ReactNode {
   const sheet = useSheet(onClose)
   const isNarrow = useIsNarrow()
+  const chapterTitle = getChapter(topic.chapterId).title
   const restartDate = getReviewDate(0, { today, intervals })
 
   function runAndClose(action: () => void): void {
@@ -72,17 +72,13 @@ export function RevisionSheet({
   )
   return (
     <Sheet title={topic.title} controller={sheet} footer={footer}>
-      <Row justify="space-between" canWrap>
-        <DotLabel tone={topic.subjectId} label={getChapter(topic.chapterId).title} />
-        {progress && (
-          <AppText variant="detail" color="textSecondary">
-            {describeLastReview(progress, today)}
-          </AppText>
-        )}
-      </Row>
+      <DotLabel
+        tone={topic.subjectId}
+        label={progress ? `${chapterTitle}\n${describeLastReview(progress, today)}` : chapterTitle}
+      />
       <KeywordList topic={topic} />
       <GlassCard>
-        <SectionHeader
+        <CardHeader
           title="Your notes"
           action={<TextButton label="Open topic" onPress={() => runAndClose(onOpenTopic)} />}
         />

@@ -9,6 +9,7 @@ import type { LocalDate } from '../time/localDate'
 import { ChipGroup } from '../ui/ChipGroup'
 import { PickerField } from '../ui/fields/PickerField'
 import { TextField } from '../ui/fields/TextField'
+import { Row } from '../ui/Row'
 import { FormSheet } from '../ui/sheets/FormSheet'
 import type { StudySession } from './studySession'
 import { createStudySessionSchema } from './studySessionForm'
@@ -64,15 +65,17 @@ export function StudySessionSheet({
         placeholder="e.g. 45"
         keyboardType="number-pad"
       />
-      <ChipGroup
-        label="Presets"
-        variant="tonal"
-        options={PRESET_OPTIONS}
-        value={parseDuration(minutes)}
-        onChange={(value) =>
-          form.setValue('minutes', String(value), { shouldDirty: true, shouldValidate: true })
-        }
-      />
+      <Row>
+        <ChipGroup
+          label="Presets"
+          variant="tonal"
+          options={PRESET_OPTIONS}
+          value={parseDuration(minutes)}
+          onChange={(value) =>
+            form.setValue('minutes', String(value), { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </Row>
       <TopicField form={form} name="topicId" label="Topic (optional)" />
       <PickerField
         form={form}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
 
-import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatTimestamp } from '../time/formatDate'
 import { Button } from '../ui/Button'
+import { IconTile } from '../ui/IconTile'
+import { ListCard } from '../ui/ListCard'
+import { ListRow } from '../ui/ListRow'
 import { DurationSheet } from '../ui/sheets/DurationSheet'
 import { MAX_SESSION_MINUTES } from './studySession'
 import { getStudyTitle } from './studyTitle'
@@ -22,12 +24,19 @@ export function TimerCapSheet({
   onClose,
 }: TimerCapSheetProps): ReactNode {
   const startedAt = timer.finishedSpans[0]?.startedAt ?? timer.runningSince
-  const start =
-    startedAt === null ? '' : ` started on ${preventLineBreaks(formatTimestamp(startedAt))} and`
   return (
     <DurationSheet
       title="How long did you study?"
-      message={`Your timer for ${getStudyTitle(timer.topicId)}${start} stopped at 10 hours. If it was left running, correct the time.`}
+      summary={
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="stopwatch-outline" />}
+            title={getStudyTitle(timer.topicId)}
+            detail={startedAt !== null && `Started ${formatTimestamp(startedAt)}`}
+          />
+        </ListCard>
+      }
+      message="The timer stopped after 10 hours. If it was left running, correct the time before you save."
       minutes={MAX_SESSION_MINUTES}
       limits={{ min: 1, max: MAX_SESSION_MINUTES }}
       step={30}

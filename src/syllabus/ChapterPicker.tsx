@@ -70,6 +70,7 @@ export function ChapterPicker({
           trailing={
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
           }
+          isEmphasized={isExpanded}
           aria-expanded={isExpanded}
           onPress={() => setExpandedSubjectId(isExpanded ? null : subjectId)}
         />

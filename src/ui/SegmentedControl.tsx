@@ -6,7 +6,9 @@ import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import type { SelectionProps } from './selection'
 import { Touchable } from './Touchable'
-import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from './useIsNarrow'
+import { useIsNarrow } from './useIsNarrow'
+
+const MIN_EQUAL_SEGMENT_WIDTH = 96
 
 export function SegmentedControl<Value>({
   label,
@@ -15,7 +17,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SelectionProps<Value>): ReactNode {
   const { colors } = useTheme()
-  const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
+  const isNarrow = useIsNarrow(options.length * MIN_EQUAL_SEGMENT_WIDTH)
   const surface = { backgroundColor: colors.card, borderColor: colors.cardBorder }
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -78,7 +78,7 @@ describe('on the free plan', () => {
     await pressButton('Show breakdown')
 
     expect(
-      screen.getByText('1% completed · 100% on time · no recent test answers'),
+      screen.getByText('1% completed · 100% on time · no recent test answers, so 0%'),
     ).toBeOnTheScreen()
   })
 

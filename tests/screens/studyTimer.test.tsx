@@ -99,8 +99,8 @@ describe('starting the timer of a topic while another runs', () => {
 describe('a timer left running for 12 hours', () => {
   beforeEach(() => advanceMinutes(720))
 
-  it('says what was started and when', () => {
-    expect(screen.getByText(/General study started on Sat 9 Jan, 10:00 am/)).toBeOnTheScreen()
+  it('says when it was started', () => {
+    expect(screen.getByText('Started Sat 9 Jan, 10:00 am')).toBeOnTheScreen()
   })
 
   it('saves 10 hours once the student confirms', async () => {

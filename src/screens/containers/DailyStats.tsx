@@ -15,11 +15,13 @@ import { formatCompactDuration } from '../../text/duration'
 import { formatNumber } from '../../text/formatNumber'
 import { Columns } from '../../ui/Columns'
 import { IconButton } from '../../ui/IconButton'
+import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from '../../ui/useIsNarrow'
 import { useRouter } from '../useRouter'
 
 export function DailyStats(): ReactNode {
   const account = useAccount()
   const router = useRouter()
+  const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
   const { dailyGoalMin } = useAccountState(selectProfile)
   const minutesToday = useAccountState(selectMinutesToday)
   const timer = useAccountState(selectTimer)
@@ -32,6 +34,7 @@ export function DailyStats(): ReactNode {
         label="Studied today"
         value={formatCompactDuration(minutesToday)}
         unit={`of ${formatCompactDuration(dailyGoalMin)}`}
+        isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
         caption={timer ? 'Plus your timer' : describeGoalRemainder(dailyGoalMin - minutesToday)}
         action={

@@ -35,9 +35,7 @@ export function ConfirmPanel({
         </Columns>
       }
     >
-      <AppText variant="paragraph" color="textSecondary">
-        {message}
-      </AppText>
+      <AppText color="textSecondary">{message}</AppText>
     </SheetPanel>
   )
 }

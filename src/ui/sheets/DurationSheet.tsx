@@ -12,6 +12,8 @@ import { FormSheet } from './FormSheet'
 
 interface DurationSheetProps extends DurationOptions {
   title: string
+  /** Shown above `message`. */
+  summary?: ReactNode
   message: string
   minutes: number
   children?: ReactNode
@@ -21,6 +23,7 @@ interface DurationSheetProps extends DurationOptions {
 
 export function DurationSheet({
   title,
+  summary,
   message,
   minutes,
   children,
@@ -39,6 +42,7 @@ export function DurationSheet({
       onSubmit={({ duration }) => onSave(parseDuration(duration))}
       onClose={onClose}
     >
+      {summary}
       <AppText color="textSecondary">{message}</AppText>
       <DurationStepper form={form} name="duration" label={title} {...options} />
       {children}

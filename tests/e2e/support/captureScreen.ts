@@ -15,8 +15,6 @@ type Device = typeof DEFAULT_DEVICE
 
 /** Saves the page at each size and colour scheme, and at full length where it scrolls. */
 export async function captureScreen(page: Page, name: string) {
-  // Bars and rings animate from 0 when a screen opens.
-  await page.waitForTimeout(DURATIONS_MS.emphasis)
   const fullLengthDevices: Device[] = []
   for (const device of [SMALL_DEVICE, DEFAULT_DEVICE]) {
     await emulateDevice(page, device)
