@@ -88,12 +88,14 @@ export function TaskSheet({
         multiline
         nextName="estimate"
       />
-      <TopicField form={form} name="topicId" label="Topic (optional)" />
-      {topic && !isDirty && (
-        <Row>
-          <TextButton label="Open topic" onPress={() => onOpenTopic(topic)} />
-        </Row>
-      )}
+      <TopicField
+        form={form}
+        name="topicId"
+        label="Topic (optional)"
+        action={
+          topic && !isDirty && <TextButton label="Open topic" onPress={() => onOpenTopic(topic)} />
+        }
+      />
       <PickerField
         form={form}
         name="dueOn"

@@ -23,7 +23,8 @@ export function TopicField<Values extends FieldValues>({
   form,
   name,
   label,
-}: FieldProps<Values>): ReactNode {
+  action,
+}: FieldProps<Values> & { action?: ReactNode }): ReactNode {
   const {
     field: { value, onChange },
   } = useController({ control: form.control, name })
@@ -36,7 +37,7 @@ export function TopicField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label}>
+    <Field label={label} action={action}>
       {query === null ? (
         <SelectBox
           label={label}

@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/scales'
+import { SPACING } from '../theme/scales'
 import { Input } from '../ui/fields/Input'
 import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
@@ -29,7 +29,7 @@ export function TopicSearchInput({
         autoCapitalize="none"
         returnKeyType="search"
         onChangeText={onChange}
-        style={[styles.input, query !== '' && styles.inputWithButton]}
+        style={styles.input}
       />
       <View style={styles.icon}>
         <Icon name="search-outline" size={18} color="textSecondary" />
@@ -51,8 +51,7 @@ export function TopicSearchInput({
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingLeft: 38 },
-  inputWithButton: { paddingRight: MIN_TOUCH_SIZE },
+  input: { paddingHorizontal: 38 },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0, padding: SPACING.md },
 })

@@ -2,21 +2,26 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '../AppText'
+import { Row } from '../Row'
 import { FieldError } from './FieldError'
 
 interface FieldLayoutProps {
   label: string
+  action?: ReactNode
   error?: string
   children: ReactNode
 }
 
 /** A control with its label above and its error below. The control carries the spoken label. */
-export function Field({ label, error, children }: FieldLayoutProps): ReactNode {
+export function Field({ label, action, error, children }: FieldLayoutProps): ReactNode {
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="label" color="textSecondary">
-        {label}
-      </AppText>
+      <Row justify="space-between" canWrap>
+        <AppText aria-hidden variant="label" color="textSecondary">
+          {label}
+        </AppText>
+        {action}
+      </Row>
       {children}
       <FieldError message={error} />
     </View>
