@@ -85,6 +85,7 @@ export function PurchasePanel({
   }
 
   const isIdle = activeRequest === null
+  const mayBeCharged = outcome === 'invalid'
   if (hasUnverifiedPurchase && isIdle) return <Callout isAnnounced {...NOTICES.unverified} />
   if (!isOnline) return <Callout isAnnounced {...NOTICES.offline} />
   if (offer === 'loading') return <Button label="Getting the price" isBusy />
@@ -95,14 +96,14 @@ export function PurchasePanel({
         <Callout isAnnounced {...NOTICES[outcome]} />
       )}
       <Button
+        variant={mayBeCharged ? 'tonal' : 'primary'}
         label={`Upgrade for ${offer.price} a ${offer.period}`}
         isBusy={activeRequest === 'buy'}
         isDisabled={!isIdle}
         onPress={() => runRequest('buy')}
       />
       <Button
-        variant="tonal"
-        size="small"
+        variant={mayBeCharged ? 'primary' : 'tonal'}
         label="Restore purchase"
         isBusy={activeRequest === 'restore'}
         isDisabled={!isIdle}
