@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test'
 
 import { findChromium } from './scripts/chromium'
 import { API_URL, PREVIEW_PORT } from './tests/e2e/support/addresses'
+import { OUTPUT_DIRECTORY } from './tests/e2e/support/captureScreen'
 
 // Accounts are seeded from Node, which must agree with the browser about the date.
 process.env.TZ = 'Asia/Kolkata'
@@ -31,6 +32,8 @@ export default defineConfig({
     {
       name: 'screenshots',
       testDir: 'tests/e2e/screenshots',
+      // Playwright empties this first, so no outdated image remains.
+      outputDir: OUTPUT_DIRECTORY,
       timeout: 600_000,
       // No capture then catches an animation halfway.
       use: { contextOptions: { reducedMotion: 'reduce' } },

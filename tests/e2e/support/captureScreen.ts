@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 
 import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../../src/theme/scales'
 
-const OUTPUT_DIRECTORY = 'screenshots'
+export const OUTPUT_DIRECTORY = 'screenshots'
 const MAX_FULL_HEIGHT = 3000
 
 // Light comes last, so that a test continues in it.
@@ -21,12 +21,11 @@ export async function captureScreen(page: Page, name: string) {
     await saveColorSchemes(page, `${name}-${device.width}`)
     expect.soft(await listSmallTargets(page), `small touch targets in ${name}`).toEqual([])
 
-    const fullHeight = Math.min(device.height + (await getOverflowHeight(page)), MAX_FULL_HEIGHT)
-    if (fullHeight > device.height) fullLengthDevices.push({ ...device, height: fullHeight })
+    if ((await getOverflowHeight(page)) > 0) fullLengthDevices.push(device)
   }
   // These come last because a full-length viewport resets the scroll position.
   for (const device of fullLengthDevices) {
-    await emulateDevice(page, device)
+    await emulateFullLength(page, device)
     await saveColorSchemes(page, `full/${name}-${device.width}`)
   }
   await emulateDevice(page, DEFAULT_DEVICE)
@@ -37,6 +36,13 @@ async function emulateDevice(page: Page, { width, height, insets }: Device) {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets })
   await page.setViewportSize({ width, height })
   await page.waitForTimeout(DURATIONS_MS.emphasis)
+}
+
+/** Grows in steps, because a virtualised list renders more rows in a taller viewport. */
+async function emulateFullLength(page: Page, device: Device) {
+  await emulateDevice(page, device)
+  const height = Math.min(device.height + (await getOverflowHeight(page)), MAX_FULL_HEIGHT)
+  if (height > device.height) await emulateFullLength(page, { ...device, height })
 }
 
 async function saveColorSchemes(page: Page, name: string) {
