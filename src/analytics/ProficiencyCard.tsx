@@ -20,7 +20,8 @@ import type { Proficiency } from './proficiency'
 const EXPLANATION =
   `${formatPercent(PROFICIENCY_WEIGHTS.completion)} comes from topics completed, ` +
   `${formatPercent(PROFICIENCY_WEIGHTS.adherence)} from revising on time (last ${DAYS_PER_PERIOD.month} days) ` +
-  `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests).`
+  `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests). ` +
+  'Extra revisions have no due date, so they are not counted.'
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false)
@@ -57,7 +58,7 @@ export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[
 function describeParts({ completion, adherence, accuracy }: Proficiency): string {
   return joinDetails([
     `${formatPercent(completion)} completed`,
-    adherence === null ? 'no recent revisions due, so 0%' : `${formatPercent(adherence)} on time`,
+    adherence === null ? 'no scheduled revisions, so 0%' : `${formatPercent(adherence)} on time`,
     accuracy === null ? 'no recent test answers, so 0%' : `${formatPercent(accuracy)} accuracy`,
   ])
 }

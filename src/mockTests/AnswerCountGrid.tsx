@@ -50,7 +50,12 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
       {subjectIds.map((subjectId) => (
         <Row key={subjectId} canWrap>
           <View style={labelStyle}>
-            <DotLabel tone={subjectId} label={SUBJECT_NAMES[subjectId]} />
+            <DotLabel
+              variant="bodyMedium"
+              color="text"
+              tone={subjectId}
+              label={SUBJECT_NAMES[subjectId]}
+            />
             {isNarrow && <Row aria-hidden>{columnLabels}</Row>}
           </View>
           {ANSWER_KINDS.map((kind) => {

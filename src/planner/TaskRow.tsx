@@ -13,6 +13,7 @@ import { DotLabel } from '../ui/DotLabel'
 import { IconButton } from '../ui/IconButton'
 import { ListRow } from '../ui/ListRow'
 import { Pill } from '../ui/Pill'
+import { Row } from '../ui/Row'
 import type { SwipeAction } from '../ui/SwipeActionPanel'
 import { SwipeRow } from '../ui/SwipeRow'
 import type { Task } from './task'
@@ -36,6 +37,7 @@ export const TaskRow = memo(function TaskRow({
   onEdit,
 }: TaskRowProps): ReactNode {
   const isDone = task.status === 'done'
+  const isUrgent = !isDone && task.priority === 'high'
   const topic = findTopic(task.topicId)
   const detail = describeTask(task, today)
   const toggleAction: SwipeAction = {
@@ -58,12 +60,18 @@ export const TaskRow = memo(function TaskRow({
         titleColor={isDone ? 'textSecondary' : 'text'}
         isStruckThrough={isDone}
         detail={
-          detail !== '' && <DotLabel variant="detail" tone={topic?.subjectId} label={detail} />
+          (detail !== '' || isUrgent) && (
+            <Row canWrap>
+              {detail !== '' && (
+                <DotLabel variant="detail" tone={topic?.subjectId} label={detail} />
+              )}
+              {isUrgent && <Pill tone="danger" label="High" />}
+            </Row>
+          )
         }
         leadingControl={
           <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
         }
-        value={!isDone && task.priority === 'high' && <Pill tone="danger" label="High" />}
         trailingControl={
           topic &&
           onStartTimer &&
@@ -94,12 +102,13 @@ function describeTask(
   { title, topicId, dueOn, dueTime, estMinutes, priority, doneAt }: Task,
   today: LocalDate,
 ): string {
-  if (doneAt !== null) return `Done at ${formatTime(toLocalTime(doneAt))}`
+  const estimate = estMinutes !== null && preventLineBreaks(`${estMinutes} min`)
+  if (doneAt !== null) return joinDetails([`Done at ${formatTime(toLocalTime(doneAt))}`, estimate])
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
     dueOn !== null && dueOn < today ? describeDelay(dueOn, today) : dueTime && formatTime(dueTime),
-    estMinutes !== null && preventLineBreaks(`${estMinutes} min`),
+    estimate,
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])

@@ -43,12 +43,11 @@ const styles = StyleSheet.create({
   lock: {
     minHeight: 380,
     justifyContent: 'flex-end',
-    padding: SPACING.edge,
     borderWidth: 1,
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
   inert: { pointerEvents: 'none' },
   preview: { flex: 1, gap: SPACING.md },
-  message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg, borderRadius: RADII.card },
+  message: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
 })

@@ -68,7 +68,7 @@ export function StudyTimeScreen(): ReactNode {
     >
       <GlassCard>
         <Figure
-          label={timer ? 'Studied today, without this timer' : 'Studied today'}
+          label={timer ? 'Studied earlier today' : 'Studied today'}
           value={formatCompactDuration(minutesToday)}
           unit={`of your ${formatDuration(dailyGoalMin)} goal`}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { RADII, TEXT_STYLES } from '../theme/scales'
-import type { Tone } from '../theme/themes'
+import type { ColorName, Tone } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from './AppText'
 import { Row } from './Row'
@@ -13,10 +13,16 @@ interface DotLabelProps {
   label: string
   /** Without a tone there is no dot. */
   tone: Tone | undefined
-  variant?: 'label' | 'detail'
+  variant?: 'label' | 'detail' | 'bodyMedium'
+  color?: ColorName
 }
 
-export function DotLabel({ label, tone, variant = 'label' }: DotLabelProps): ReactNode {
+export function DotLabel({
+  label,
+  tone,
+  variant = 'label',
+  color = 'textSecondary',
+}: DotLabelProps): ReactNode {
   const { colors } = useTheme()
   const { fontScale } = useWindowDimensions()
   // Centres the dot on the first line of the label.
@@ -24,7 +30,7 @@ export function DotLabel({ label, tone, variant = 'label' }: DotLabelProps): Rea
   return (
     <Row style={styles.row}>
       {tone && <View style={[styles.dot, { marginTop, backgroundColor: colors[tone] }]} />}
-      <AppText variant={variant} color="textSecondary">
+      <AppText variant={variant} color={color}>
         {label}
       </AppText>
     </Row>

@@ -29,6 +29,11 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  // The touch target extends past the text without making its row taller.
-  button: { marginVertical: -SPACING.md, paddingVertical: SPACING.md },
+  // The touch target extends past the text without taking more room.
+  button: {
+    marginVertical: -SPACING.md,
+    paddingVertical: SPACING.md,
+    marginHorizontal: -6,
+    paddingHorizontal: 6,
+  },
 })

@@ -27,16 +27,18 @@ export function DailyStats(): ReactNode {
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
+  const goal = formatCompactDuration(dailyGoalMin)
+  const timerCaption = isNarrow ? `of ${goal}, plus timer` : 'Plus your timer'
 
   return (
     <Columns>
       <StatCard
         label="Studied today"
         value={formatCompactDuration(minutesToday)}
-        unit={`of ${formatCompactDuration(dailyGoalMin)}`}
+        unit={`of ${goal}`}
         isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
-        caption={timer ? 'Plus your timer' : describeGoalRemainder(dailyGoalMin - minutesToday)}
+        caption={timer ? timerCaption : describeGoalRemainder(dailyGoalMin - minutesToday)}
         action={
           !timer && (
             <IconButton

@@ -8,7 +8,6 @@ import { sumMinutes } from '../../study/studySession'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
 import { getTopic } from '../../syllabus/syllabus'
-import { formatCompactDuration } from '../../text/duration'
 import { formatRelativeDate } from '../../time/formatDate'
 import { Figure } from '../../ui/Figure'
 import { GlassCard } from '../../ui/GlassCard'
@@ -27,7 +26,7 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
         <GlassCard>
           <Figure
             label="Time on this topic"
-            value={formatCompactDuration(totalMinutes)}
+            value={`${totalMinutes} min`}
             unit={`of about ${estMinutes} min`}
           />
           <ProgressBar ratio={totalMinutes / estMinutes} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { SPACING } from '../../theme/scales'
 import { AppText } from '../AppText'
 import { Row } from '../Row'
 import { FieldError } from './FieldError'
@@ -20,7 +21,7 @@ export function Field({ label, action, error, children }: FieldLayoutProps): Rea
         <AppText aria-hidden variant="label" color="textSecondary">
           {label}
         </AppText>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </Row>
       {children}
       <FieldError message={error} />
@@ -30,4 +31,6 @@ export function Field({ label, action, error, children }: FieldLayoutProps): Rea
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  // The field keeps its height when the action appears or goes.
+  action: { marginVertical: -SPACING.xs },
 })
