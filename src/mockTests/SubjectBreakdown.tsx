@@ -20,7 +20,7 @@ export function SubjectBreakdown({ test }: { test: MockTest }): ReactNode {
         <GlassCard style={styles.card}>
           <Figure label="Incorrect" value={String(incorrect)} unit="marks" />
           <AppText variant="detail" color="textSecondary">
-            {LOST_MARKS_PER_QUESTION.incorrect} per question
+            {LOST_MARKS_PER_QUESTION.incorrect} per question, with the negative mark
           </AppText>
         </GlassCard>
         <GlassCard style={styles.card}>

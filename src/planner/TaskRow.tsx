@@ -6,7 +6,7 @@ import { findTopic } from '../syllabus/syllabus'
 import { joinDetails } from '../text/joinDetails'
 import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatTime } from '../time/formatDate'
-import { toLocalTime } from '../time/localDate'
+import { addDays, toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { Checkbox } from '../ui/Checkbox'
 import { DotLabel } from '../ui/DotLabel'
@@ -107,9 +107,19 @@ function describeTask(
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
-    dueOn !== null && dueOn < today ? describeDelay(dueOn, today) : dueTime && formatTime(dueTime),
+    describeDueTime({ dueOn, dueTime }, today),
     estimate,
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])
+}
+
+function describeDueTime(
+  { dueOn, dueTime }: Pick<Task, 'dueOn' | 'dueTime'>,
+  today: LocalDate,
+): string | null {
+  const time = dueTime && formatTime(dueTime)
+  if (dueOn === null || dueOn >= today) return time
+  // A task from last night may be only minutes late.
+  return time && dueOn === addDays(today, -1) ? `Was due at ${time}` : describeDelay(dueOn, today)
 }

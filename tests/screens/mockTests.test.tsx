@@ -127,6 +127,10 @@ describe('with two tests', () => {
       expect(screen.getByText('Your answers total 62 of 180.')).toBeOnTheScreen()
     })
 
+    it('names the test that it is compared with', () => {
+      expect(screen.getByText('Compared with Full test 1')).toBeOnTheScreen()
+    })
+
     it('offers a task for each weak chapter', () => {
       expect(getButton('Plan Equilibrium')).toBeOnTheScreen()
     })

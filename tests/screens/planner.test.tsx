@@ -152,6 +152,12 @@ it('promises no reminder while notifications are denied', async () => {
   expect(screen.getByText(/^Reminders are off/)).toBeOnTheScreen()
 })
 
+it('gives the time of a task from last night, not a day of delay', async () => {
+  await renderPlanner((device) => addTask(device, { dueOn: '2027-01-08', dueTime: '23:30' }))
+
+  expect(screen.getByText('Was due at 11:30 pm')).toBeOnTheScreen()
+})
+
 describe('moving overdue tasks to today', () => {
   beforeEach(async () => {
     await renderPlanner(async (device) => {

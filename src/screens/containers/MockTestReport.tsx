@@ -35,6 +35,7 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
   const test = tests[index]
   if (!test) return <DeletedRecordRedirect />
 
+  const previousTest = tests[index - 1]
   const ratio = test.score / test.maxScore
   const mismatch = describeAnswerMismatch(test)
   const weakAreas = listReportedWeakAreas(test)
@@ -54,7 +55,7 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
         <ScoreHeadline
           label={formatDate(test.takenOn, 'full')}
           test={test}
-          previousTest={tests[index - 1]}
+          previousTest={previousTest}
         />
         <ProgressBar ratio={ratio} />
         <AppText variant="detail" color="textSecondary">
@@ -63,6 +64,11 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
             test.percentile !== null && `${formatPercentile(test.percentile)} percentile`,
           ])}
         </AppText>
+        {previousTest && (
+          <AppText variant="detail" color="textSecondary">
+            Compared with {previousTest.name}
+          </AppText>
+        )}
       </GlassCard>
       {mismatch && <Callout icon="information-circle-outline" message={mismatch} />}
       {test.subjects.length > 0 ? (
