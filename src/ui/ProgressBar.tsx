@@ -19,36 +19,43 @@ export function ProgressBar({ ratio, tone = 'accent' }: { ratio: number; tone?: 
   const [isMeasured, setIsMeasured] = useState(false)
   const fillColor = isMeasured && ratio > 0 ? colors[tone] : 'transparent'
   return (
-    <View aria-hidden onLayout={() => setIsMeasured(true)} style={styles.track}>
-      <Bar
-        animated={isAnimated}
-        animationType="timing"
-        animationConfig={TIMING}
-        progress={ratio}
-        width={null}
-        height={HEIGHT}
-        color={fillColor}
-        unfilledColor={colors.track}
-        borderWidth={0}
-      />
-      <Animated.View
-        style={[
-          styles.roundedEnd,
-          {
-            left: `${Math.min(ratio, 1) * 100}%`,
-            backgroundColor: fillColor,
-            transitionProperty: 'left',
-            transitionDuration: isAnimated ? TIMING.duration : 0,
-            transitionTimingFunction: 'linear',
-          },
-        ]}
-      />
+    <View
+      aria-hidden
+      onLayout={() => setIsMeasured(true)}
+      style={[styles.track, { backgroundColor: colors.track }]}
+    >
+      <View style={styles.fill}>
+        <Bar
+          animated={isAnimated}
+          animationType="timing"
+          animationConfig={TIMING}
+          progress={ratio}
+          width={null}
+          height={HEIGHT}
+          color={fillColor}
+          borderWidth={0}
+        />
+        <Animated.View
+          style={[
+            styles.roundedEnd,
+            {
+              left: `${Math.min(ratio, 1) * 100}%`,
+              backgroundColor: fillColor,
+              transitionProperty: 'left',
+              transitionDuration: isAnimated ? TIMING.duration : 0,
+              transitionTimingFunction: 'linear',
+            },
+          ]}
+        />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADII.full, overflow: 'hidden' },
+  // Shifted by the length of the rounded end, so that its tip marks the ratio.
+  fill: { left: -HEIGHT / 2 },
   // `Bar` draws a square end. This overlaps the fill so that the two stay joined while they move.
   roundedEnd: {
     position: 'absolute',

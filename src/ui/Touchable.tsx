@@ -24,7 +24,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
   const baseOpacity = disabled && !props['aria-busy'] ? 0.5 : 1
   const pressProgress = useSharedValue(0)
   const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: baseOpacity - pressProgress.get() * 0.25,
+    opacity: baseOpacity - pressProgress.get() * 0.15,
     transform: [{ scale: 1 - pressProgress.get() * pressedScaleDelta }],
   }))
 

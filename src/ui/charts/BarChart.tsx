@@ -11,8 +11,9 @@ const TOP_MARGIN = 18
 const AXIS_HEIGHT = 20
 const MIN_BAR_HEIGHT = 4
 const BAR_WIDTH_RATIO = 0.68
-// Taller bars are cut off, so that one outlier cannot flatten the target line.
+// Taller bars are cut off and marked, so that one outlier cannot flatten the target line.
 const MAX_TARGET_MULTIPLE = 4
+const BREAK_MARK_Y = TOP_MARGIN + 13
 
 interface BarChartProps {
   label: string
@@ -56,6 +57,16 @@ export function BarChart({
                 height={Math.max(MIN_BAR_HEIGHT, value * scale)}
                 color={value > 0 ? barColor : colors.track}
               />
+              {value < (points[index]?.value ?? 0) && (
+                <Line
+                  x1={centerX - barWidth / 2}
+                  x2={centerX + barWidth / 2}
+                  y1={BREAK_MARK_Y + 3}
+                  y2={BREAK_MARK_Y - 3}
+                  stroke={colors.surface}
+                  strokeWidth={3}
+                />
+              )}
               <AxisLabel
                 x={centerX}
                 y={height - 4}

@@ -100,5 +100,11 @@ test('everything completed', async ({ phone, captureScreen }) => {
   await phone.pressControl(/^NEET/)
   await captureScreen('exam-plan-completed')
   await phone.openTab('Revisions')
+  await captureScreen('revisions-capped-forecast')
+})
+
+test('a day with nothing due', async ({ phone, captureScreen }) => {
+  await phone.openAccount((account) => completeTopics(account, TOPICS.slice(0, 8)))
+  await phone.openTab('Revisions')
   await captureScreen('revisions-none-due')
 })
