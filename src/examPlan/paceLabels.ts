@@ -44,7 +44,7 @@ export function describeProjection(
   const finishDate = pace.projectedFinishDate
   if (finishDate === null || getOnPaceFinishDate(pace)) return null
   const suffix = finishDate > examDate ? ', after the exam' : ''
-  return `At this pace you finish ${describeDeadline(finishDate, today)}${suffix}. Each extra topic brings that closer.`
+  return `At your recent pace you finish ${describeDeadline(finishDate, today)}${suffix}. Each extra topic brings that closer.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
@@ -67,12 +67,10 @@ export function getRequiredRate(pace: LearningPace): number {
 
 function describeTarget(pace: LearningPace): string {
   const rate = getRequiredRate(pace)
-  const [minCount, maxCount] = [Math.floor(rate), Math.ceil(rate)]
-  if (maxCount >= pace.remainingTopicCount) {
+  if (Math.ceil(rate) >= pace.remainingTopicCount) {
     return `Just ${formatCount(pace.remainingTopicCount, 'topic')} to go`
   }
-  const rangePrefix = minCount > 0 && minCount < maxCount ? `${minCount}–` : ''
-  return `Aim for ${rangePrefix}${formatCount(maxCount, 'topic')} a ${getRatePeriod(pace).name}`
+  return `Aim for ${formatCount(rate, 'topic')} a ${getRatePeriod(pace).name}`
 }
 
 function describeDeadline(date: LocalDate, today: LocalDate): string {

@@ -36,5 +36,5 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
     const missingMarks = formatCount(maxScore - availableMarks, 'mark')
     return `The answers below leave out ${missingMarks}. Add your unattempted questions, or correct the maximum.`
   }
-  return `Your answers total ${formatMarks(marks)} of ${availableMarks}.`
+  return `Your answers total ${formatMarks(marks)} of ${availableMarks}, which differs from this score. Edit the test if that is a mistake.`
 }

@@ -41,7 +41,7 @@ export function PremiumLock({ children, onUpgrade }: PremiumLockProps): ReactNod
 
 const styles = StyleSheet.create({
   lock: {
-    minHeight: 380,
+    minHeight: 370,
     justifyContent: 'flex-end',
     borderWidth: 1,
     borderRadius: RADII.card,

@@ -12,6 +12,7 @@ import {
   selectToday,
 } from '../state/selectors'
 import { describeGoalRemainder } from '../study/goalRemainder'
+import { sumMinutes } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
 import { StudySessionList } from '../study/StudySessionList'
 import { getStudyTitle } from '../study/studyTitle'
@@ -22,6 +23,7 @@ import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ListScreen } from '../ui/ListScreen'
 import { ProgressBar } from '../ui/ProgressBar'
+import { SectionHeader } from '../ui/SectionHeader'
 import { StudySessionEditor } from './containers/StudySessionEditor'
 import { StudyTimerPanel } from './containers/StudyTimerPanel'
 import { useRouter } from './useRouter'
@@ -52,12 +54,16 @@ export function StudyTimeScreen(): ReactNode {
       items={Object.entries(groupBy(sessions ?? [], (session) => session.recordedOn))}
       getKey={([date]) => date}
       renderItem={([date, dateSessions]) => (
-        <StudySessionList
-          title={formatRelativeDate(date, today)}
-          sessions={dateSessions}
-          getRowTitle={(session) => getStudyTitle(session.topicId)}
-          onEdit={setEditedSession}
-        />
+        <>
+          <SectionHeader
+            title={`${formatRelativeDate(date, today)} · ${formatDuration(sumMinutes(dateSessions))}`}
+          />
+          <StudySessionList
+            sessions={dateSessions}
+            getRowTitle={(session) => getStudyTitle(session.topicId)}
+            onEdit={setEditedSession}
+          />
+        </>
       )}
       onEndReached={() => setDateCount(visibleDates.length + DATES_PER_PAGE)}
       overlay={

@@ -124,11 +124,11 @@ describe('with two tests', () => {
     })
 
     it('says when the answers do not add up to the score', () => {
-      expect(screen.getByText('Your answers total 62 of 180.')).toBeOnTheScreen()
+      expect(screen.getByText(/^Your answers total 62 of 180, which differs/)).toBeOnTheScreen()
     })
 
     it('names the test that it is compared with', () => {
-      expect(screen.getByText('Compared with Full test 1')).toBeOnTheScreen()
+      expect(screen.getByText('Previous test: 480 of 720 in Full test 1')).toBeOnTheScreen()
     })
 
     it('offers a task for each weak chapter', () => {

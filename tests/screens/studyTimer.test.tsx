@@ -4,7 +4,6 @@ import {
   advanceTimers,
   doubleTapButton,
   getButton,
-  getHeading,
   pressButton,
   pressControl,
   typeText,
@@ -92,7 +91,7 @@ describe('starting the timer of a topic while another runs', () => {
 
     await pressButton('Stop')
 
-    expect(getHeading('Study sessions · 35 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('35 min of about 45 min')).toBeOnTheScreen()
   })
 })
 

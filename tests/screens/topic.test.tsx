@@ -5,7 +5,6 @@ import { addStudySession, addUploadedPhoto, completeTopicsOn } from '../support/
 import {
   doubleTapButton,
   getButton,
-  getHeading,
   pickDateTime,
   pressButton,
   typeText,
@@ -65,7 +64,7 @@ describe('logging minutes', () => {
 
     await doubleTapButton('Save')
 
-    expect(getHeading('Study sessions · 30 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('30 min of about 45 min')).toBeOnTheScreen()
   })
 })
 
@@ -79,7 +78,7 @@ describe('a study session of 45 minutes', () => {
     await typeText('Minutes', '30')
     await pressButton('Save')
 
-    expect(getHeading('Study sessions · 30 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('30 min of about 45 min')).toBeOnTheScreen()
   })
 
   it('can be deleted', async () => {

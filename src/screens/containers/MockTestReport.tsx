@@ -66,7 +66,7 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
         </AppText>
         {previousTest && (
           <AppText variant="detail" color="textSecondary">
-            Compared with {previousTest.name}
+            Previous test: {previousTest.score} of {previousTest.maxScore} in {previousTest.name}
           </AppText>
         )}
       </GlassCard>

@@ -12,6 +12,7 @@ import { formatRelativeDate } from '../../time/formatDate'
 import { Figure } from '../../ui/Figure'
 import { GlassCard } from '../../ui/GlassCard'
 import { ProgressBar } from '../../ui/ProgressBar'
+import { SectionHeader } from '../../ui/SectionHeader'
 import { StudySessionEditor } from './StudySessionEditor'
 
 export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
@@ -23,22 +24,18 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
   return (
     <>
       {sessions.length > 0 && (
-        <GlassCard>
-          <Figure
-            label="Time on this topic"
-            value={`${totalMinutes} min`}
-            unit={`of about ${estMinutes} min`}
+        <>
+          <SectionHeader title="Study sessions" />
+          <GlassCard>
+            <Figure value={`${totalMinutes} min`} unit={`of about ${estMinutes} min`} />
+            <ProgressBar ratio={totalMinutes / estMinutes} />
+          </GlassCard>
+          <StudySessionList
+            sessions={sessions}
+            getRowTitle={(session) => formatRelativeDate(session.recordedOn, today)}
+            onEdit={setEditedSession}
           />
-          <ProgressBar ratio={totalMinutes / estMinutes} />
-        </GlassCard>
-      )}
-      {sessions.length > 0 && (
-        <StudySessionList
-          title="Study sessions"
-          sessions={sessions}
-          getRowTitle={(session) => formatRelativeDate(session.recordedOn, today)}
-          onEdit={setEditedSession}
-        />
+        </>
       )}
       {editedSession && (
         <StudySessionEditor session={editedSession} onClose={() => setEditedSession(null)} />
