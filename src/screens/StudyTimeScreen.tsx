@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { useAccountState } from '../state/hooks'
+import { useAccount, useAccountState } from '../state/hooks'
 import { useStudySessions } from '../state/queryHooks'
 import {
   selectMinutesToday,
@@ -16,6 +16,7 @@ import { sumMinutes } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
 import { StudySessionList } from '../study/StudySessionList'
 import { getStudyTitle } from '../study/studyTitle'
+import { listTimerSessions } from '../study/timerSessions'
 import { formatCompactDuration, formatDuration } from '../text/duration'
 import { formatRelativeDate } from '../time/formatDate'
 import { EmptyState } from '../ui/EmptyState'
@@ -31,10 +32,11 @@ import { useRouter } from './useRouter'
 const DATES_PER_PAGE = 30
 
 export function StudyTimeScreen(): ReactNode {
+  const { clock } = useAccount().services
   const router = useRouter()
   const today = useAccountState(selectToday)
   const minutesToday = useAccountState(selectMinutesToday)
-  const { dailyGoalMin } = useAccountState(selectProfile)
+  const { dailyGoalMin, dayStartTime } = useAccountState(selectProfile)
   const timer = useAccountState(selectTimer)
   const studyDates = [...useAccountState(selectStudyMinutes).keys()].sort()
   const [dateCount, setDateCount] = useState(DATES_PER_PAGE)
@@ -46,6 +48,11 @@ export function StudyTimeScreen(): ReactNode {
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
 
   const remainingMinutes = dailyGoalMin - minutesToday
+
+  function getTimerMinutesToday(): number {
+    const timerSessions = timer ? listTimerSessions(timer, { now: clock.now(), dayStartTime }) : []
+    return sumMinutes(timerSessions.filter(({ recordedOn }) => recordedOn === today))
+  }
 
   return (
     <ListScreen
@@ -84,7 +91,7 @@ export function StudyTimeScreen(): ReactNode {
         topicId={timer?.topicId ?? null}
         target={{
           minutes: Math.max(1, remainingMinutes),
-          getLabel: (elapsedMinutes) => describeGoalRemainder(remainingMinutes - elapsedMinutes),
+          getLabel: () => describeGoalRemainder(remainingMinutes - getTimerMinutesToday()),
         }}
       />
       {sessions?.length === 0 && (

@@ -12,7 +12,8 @@ import { useElapsedMs } from './useElapsedMs'
 export interface TimerDialProps {
   timer: StudyTimer
   clock: Clock
-  target: { minutes: number; getLabel(elapsedMinutes: number): string }
+  /** `getLabel` is called every second. */
+  target: { minutes: number; getLabel(): string }
 }
 
 export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
@@ -26,9 +27,7 @@ export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
           {formatStopwatch(elapsedMs)}
         </AppText>
         <AppText variant="detail" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {timer.runningSince === null
-            ? 'Paused'
-            : target.getLabel(Math.floor(elapsedMs / MS_PER_MINUTE))}
+          {timer.runningSince === null ? 'Paused' : target.getLabel()}
         </AppText>
       </ProgressRing>
     </Row>

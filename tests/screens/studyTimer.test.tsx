@@ -6,6 +6,7 @@ import {
   getButton,
   pressButton,
   pressControl,
+  resumeApp,
   typeText,
 } from '../support/interactions'
 import { openImpulseTopic } from '../support/openScreens'
@@ -38,6 +39,17 @@ it('says on Home that the running time is not counted yet', () => {
 
 it('counts down to the daily goal on its dial', async () => {
   await advanceMinutes(25)
+
+  await pressButton(/^Studied today/)
+
+  expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
+})
+
+it('counts only the time after midnight towards the goal of the new day', async () => {
+  await pressButton('Pause timer')
+  await resumeApp(services, '2027-01-09', '23:00')
+  await pressButton('Resume timer')
+  await resumeApp(services, '2027-01-10', '00:25')
 
   await pressButton(/^Studied today/)
 
@@ -91,7 +103,7 @@ describe('starting the timer of a topic while another runs', () => {
 
     await pressButton('Stop')
 
-    expect(screen.getByLabelText('35 min of about 45 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('35 min in all · estimate 45 min')).toBeOnTheScreen()
   })
 })
 

@@ -64,7 +64,7 @@ describe('logging minutes', () => {
 
     await doubleTapButton('Save')
 
-    expect(screen.getByLabelText('30 min of about 45 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('30 min in all · estimate 45 min')).toBeOnTheScreen()
   })
 })
 
@@ -78,7 +78,7 @@ describe('a study session of 45 minutes', () => {
     await typeText('Minutes', '30')
     await pressButton('Save')
 
-    expect(screen.getByLabelText('30 min of about 45 min')).toBeOnTheScreen()
+    expect(screen.getByLabelText('30 min in all · estimate 45 min')).toBeOnTheScreen()
   })
 
   it('can be deleted', async () => {

@@ -8,6 +8,7 @@ import { sumMinutes } from '../../study/studySession'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
 import { getTopic } from '../../syllabus/syllabus'
+import { formatDuration } from '../../text/duration'
 import { formatRelativeDate } from '../../time/formatDate'
 import { Figure } from '../../ui/Figure'
 import { GlassCard } from '../../ui/GlassCard'
@@ -27,7 +28,10 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
         <>
           <SectionHeader title="Study sessions" />
           <GlassCard>
-            <Figure value={`${totalMinutes} min`} unit={`of about ${estMinutes} min`} />
+            <Figure
+              value={formatDuration(totalMinutes)}
+              unit={`in all · estimate ${estMinutes} min`}
+            />
             <ProgressBar ratio={totalMinutes / estMinutes} />
           </GlassCard>
           <StudySessionList
