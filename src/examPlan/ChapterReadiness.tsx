@@ -49,7 +49,7 @@ export function ChapterReadiness({
   }
 
   return (
-    <View>
+    <DividedList>
       <ListRow
         leading={<IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} />}
         title={title}
@@ -66,6 +66,7 @@ export function ChapterReadiness({
               <ListRow
                 key={topic.id}
                 title={topic.title}
+                titleColor="textSecondary"
                 detail={describeTopic(topic)}
                 hasChevron
                 onPress={() => onOpenTopic(topic)}
@@ -79,7 +80,7 @@ export function ChapterReadiness({
           </DividedList>
         </View>
       )}
-    </View>
+    </DividedList>
   )
 }
 

@@ -1,6 +1,8 @@
+import { maxBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import { formatDuration } from '../text/duration'
+import { formatRelativeDate } from '../time/formatDate'
 import { AppText } from '../ui/AppText'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
@@ -19,6 +21,8 @@ interface ForecastCardProps {
 
 export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps): ReactNode {
   const { remainingCount, remainingMinutes } = plan
+  const forecast = buildForecast(input, plan)
+  const peakDay = maxBy(forecast.slice(1), ({ minutes }) => minutes)
   return (
     <GlassCard>
       <Row justify="space-between">
@@ -29,11 +33,16 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
         <TextButton label="Exam plan" onPress={onOpenExamPlan} />
       </Row>
       <ForecastChart
-        forecast={buildForecast(input, plan)}
+        forecast={forecast}
         limitMinutes={input.limitMinutes}
         today={input.today}
         height={84}
       />
+      {peakDay && peakDay.minutes > input.limitMinutes && (
+        <AppText variant="detail" color="warning">
+          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}.`}
+        </AppText>
+      )}
       {plan.extraRevisions.length > 0 && (
         <AppText variant="detail" color="textSecondary">
           Extra revisions are added on the day itself.

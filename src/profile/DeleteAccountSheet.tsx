@@ -97,5 +97,5 @@ export function DeleteAccountSheet({
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm + SPACING.md },
+  footer: { gap: SPACING.sm + SPACING.md, marginTop: -SPACING.sm },
 })

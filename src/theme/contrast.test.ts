@@ -29,13 +29,14 @@ function getLuminance(color: Rgb) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue
 }
 
+function getContrast(color: Rgb, background: Rgb) {
+  const ratio = (getLuminance(color) + 0.05) / (getLuminance(background) + 0.05)
+  return Math.max(ratio, 1 / ratio)
+}
+
 /** The lowest WCAG contrast ratio of `color` against `backgrounds`. */
 function getMinContrast(color: string, backgrounds: Rgb[]) {
-  const ratios = backgrounds.map((background) => {
-    const ratio = (getLuminance(parseRgb(color)) + 0.05) / (getLuminance(background) + 0.05)
-    return Math.max(ratio, 1 / ratio)
-  })
-  return Math.min(...ratios)
+  return Math.min(...backgrounds.map((background) => getContrast(parseRgb(color), background)))
 }
 
 /** Each surface as the extremes of what shows through it, with the text colours used on it. */
@@ -100,6 +101,15 @@ describe.each([LIGHT_THEME, DARK_THEME])('the $colorScheme theme', (theme) => {
     const contrast = getMinContrast(theme.colors[colorName], backgrounds)
 
     expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST)
+  })
+
+  it('gives a chart bar on a card a contrast of 3', () => {
+    const [, cards] = listSurfaces(theme).find(([name]) => name === 'a card')
+    const bars = compositeOver(cards, theme.colors.chartBar)
+
+    const contrast = Math.min(...bars.map((bar, index) => getContrast(bar, cards[index])))
+
+    expect(contrast).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST)
   })
 
   it('gives the border of an input a contrast of 3', () => {

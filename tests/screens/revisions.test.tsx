@@ -159,6 +159,15 @@ describe('with five revisions due in one chapter and a 20-minute limit', () => {
   })
 })
 
+it('names a later day that is over the limit', async () => {
+  await renderRevisions(async (device) => {
+    await saveSetting(device.account, { name: 'dailyRevisionLimitMin', value: 20 })
+    await completeTopicsOn(device, '2027-01-09', [IMPULSE, DNA_REPLICATION])
+  })
+
+  expect(screen.getByText('Tomorrow is over your limit, at 25 min.')).toBeOnTheScreen()
+})
+
 describe('an extra revision', () => {
   it.each([
     ['Not revised for a while', noop],

@@ -65,7 +65,11 @@ export function DurationStepper<Values extends FieldValues>({
           <IconTile icon="add" size="large" />
         </Touchable>
       </Row>
-      <FieldError message={fieldState.error?.message} />
+      {fieldState.error && (
+        <View style={styles.error}>
+          <FieldError message={fieldState.error.message} />
+        </View>
+      )}
       <ChipGroup
         label="Presets"
         variant="tonal"
@@ -79,6 +83,7 @@ export function DurationStepper<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   stepper: { gap: SPACING.sm },
+  error: { alignSelf: 'center', maxWidth: '100%' },
   input: {
     flex: 1,
     minWidth: 0,
