@@ -90,7 +90,7 @@ export function StudyTimeScreen(): ReactNode {
       <StudyTimerPanel
         topicId={timer?.topicId ?? null}
         target={{
-          minutes: Math.max(1, remainingMinutes),
+          getRatio: () => getTimerMinutesToday() / Math.max(1, remainingMinutes),
           getLabel: () => describeGoalRemainder(remainingMinutes - getTimerMinutesToday()),
         }}
       />

@@ -52,7 +52,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
       <StudyTimerPanel
         topicId={topic.id}
         target={{
-          minutes: topic.estMinutes,
+          getRatio: (elapsedMinutes) => elapsedMinutes / topic.estMinutes,
           getLabel: () => `of about ${topic.estMinutes} min`,
         }}
       />

@@ -12,14 +12,14 @@ import { useElapsedMs } from './useElapsedMs'
 export interface TimerDialProps {
   timer: StudyTimer
   clock: Clock
-  /** `getLabel` is called every second. */
-  target: { minutes: number; getLabel(): string }
+  /** Both functions are called every second. */
+  target: { getRatio(elapsedMinutes: number): number; getLabel(): string }
 }
 
 export function TimerDial({ timer, clock, target }: TimerDialProps): ReactNode {
   const elapsedMs = useElapsedMs(timer, clock)
   const hasHours = elapsedMs >= 60 * MS_PER_MINUTE
-  const ratio = Math.min(1, elapsedMs / (target.minutes * MS_PER_MINUTE))
+  const ratio = Math.min(1, target.getRatio(elapsedMs / MS_PER_MINUTE))
   return (
     <Row justify="center">
       <ProgressRing label={`Timer, ${formatStopwatch(elapsedMs)}`} ratio={ratio} size={196}>

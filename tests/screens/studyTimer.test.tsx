@@ -54,6 +54,9 @@ it('counts only the time after midnight towards the goal of the new day', async 
   await pressButton(/^Studied today/)
 
   expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
+  expect(screen.getByRole('progressbar', { name: /^Timer/ })).toHaveAccessibilityValue({
+    text: '7%',
+  })
 })
 
 it('keeps counting while the app is closed', async () => {
