@@ -87,7 +87,7 @@ describe('rows', () => {
   })
 
   it('leaves an unattempted count that was not entered empty', () => {
-    const test = createMockTest({ subjects: [createResult('physics', 22, 14)] })
+    const test = createMockTest({ subjects: [createResult('physics', 22, 14, null)] })
 
     expect(parseRows({ mockTests: [test] }).at(-1)).not.toHaveProperty('Unattempted')
   })

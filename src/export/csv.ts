@@ -1,7 +1,6 @@
 import { capitalize } from 'es-toolkit'
 import Papa from 'papaparse'
 
-import { lacksUnattemptedCount } from '../mockTests/mockTest'
 import { describeTopicStatus } from '../progress/topicLabels'
 import { getDueDate, getLastReviewDate } from '../progress/topicProgress'
 import { getStudyTitle } from '../study/studyTitle'
@@ -101,7 +100,7 @@ function listTestRows({ mockTests }: ExportData): CsvRow[] {
       Subject: SUBJECT_NAMES[result.subjectId],
       Correct: result.correct,
       Incorrect: result.incorrect,
-      Unattempted: lacksUnattemptedCount(test, result) ? null : result.unattempted,
+      Unattempted: result.unattempted,
     })),
   ])
 }

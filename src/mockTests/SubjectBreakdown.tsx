@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
+import type { SubjectResult } from '../api/types'
 import { AppText } from '../ui/AppText'
 import { Columns } from '../ui/Columns'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { SectionHeader } from '../ui/SectionHeader'
-import { getLostMarks, lacksUnattemptedCount, LOST_MARKS_PER_QUESTION } from './mockTest'
-import type { MockTest } from './mockTest'
+import { getLostMarks, LOST_MARKS_PER_QUESTION } from './mockTest'
 import { SubjectResultCard } from './SubjectResultCard'
 
-export function SubjectBreakdown({ test }: { test: MockTest }): ReactNode {
-  const { incorrect, unattempted } = getLostMarks(test.subjects)
-  const isUnattemptedUnknown = test.subjects.every((result) => lacksUnattemptedCount(test, result))
+export function SubjectBreakdown({ results }: { results: SubjectResult[] }): ReactNode {
+  const { incorrect, unattempted } = getLostMarks(results)
+  const isUnattemptedUnknown = results.every((result) => result.unattempted === null)
   return (
     <>
       <SectionHeader title="Marks lost" />
@@ -37,12 +37,8 @@ export function SubjectBreakdown({ test }: { test: MockTest }): ReactNode {
         </GlassCard>
       </Columns>
       <SectionHeader title="By subject" />
-      {test.subjects.map((result) => (
-        <SubjectResultCard
-          key={result.subjectId}
-          result={result}
-          isComplete={!lacksUnattemptedCount(test, result)}
-        />
+      {results.map((result) => (
+        <SubjectResultCard key={result.subjectId} result={result} />
       ))}
     </>
   )

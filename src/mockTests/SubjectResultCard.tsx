@@ -11,14 +11,10 @@ import { Row } from '../ui/Row'
 import { getAccuracy, getMarksRatio, sumAvailableMarks, sumMarks } from './mockTest'
 import { formatMarks } from './scoreText'
 
-interface SubjectResultCardProps {
-  result: SubjectResult
-  /** Without the unattempted count, the subject's maximum is unknown. */
-  isComplete: boolean
-}
-
-export function SubjectResultCard({ result, isComplete }: SubjectResultCardProps): ReactNode {
+export function SubjectResultCard({ result }: { result: SubjectResult }): ReactNode {
   const { subjectId, correct, incorrect, unattempted } = result
+  // Without the unattempted count, the subject's maximum is unknown.
+  const isComplete = unattempted !== null
   const accuracy = getAccuracy([result])
   return (
     <GlassCard>

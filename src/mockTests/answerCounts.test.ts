@@ -14,9 +14,9 @@ it.each(['', ' ', '\u200B'])('leaves out a row that holds only %j', (text) => {
   expect(toSubjectResults({ ...blankValues, physics: createRow(text) })).toEqual([])
 })
 
-it('reads the blank counts of a filled row as 0', () => {
+it('reads a blank incorrect count as 0 and a blank unattempted count as unknown', () => {
   expect(toSubjectResults({ ...blankValues, physics: createRow('35') })).toEqual([
-    { subjectId: 'physics', correct: 35, incorrect: 0, unattempted: 0 },
+    { subjectId: 'physics', correct: 35, incorrect: 0, unattempted: null },
   ])
 })
 

@@ -57,18 +57,18 @@ export function toAnswerCountValues(results: SubjectResult[]): AnswerCountValues
   }
 }
 
-/** A blank row is left out. A blank count in a filled row is 0. */
+/** A blank row is left out. In a filled row, a blank `correct` or `incorrect` is 0. */
 export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
   return listVisibleSubjectIds(values)
     .filter((subjectId) => ANSWER_KINDS.some((kind) => cleanText(values[subjectId][kind]) !== ''))
     .map((subjectId) => ({
       subjectId,
-      correct: parseCount(values[subjectId].correct),
-      incorrect: parseCount(values[subjectId].incorrect),
+      correct: parseCount(values[subjectId].correct) ?? 0,
+      incorrect: parseCount(values[subjectId].incorrect) ?? 0,
       unattempted: parseCount(values[subjectId].unattempted),
     }))
 }
 
-function parseCount(text: string): number {
-  return cleanText(text) === '' ? 0 : parseInteger(text)
+function parseCount(text: string): number | null {
+  return cleanText(text) === '' ? null : parseInteger(text)
 }

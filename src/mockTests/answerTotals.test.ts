@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest'
 
-import { createMockTest } from '../../tests/support/studyBuilders'
+import { createMockTest, createResult } from '../../tests/support/studyBuilders'
 import { toAnswerCountValues } from './answerCounts'
 import { describeAnswerMismatch, getAnswerTotal } from './answerTotals'
 
@@ -30,6 +30,16 @@ describe('describeAnswerMismatch', () => {
 
   it('is null when the answers account for the result', () => {
     expect(describeAnswerMismatch(createMockTest({ subjects, score: 46, maxScore: 96 }))).toBeNull()
+  })
+
+  it('is null for a score of 0 whose answers total below zero', () => {
+    const test = createMockTest({
+      subjects: [createResult('physics', 1, 10, 34)],
+      score: 0,
+      maxScore: 180,
+    })
+
+    expect(describeAnswerMismatch(test)).toBeNull()
   })
 
   it('names the marks that the answers leave out', () => {

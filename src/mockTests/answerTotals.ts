@@ -1,4 +1,3 @@
-import { cleanText } from '../text/cleanText'
 import { formatCount } from '../text/formatNumber'
 import { toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
@@ -21,20 +20,23 @@ export function getAnswerTotal(values: AnswerCountValues): AnswerTotal | null {
   if (availableMarks === 0 || Number.isNaN(availableMarks)) return null
 
   const marks = sumMarks(results)
-  const isComplete = results.every(
-    ({ subjectId }) => cleanText(values[subjectId].unattempted) !== '',
-  )
-  return { marks, score: Math.max(0, marks), maxScore: isComplete ? availableMarks : null }
+  const isComplete = results.every(({ unattempted }) => unattempted !== null)
+  return { marks, score: toScore(marks), maxScore: isComplete ? availableMarks : null }
 }
 
 /** `null` when the answer counts are absent or account for the score and the maximum. */
 export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest): string | null {
   const marks = sumMarks(subjects)
   const availableMarks = sumAvailableMarks(subjects)
-  if (subjects.length === 0 || (marks === score && availableMarks === maxScore)) return null
-  if (marks === score && availableMarks < maxScore) {
+  const isScoreEqual = toScore(marks) === score
+  if (subjects.length === 0 || (isScoreEqual && availableMarks === maxScore)) return null
+  if (isScoreEqual && availableMarks < maxScore) {
     const missingMarks = formatCount(maxScore - availableMarks, 'mark')
     return `The answers below leave out ${missingMarks}. Add your unattempted questions, or correct the maximum.`
   }
   return `Your answers total ${formatMarks(marks)} of ${availableMarks}, which differs from this score. Edit the test if that is a mistake.`
+}
+
+function toScore(marks: number): number {
+  return Math.max(0, marks)
 }

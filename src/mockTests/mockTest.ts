@@ -43,21 +43,16 @@ export function sumMarks(results: SubjectResult[]): number {
 export function sumAvailableMarks(results: SubjectResult[]): number {
   const questionCount = sumBy(
     results,
-    ({ correct, incorrect, unattempted }) => correct + incorrect + unattempted,
+    ({ correct, incorrect, unattempted }) => correct + incorrect + (unattempted ?? 0),
   )
   return questionCount * MARKS_PER_CORRECT_ANSWER
-}
-
-/** A blank count is stored as 0, so a 0 in answers that fall short of the maximum is a blank. */
-export function lacksUnattemptedCount(test: MockTest, result: SubjectResult): boolean {
-  return result.unattempted === 0 && sumAvailableMarks(test.subjects) < test.maxScore
 }
 
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
   return {
     incorrect: sumBy(results, (result) => result.incorrect) * LOST_MARKS_PER_QUESTION.incorrect,
     unattempted:
-      sumBy(results, (result) => result.unattempted) * LOST_MARKS_PER_QUESTION.unattempted,
+      sumBy(results, (result) => result.unattempted ?? 0) * LOST_MARKS_PER_QUESTION.unattempted,
   }
 }
 

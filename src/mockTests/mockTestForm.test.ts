@@ -51,12 +51,12 @@ it('keeps Biology combined after a test without Biology', () => {
 })
 
 it.each([
-  [140, '0'],
-  [720, ''],
-])('reopens 0 unattempted of 35 questions out of %i as %j', (maxScore, expectedText) => {
-  const subjects = [{ subjectId: 'physics', correct: 30, incorrect: 5, unattempted: 0 }]
+  [0, '0'],
+  [null, ''],
+])('reopens an unattempted count of %j as %j', (unattempted, expectedText) => {
+  const subjects = [{ subjectId: 'physics', correct: 30, incorrect: 5, unattempted }]
 
-  const { answerCounts } = toMockTestValues(createMockTest({ subjects, score: 115, maxScore }))
+  const { answerCounts } = toMockTestValues(createMockTest({ subjects, score: 115 }))
 
   expect(answerCounts.physics.unattempted).toBe(expectedText)
 })

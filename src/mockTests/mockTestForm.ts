@@ -12,7 +12,6 @@ import { parseInteger } from '../text/parseNumber'
 import type { LocalDate } from '../time/localDate'
 import { answerCountsSchema, toAnswerCountValues, toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
-import { lacksUnattemptedCount } from './mockTest'
 import type { MockTest, MockTestInput } from './mockTest'
 import {
   formatPercentile,
@@ -82,17 +81,13 @@ export function createMockTestValues(
 }
 
 export function toMockTestValues(test: MockTest): MockTestValues {
-  const answerCounts = toAnswerCountValues(test.subjects)
-  for (const result of test.subjects) {
-    if (lacksUnattemptedCount(test, result)) answerCounts[result.subjectId].unattempted = ''
-  }
   return {
     name: test.name,
     takenOn: test.takenOn,
     score: String(test.score),
     maxScore: String(test.maxScore),
     percentile: test.percentile === null ? '' : formatPercentile(test.percentile),
-    answerCounts,
+    answerCounts: toAnswerCountValues(test.subjects),
     weakChapterIds: test.weakChapterIds,
     upcomingTestId: test.upcomingTestId,
   }

@@ -75,7 +75,7 @@ it('reaches the oldest test of a long list', async () => {
 })
 
 it('does not report blank unattempted counts as 0', async () => {
-  const subjects = [{ subjectId: 'physics', correct: 22, incorrect: 14, unattempted: 0 }]
+  const subjects = [{ subjectId: 'physics', correct: 22, incorrect: 14, unattempted: null }]
   await renderMockTests((device) => addMockTest(device, { name: 'Full test 1', subjects }))
 
   await pressButton(/^Full test 1/)

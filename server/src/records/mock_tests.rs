@@ -43,8 +43,10 @@ struct SubjectResult {
     correct: i32,
     #[garde(custom(check_range(0..=MAX_QUESTION_COUNT)))]
     incorrect: i32,
-    #[garde(custom(check_range(0..=MAX_QUESTION_COUNT)))]
-    unattempted: i32,
+    /// Null when the student left the count blank.
+    #[garde(inner(custom(check_range(0..=MAX_QUESTION_COUNT))))]
+    #[schema(required)]
+    unattempted: Option<i32>,
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]

@@ -94,6 +94,13 @@ async fn rejects_numbers_beyond_their_limits() {
 }
 
 #[tokio::test]
+async fn accepts_a_null_unattempted_count() {
+    let record = build_with_field("mock_test", "/data/subjects/0/unattempted", Value::Null);
+
+    assert_all_accepted(&[record]).await;
+}
+
+#[tokio::test]
 async fn accepts_lengths_at_their_limits() {
     assert_all_accepted(&build_boundary_lengths(0)).await;
 }

@@ -72,7 +72,7 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
       </GlassCard>
       {mismatch && <Callout icon="information-circle-outline" message={mismatch} />}
       {test.subjects.length > 0 ? (
-        <SubjectBreakdown test={test} />
+        <SubjectBreakdown results={test.subjects} />
       ) : (
         <EmptyState
           illustration="tasks"
