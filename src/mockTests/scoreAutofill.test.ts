@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { toAnswerCountValues } from './answerCounts'
-import { getEnteredValues, resolveScoreValues } from './scoreAutofill'
+import { resolveScoreValues, toEnteredValues } from './scoreAutofill'
 
 describe('with answers that total 46 of 120', () => {
   const answerCounts = toAnswerCountValues([
@@ -14,14 +14,14 @@ describe('with answers that total 46 of 120', () => {
     ['keeps another score out of 720', '480', '', { score: '480', maxScore: '720' }],
     ['keeps an entered maximum', '', '180', { score: '46', maxScore: '180' }],
   ])('resolveScoreValues %s', (_, score, maxScore, expectedValues) => {
-    expect(resolveScoreValues({ score, maxScore }, answerCounts)).toEqual(expectedValues)
+    const entered = { score, maxScore, impliedMaxScore: '720' }
+
+    expect(resolveScoreValues(entered, answerCounts)).toEqual(expectedValues)
   })
 
-  it.each([
-    ['46', '120', { score: '', maxScore: '' }],
-    ['50', '120', { score: '50', maxScore: '120' }],
-    ['46', '720', { score: '', maxScore: '720' }],
-  ])('getEnteredValues reads a saved %s of %s as %j', (score, maxScore, expectedValues) => {
-    expect(getEnteredValues({ score, maxScore, answerCounts })).toEqual(expectedValues)
+  it('keeps a saved score and its maximum', () => {
+    const saved = { score: '500', maxScore: '720' }
+
+    expect(resolveScoreValues(toEnteredValues(saved), answerCounts)).toEqual(saved)
   })
 })

@@ -6,22 +6,25 @@ import type { MockTestValues } from './mockTestForm'
 
 export type ScoreValues = Pick<MockTestValues, 'score' | 'maxScore'>
 
-/** `entered` holds what the student entered. Its blanks are filled from `answerCounts`. */
+/** What the student entered. A blank value follows the answer counts. */
+export interface EnteredValues extends ScoreValues {
+  /** The maximum that was on screen when `score` was typed. */
+  impliedMaxScore: string
+}
+
 export function resolveScoreValues(
-  entered: ScoreValues,
+  entered: EnteredValues,
   answerCounts: AnswerCountValues,
 ): ScoreValues {
   const derived = deriveScoreValues(answerCounts)
   const score = entered.score || derived.score
-  const maxScore = score === derived.score ? derived.maxScore : DEFAULT_MAX_SCORE_TEXT
+  const maxScore = score === derived.score ? derived.maxScore : entered.impliedMaxScore
   return { score, maxScore: entered.maxScore || maxScore }
 }
 
-/** A value that a form opens with counts as entered unless its answer counts produce it. */
-export function getEnteredValues({ score, maxScore, answerCounts }: MockTestValues): ScoreValues {
-  const enteredScore = score === deriveScoreValues(answerCounts).score ? '' : score
-  const resolved = resolveScoreValues({ score: enteredScore, maxScore: '' }, answerCounts)
-  return { score: enteredScore, maxScore: maxScore === resolved.maxScore ? '' : maxScore }
+/** A saved or accepted score counts as entered, and so does its maximum. */
+export function toEnteredValues({ score, maxScore }: ScoreValues): EnteredValues {
+  return { score, maxScore: score === '' ? '' : maxScore, impliedMaxScore: maxScore }
 }
 
 function deriveScoreValues(answerCounts: AnswerCountValues): ScoreValues {

@@ -2,9 +2,8 @@ import { useEffect, useRef } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
 
-import { DEFAULT_MAX_SCORE_TEXT } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
-import { getEnteredValues, resolveScoreValues } from './scoreAutofill'
+import { resolveScoreValues, toEnteredValues } from './scoreAutofill'
 import type { ScoreValues } from './scoreAutofill'
 
 interface ScoreAutofill {
@@ -16,7 +15,7 @@ interface ScoreAutofill {
 /** Fills the score fields when an answer count changes, and never replaces an entered value. */
 export function useScoreAutofill(form: UseFormReturn<MockTestValues>): ScoreAutofill {
   const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
-  const enteredRef = useRef(getEnteredValues(form.getValues()))
+  const enteredRef = useRef(toEnteredValues(form.getValues()))
 
   useEffect(() => {
     setScoreValues(form, resolveScoreValues(enteredRef.current, answerCounts))
@@ -25,17 +24,14 @@ export function useScoreAutofill(form: UseFormReturn<MockTestValues>): ScoreAuto
   return {
     enterScore(score) {
       enteredRef.current.score = score
-      // A score typed beside a filled-in maximum is out of that maximum.
-      const maxScore = form.getValues('maxScore')
-      if (score !== '' && maxScore !== DEFAULT_MAX_SCORE_TEXT)
-        enteredRef.current.maxScore = maxScore
+      enteredRef.current.impliedMaxScore = form.getValues('maxScore')
     },
     enterMaxScore(maxScore) {
       enteredRef.current.maxScore = maxScore
     },
     enterValues(values) {
       setScoreValues(form, values)
-      enteredRef.current = getEnteredValues(form.getValues())
+      enteredRef.current = toEnteredValues(values)
     },
   }
 }

@@ -13,16 +13,13 @@ beforeEach(async () => {
   await renderComponent(
     <MockTestSheet
       title="Add mock test"
-      initialValues={{
-        ...createMockTestValues('2027-01-09', []),
-        name: 'Full test 1',
-        score: '480',
-      }}
+      initialValues={{ ...createMockTestValues('2027-01-09', []), name: 'Full test 1' }}
       today="2027-01-09"
       onSave={onSave}
       onClose={noop}
     />,
   )
+  await typeText('Total score', '480')
 })
 
 it.each([
@@ -104,6 +101,15 @@ describe('counts typed while the score is blank', () => {
     expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('180')
   })
 
+  it('raise the maximum again after the score is erased digit by digit', async () => {
+    await typeText('Total score', '12')
+    await typeText('Total score', '')
+
+    await typeText('Physics unattempted', '10')
+
+    expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('200')
+  })
+
   it('leave the score free to be cleared and retyped', async () => {
     await typeText('Total score', '')
 
@@ -142,7 +148,7 @@ it('saves Biology as one section', async () => {
 
   await pressButton('Save test')
 
-  const subjects = [{ subjectId: 'biology', correct: 70, incorrect: 0, unattempted: 0 }]
+  const subjects = [{ subjectId: 'biology', correct: 70, incorrect: 0, unattempted: null }]
   expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ subjects }))
 })
 
