@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup'
+import { useState } from 'react'
 import type { ReactNode } from 'react'
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 
@@ -57,15 +58,13 @@ export function TaskSheet({
   const [dueOn, dueTime] = useWatch({ control: form.control, name: ['dueOn', 'dueTime'] })
   const dueAt = getDueTimestamp({ dueOn, dueTime }, dayStartTime)
   const topic = task && findTopic(task.topicId)
-
-  function getNextDate(time: LocalTime | null): LocalDate {
-    const todayAt = getDueTimestamp({ dueOn: today, dueTime: time }, dayStartTime)
-    return todayAt !== null && todayAt <= now ? addDays(today, 1) : today
-  }
+  const [isDatePicked, setIsDatePicked] = useState(task !== undefined)
 
   // As with an alarm, a new task is due when its time next comes, unless a date has been picked.
   function updateDueDate(time: LocalTime | null): void {
-    if (!task && dueOn === getNextDate(dueTime)) form.setValue('dueOn', getNextDate(time))
+    if (isDatePicked) return
+    const todayAt = getDueTimestamp({ dueOn: today, dueTime: time }, dayStartTime)
+    form.setValue('dueOn', todayAt !== null && todayAt <= now ? addDays(today, 1) : today)
   }
 
   return (
@@ -102,6 +101,7 @@ export function TaskSheet({
         mode="date"
         optional={{ placeholder: 'No date', initialValue: today }}
         formatValue={(date) => formatRelativeDate(date, today)}
+        onValueChange={() => setIsDatePicked(true)}
       />
       <PickerField
         form={form}

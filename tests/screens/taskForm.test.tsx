@@ -95,7 +95,7 @@ describe('a time that has passed today', () => {
     expect(screen.getByText('Tomorrow')).toBeOnTheScreen()
   })
 
-  it('is back on today once it is changed to a later one', async () => {
+  it('is back on today once it is cleared', async () => {
     await pickDateTime('Due time', '2027-01-09T08:00')
 
     await fireEvent(
@@ -105,6 +105,15 @@ describe('a time that has passed today', () => {
     )
 
     expect(screen.getByText('Today')).toBeOnTheScreen()
+  })
+
+  it('keeps a picked tomorrow when a passed time is cleared', async () => {
+    await pickDateTime('Due date', '2027-01-10T12:00')
+    await pickDateTime('Due time', '2027-01-09T08:00')
+
+    await pressButton('Clear Due time')
+
+    expect(screen.getByText('Tomorrow')).toBeOnTheScreen()
   })
 
   it('leaves a picked date alone', async () => {
