@@ -30,6 +30,11 @@ describe('describePace', () => {
     ],
     ['an exam next year', { examDate: '2028-05-07' }, 'Aim for 9.2 topics a week'],
     ['a whole daily rate', { completedCount: 446 }, 'Aim for 2 topics a day'],
+    [
+      '80 topics in 100 days',
+      { completedCount: 472, examDate: '2027-06-18' },
+      'Aim for 5.6 topics a week',
+    ],
     ['the last topic', { completedCount: 551 }, 'Just 1 topic to go'],
     ['3 topics in 4 days', { completedCount: 549, examDate: '2027-01-13' }, 'Just 3 topics to go'],
     ['everything completed', { completedCount: 552 }, 'Syllabus done, now revise'],
@@ -66,6 +71,12 @@ describe('describeProjection', () => {
     expect(describeProjection(pace, createPlanInput({}))).toMatch(
       /you finish by\s19\sMay, after the exam\./,
     )
+  })
+
+  it('gives no finish date that is years after the exam', () => {
+    const pace = createPace({ completedCount: 1, completedOn: '2027-01-03' })
+
+    expect(describeProjection(pace, createPlanInput({}))).toMatch(/topics will be left on exam day/)
   })
 
   it('does not repeat the finish date of a student on pace', () => {

@@ -1,9 +1,15 @@
+import { round } from 'es-toolkit'
+
 import { formatCount } from '../text/formatNumber'
 import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatShortDate } from '../time/formatDate'
+import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import type { LearningPace, Pace } from './pace'
 import type { PlanInput } from './planInput'
+
+// A finish date further past the exam than this tells the student nothing.
+const MAX_PROJECTION_DAYS = 180
 
 /** The projected finish date, or `null` when it is unknown or misses the target. */
 function getOnPaceFinishDate({ projectedFinishDate, targetDate }: LearningPace): LocalDate | null {
@@ -43,6 +49,9 @@ export function describeProjection(
 ): string | null {
   const finishDate = pace.projectedFinishDate
   if (finishDate === null || getOnPaceFinishDate(pace)) return null
+  if (countDaysBetween(examDate, finishDate) > MAX_PROJECTION_DAYS) {
+    return 'At your recent pace, topics will be left on exam day. Each extra one you finish counts.'
+  }
   const suffix = finishDate > examDate ? ', after the exam' : ''
   return `At your recent pace you finish ${describeDeadline(finishDate, today)}${suffix}. Each extra topic brings that closer.`
 }
@@ -62,7 +71,9 @@ export function getRatePeriod(pace: LearningPace): { name: 'day' | 'week'; dayCo
 
 /** The topics needed in each period of `getRatePeriod`, rounded up to one decimal. */
 export function getRequiredRate(pace: LearningPace): number {
-  return Math.ceil(pace.requiredTopicsPerDay * getRatePeriod(pace).dayCount * 10) / 10
+  // Removes the floating-point error that would round 5.6 up to 5.7.
+  const tenths = round(pace.requiredTopicsPerDay * getRatePeriod(pace).dayCount * 10, 6)
+  return Math.ceil(tenths) / 10
 }
 
 function describeTarget(pace: LearningPace): string {
