@@ -73,7 +73,7 @@ export function listPendingTests(
 }
 
 /** A result entered with "Add test" has no `upcomingTestId`, so its date and name identify it. */
-function isResultOf(result: MockTestDetails, test: UpcomingTest): boolean {
+export function isResultOf(result: MockTestDetails, test: UpcomingTest): boolean {
   if (result.upcomingTestId !== null) return result.upcomingTestId === test.id
   if (result.name.toLowerCase() !== test.name.toLowerCase()) return false
   const delayDays = countDaysBetween(test.scheduledOn, result.takenOn)

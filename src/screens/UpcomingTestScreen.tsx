@@ -4,15 +4,11 @@ import type { ReactNode } from 'react'
 import { ChapterReadiness } from '../examPlan/ChapterReadiness'
 import { ReadinessCard } from '../examPlan/ReadinessCard'
 import { getDefaultTestDate } from '../examPlan/upcomingTestForm'
+import { isResultOf } from '../examPlan/upcomingTests'
 import { TestActions } from '../mockTests/TestActions'
 import { useAccount, useAccountState } from '../state/hooks'
 import { deleteUpcomingTest } from '../state/mockTestActions'
-import {
-  selectMockTests,
-  selectPendingTests,
-  selectProgress,
-  selectToday,
-} from '../state/selectors'
+import { selectMockTests, selectProgress, selectToday } from '../state/selectors'
 import { findChapters } from '../syllabus/syllabus'
 import { formatDate } from '../time/formatDate'
 import { Button } from '../ui/Button'
@@ -35,9 +31,9 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
   const router = useRouter()
   const today = useAccountState(selectToday)
   const progressByTopicId = useAccountState(selectProgress)
-  const test = useAccountState(selectPendingTests).find(({ id }) => id === testId)
+  const test = useAccountState((state) => state.upcomingTests).find(({ id }) => id === testId)
   const result = useAccountState(selectMockTests).find(
-    ({ upcomingTestId }) => upcomingTestId === testId,
+    (candidate) => test && isResultOf(candidate, test),
   )
   const [openEditor, setOpenEditor] = useState<'test' | 'reschedule' | 'score' | null>(null)
   if (result) return <MockTestReport testId={result.id} />

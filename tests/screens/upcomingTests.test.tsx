@@ -179,7 +179,7 @@ describe('a test whose date has passed', () => {
     expect(screen.queryByText(/ready/)).not.toBeOnTheScreen()
   })
 
-  it('gives way to its result', async () => {
+  it('is replaced by its result', async () => {
     await pressButton('Add score')
     await typeText('Total score', '512')
 
