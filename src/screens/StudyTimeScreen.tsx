@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit'
 import { useState } from 'react'
 import type { ReactNode } from 'react'
 
-import { useAccount, useAccountState } from '../state/hooks'
+import { useAccountState } from '../state/hooks'
 import { useStudySessions } from '../state/queryHooks'
 import {
   selectMinutesToday,
@@ -11,12 +11,11 @@ import {
   selectTimer,
   selectToday,
 } from '../state/selectors'
-import { describeGoalRemainder } from '../study/goalRemainder'
 import { sumMinutes } from '../study/studySession'
 import type { StudySession } from '../study/studySession'
 import { StudySessionList } from '../study/StudySessionList'
 import { getStudyTitle } from '../study/studyTitle'
-import { listTimerSessions } from '../study/timerSessions'
+import { getGoalProgress } from '../study/timerProgress'
 import { formatCompactDuration, formatDuration } from '../text/duration'
 import { formatRelativeDate } from '../time/formatDate'
 import { EmptyState } from '../ui/EmptyState'
@@ -32,7 +31,6 @@ import { useRouter } from './useRouter'
 const DATES_PER_PAGE = 30
 
 export function StudyTimeScreen(): ReactNode {
-  const { clock } = useAccount().services
   const router = useRouter()
   const today = useAccountState(selectToday)
   const minutesToday = useAccountState(selectMinutesToday)
@@ -48,11 +46,6 @@ export function StudyTimeScreen(): ReactNode {
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
 
   const remainingMinutes = dailyGoalMin - minutesToday
-
-  function getTimerMinutesToday(): number {
-    const timerSessions = timer ? listTimerSessions(timer, { now: clock.now(), dayStartTime }) : []
-    return sumMinutes(timerSessions.filter(({ recordedOn }) => recordedOn === today))
-  }
 
   return (
     <ListScreen
@@ -89,10 +82,9 @@ export function StudyTimeScreen(): ReactNode {
       </GlassCard>
       <StudyTimerPanel
         topicId={timer?.topicId ?? null}
-        target={{
-          getRatio: () => getTimerMinutesToday() / Math.max(1, remainingMinutes),
-          getLabel: () => describeGoalRemainder(remainingMinutes - getTimerMinutesToday()),
-        }}
+        getProgress={(runningTimer, now) =>
+          getGoalProgress(runningTimer, now, { remainingMinutes, dayStartTime })
+        }
       />
       {sessions?.length === 0 && (
         <EmptyState

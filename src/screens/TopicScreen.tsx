@@ -7,6 +7,7 @@ import { useAccount, useAccountState } from '../state/hooks'
 import { completeRevisions } from '../state/revisionActions'
 import { selectIntervals, selectToday } from '../state/selectors'
 import { setTopicCompleted } from '../state/topicActions'
+import { getEstimateProgress } from '../study/timerProgress'
 import { KeywordList } from '../syllabus/KeywordList'
 import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
 import { getChapter, getTopic } from '../syllabus/syllabus'
@@ -51,10 +52,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>): ReactNode {
       </Row>
       <StudyTimerPanel
         topicId={topic.id}
-        target={{
-          getRatio: (elapsedMinutes) => elapsedMinutes / topic.estMinutes,
-          getLabel: () => `of about ${topic.estMinutes} min`,
-        }}
+        getProgress={(timer, now) => getEstimateProgress(timer, now, topic.estMinutes)}
       />
       <GlassCard>
         <AppText role="heading" variant="label" color="textSecondary">

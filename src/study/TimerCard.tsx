@@ -26,7 +26,7 @@ export function TimerCard({
   topicId,
   timer,
   clock,
-  target,
+  getProgress,
   onStart,
   onSetPaused,
   onStop,
@@ -38,7 +38,7 @@ export function TimerCard({
     <GlassCard style={styles.card}>
       {topicTimer ? (
         <>
-          <TimerDial timer={topicTimer} clock={clock} target={target} />
+          <TimerDial timer={topicTimer} clock={clock} getProgress={getProgress} />
           <Columns>
             <Button
               variant="tonal"

@@ -34,7 +34,7 @@ it('stays visible on another tab', async () => {
 })
 
 it('says on Home that the running time is not counted yet', () => {
-  expect(getButton(/^Studied today, 0 min.*plus timer$/)).toBeOnTheScreen()
+  expect(getButton(/^Studied today, 0 min.*Timer not added yet$/)).toBeOnTheScreen()
 })
 
 it('counts down to the daily goal on its dial', async () => {
@@ -45,17 +45,23 @@ it('counts down to the daily goal on its dial', async () => {
   expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
 })
 
-it('counts only the time after midnight towards the goal of the new day', async () => {
-  await pressButton('Pause timer')
-  await resumeApp(services, '2027-01-09', '23:00')
-  await pressButton('Resume timer')
-  await resumeApp(services, '2027-01-10', '00:25')
+describe('the goal of a day that began while the timer ran', () => {
+  beforeEach(async () => {
+    await pressButton('Pause timer')
+    await resumeApp(services, '2027-01-09', '23:00')
+    await pressButton('Resume timer')
+    await resumeApp(services, '2027-01-10', '00:25')
+    await pressButton(/^Studied today/)
+  })
 
-  await pressButton(/^Studied today/)
+  it('falls only by the time after midnight', () => {
+    expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
+  })
 
-  expect(screen.getByText('5 h 35 m to goal')).toBeOnTheScreen()
-  expect(screen.getByRole('progressbar', { name: /^Timer/ })).toHaveAccessibilityValue({
-    text: '7%',
+  it('fills the ring only with the time after midnight', () => {
+    expect(screen.getByRole('progressbar', { name: /^Timer/ })).toHaveAccessibilityValue({
+      text: '7%',
+    })
   })
 })
 

@@ -27,18 +27,16 @@ export function DailyStats(): ReactNode {
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
-  const goal = formatCompactDuration(dailyGoalMin)
-  const timerCaption = isNarrow ? `of ${goal}, plus timer` : 'Plus your timer'
 
   return (
     <Columns>
       <StatCard
         label="Studied today"
         value={formatCompactDuration(minutesToday)}
-        unit={`of ${goal}`}
+        unit={`of ${formatCompactDuration(dailyGoalMin)}`}
         isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
-        caption={timer ? timerCaption : describeGoalRemainder(dailyGoalMin - minutesToday)}
+        caption={timer ? 'Timer not added yet' : describeGoalRemainder(dailyGoalMin - minutesToday)}
         action={
           !timer && (
             <IconButton

@@ -8,11 +8,11 @@ import { TimerCard } from '../../study/TimerCard'
 import type { TimerDialProps } from '../../study/TimerDial'
 import { StudySessionEditor } from './StudySessionEditor'
 
-interface StudyTimerPanelProps extends Pick<TimerDialProps, 'target'> {
+interface StudyTimerPanelProps extends Pick<TimerDialProps, 'getProgress'> {
   topicId: string | null
 }
 
-export function StudyTimerPanel({ topicId, target }: StudyTimerPanelProps): ReactNode {
+export function StudyTimerPanel({ topicId, getProgress }: StudyTimerPanelProps): ReactNode {
   const account = useAccount()
   const timer = useAccountState(selectTimer)
   const [isLogging, setIsLogging] = useState(false)
@@ -22,7 +22,7 @@ export function StudyTimerPanel({ topicId, target }: StudyTimerPanelProps): Reac
         topicId={topicId}
         timer={timer}
         clock={account.services.clock}
-        target={target}
+        getProgress={getProgress}
         onStart={() => startTimer(account, topicId)}
         onSetPaused={(isPaused) => setTimerPaused(account, isPaused)}
         onStop={() => stopTimer(account)}
