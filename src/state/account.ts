@@ -20,6 +20,7 @@ export interface SnackbarMessage {
   title: string
   detail?: string
   undo?: () => Promise<unknown>
+  openSettings?: () => Promise<void>
 }
 
 export interface AccountState extends ReadModels, OutboxCounts {

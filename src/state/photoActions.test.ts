@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit'
-import { beforeEach, expect, it, vi } from 'vitest'
+import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { addPhotoFromGallery } from '../../tests/support/arrangeAccount'
 import { readPhotos } from '../../tests/support/deviceState'
@@ -39,14 +39,25 @@ it('deletes a photo offline', async () => {
   expect(await readPhotos(device)).toEqual([])
 })
 
-it('explains a denied camera permission', async () => {
-  vi.spyOn(device.services.photoPicker, 'pickPhoto').mockResolvedValue({
-    status: 'permission_denied',
+describe('a denied camera permission', () => {
+  beforeEach(async () => {
+    vi.spyOn(device.services.photoPicker, 'pickPhoto').mockResolvedValue({
+      status: 'permission_denied',
+    })
+    await addPhoto(device.account, IMPULSE.id, 'camera')
   })
 
-  await addPhoto(device.account, IMPULSE.id, 'camera')
+  it('is explained', () => {
+    expect(device.getState().snackbar.title).toBe('Smaran cannot use the camera')
+  })
 
-  expect(device.getState().snackbar.title).toBe('The camera is turned off')
+  it('offers the system settings', async () => {
+    const openSystemSettings = vi.spyOn(device.services.photoPicker, 'openSystemSettings')
+
+    await device.getState().snackbar.openSettings()
+
+    expect(openSystemSettings).toHaveBeenCalledOnce()
+  })
 })
 
 it('explains an unreadable image', async () => {

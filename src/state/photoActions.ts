@@ -26,13 +26,18 @@ async function handlePickResult(
   topicId: string,
   pendingResult: Promise<PhotoPickResult>,
 ): Promise<void> {
-  const { store } = account
+  const { services, store } = account
   try {
     const result = await pendingResult
     if (result.status === 'picked') await storePhoto(account, topicId, result.jpegBase64)
     if (result.status === 'permission_denied') {
-      const detail = 'Allow it for Smaran in your phone’s settings, or choose from your gallery.'
-      store.setState({ snackbar: { title: 'The camera is turned off', detail } })
+      store.setState({
+        snackbar: {
+          title: 'Smaran cannot use the camera',
+          detail: 'Allow it in your phone’s settings.',
+          openSettings: () => services.photoPicker.openSystemSettings(),
+        },
+      })
     }
   } catch (error) {
     console.warn(error)

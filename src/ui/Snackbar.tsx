@@ -13,19 +13,20 @@ import { useTimeout } from './useTimeout'
 const VISIBLE_MS = 7000
 
 interface SnackbarProps {
-  message: { title: string; detail?: string; undo?: () => unknown }
+  message: { title: string; detail?: string; undo?: () => unknown; openSettings?: () => unknown }
   onDismiss(): void
 }
 
 export function Snackbar({ message, onDismiss }: SnackbarProps): ReactNode {
   const { colors, floatingShadow } = useTheme()
-  const { title, detail, undo } = message
+  const { title, detail, undo, openSettings } = message
+  const action = undo ?? openSettings
   useAnnouncement(detail ? `${title}. ${detail}` : title)
   useTimeout(onDismiss, VISIBLE_MS, message)
 
-  function undoAction(): void {
+  function dismissAndRunAction(): void {
     onDismiss()
-    undo?.()
+    action?.()
   }
 
   return (
@@ -42,10 +43,10 @@ export function Snackbar({ message, onDismiss }: SnackbarProps): ReactNode {
         </AppText>
         {detail && <AppText color="onInverseSurface">{detail}</AppText>}
       </View>
-      {undo && (
-        <Touchable onPress={undoAction}>
+      {action && (
+        <Touchable onPress={dismissAndRunAction}>
           <AppText variant="bodyStrong" color="onInverseSurface" isCentered>
-            Undo
+            {undo ? 'Undo' : 'Settings'}
           </AppText>
         </Touchable>
       )}

@@ -149,6 +149,6 @@ describe('photos', () => {
 
     await pressButton('Take photo')
 
-    expect(screen.getByRole('alert', { name: /^The camera is turned off/ })).toBeOnTheScreen()
+    expect(screen.getByRole('alert', { name: /^Smaran cannot use the camera/ })).toBeOnTheScreen()
   })
 })
