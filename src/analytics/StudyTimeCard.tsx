@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 
-import { formatCompactDuration, formatDuration } from '../text/duration'
+import { formatCompactDuration } from '../text/duration'
 import { formatDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
 import { Callout } from '../ui/Callout'
@@ -45,7 +45,7 @@ export function StudyTimeCard({
           label="Study time by day"
           points={points}
           height={130}
-          target={{ value: goalMinutes, label: `Goal ${formatDuration(goalMinutes)}` }}
+          target={{ minutes: goalMinutes, name: 'Goal' }}
           highlightedIndex={days.findIndex(({ date }) => date === today)}
         />
       ) : (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 
-import { formatDuration } from '../text/duration'
 import type { LocalDate } from '../time/localDate'
 import { BarChart } from '../ui/charts/BarChart'
 import { createDurationPoint } from '../ui/charts/chartPoint'
@@ -23,7 +22,7 @@ export function ForecastChart({
     <BarChart
       label="Revision time for the next 7 days"
       points={forecast.map((day) => createDurationPoint(day, today))}
-      target={{ value: limitMinutes, label: `Your limit: ${formatDuration(limitMinutes)}` }}
+      target={{ minutes: limitMinutes, name: 'Limit' }}
       highlightedIndex={0}
       height={height}
     />

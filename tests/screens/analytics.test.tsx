@@ -56,7 +56,7 @@ describe('on the free plan', () => {
     const chart = getChart(/^Study time by day/)
     await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 350, height: 130 } } })
 
-    await fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 275 } })
+    await fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 250 } })
 
     expect(screen.getByText('Yesterday: 2 h')).toBeOnTheScreen()
   })

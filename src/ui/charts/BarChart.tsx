@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { G, Line } from 'react-native-svg'
 
+import { formatCompactDuration } from '../../text/duration'
 import { useTheme } from '../../theme/useTheme'
 import { AxisLabel } from './AxisLabel'
 import { ChartBar } from './ChartBar'
@@ -14,16 +15,19 @@ const BAR_WIDTH_RATIO = 0.68
 // Taller bars are cut off and marked, so that one outlier cannot flatten the target line.
 const MAX_TARGET_MULTIPLE = 4
 const BREAK_MARK_Y = TOP_MARGIN + 13
+// An upper bound for the target's label, which SVG cannot measure before it draws.
+const CHARACTER_WIDTH = 6
 
 interface BarChartProps {
   label: string
   points: ChartPoint[]
   height: number
-  /** Drawn as a dashed line. Its value must be positive. */
-  target: { value: number; label: string }
+  /** Drawn as a dashed line with a label at its end. `minutes` must be positive. */
+  target: { minutes: number; name: string }
   highlightedIndex: number
 }
 
+/** The value of each point is in minutes. */
 export function BarChart({
   label,
   points,
@@ -32,15 +36,19 @@ export function BarChart({
   highlightedIndex,
 }: BarChartProps): ReactNode {
   const { colors } = useTheme()
-  const values = points.map((point) => Math.min(point.value, target.value * MAX_TARGET_MULTIPLE))
+  const values = points.map((point) => Math.min(point.value, target.minutes * MAX_TARGET_MULTIPLE))
   const baselineY = height - AXIS_HEIGHT
-  const scale = (baselineY - TOP_MARGIN) / Math.max(target.value, ...values)
-  const targetY = baselineY - target.value * scale
-  // Taller bars separate the line from its label, which then needs a sample of the line.
-  const legend = Math.max(...values) > target.value ? `- - - ${target.label}` : target.label
+  const scale = (baselineY - TOP_MARGIN) / Math.max(target.minutes, ...values)
+  const targetY = baselineY - target.minutes * scale
+  const targetDuration = formatCompactDuration(target.minutes)
+  const gutterWidth = Math.max(target.name.length + 1, targetDuration.length) * CHARACTER_WIDTH
+
+  function getColumnWidth(width: number): number {
+    return (width - gutterWidth) / points.length
+  }
 
   function renderPlot(width: number, touchedIndex: number | null): ReactNode {
-    const columnWidth = width / points.length
+    const columnWidth = getColumnWidth(width)
     const barWidth = columnWidth * BAR_WIDTH_RATIO
     return (
       <>
@@ -78,15 +86,14 @@ export function BarChart({
         })}
         <Line
           x1={0}
-          x2={width}
+          x2={width - gutterWidth}
           y1={targetY}
           y2={targetY}
           stroke={colors.textSecondary}
           strokeDasharray="3 4"
         />
-        {touchedIndex === null && (
-          <AxisLabel x={width} y={TOP_MARGIN - 6} anchor="end" text={legend} />
-        )}
+        <AxisLabel x={width} y={targetY - 2} anchor="end" text={target.name} />
+        <AxisLabel x={width} y={targetY + 11} anchor="end" text={targetDuration} />
       </>
     )
   }
@@ -96,7 +103,7 @@ export function BarChart({
       label={label}
       points={points}
       height={height}
-      getIndexAt={({ x }, width) => Math.floor((x / width) * points.length)}
+      getIndexAt={({ x }, width) => Math.floor(x / getColumnWidth(width))}
       renderPlot={renderPlot}
     />
   )
