@@ -27,8 +27,23 @@ export async function captureScreen(page: Page, name: string) {
   for (const device of fullLengthDevices) {
     await emulateFullLength(page, device)
     await saveColorSchemes(page, `full/${name}-${device.width}`)
+    if ((await getOverflowHeight(page)) > 0) await saveEnd(page, name, device)
   }
   await emulateDevice(page, DEFAULT_DEVICE)
+}
+
+/** Saves the last screenful of a list that is longer than `MAX_FULL_HEIGHT`. */
+async function saveEnd(page: Page, name: string, device: Device) {
+  await emulateDevice(page, device)
+  const scrollView = await findScrollView(page)
+  await scrollView.evaluate(async (element, renderDelayMs) => {
+    while (element && element.scrollTop + element.clientHeight < element.scrollHeight - 1) {
+      element.scrollTop = element.scrollHeight
+      await new Promise((resolve) => setTimeout(resolve, renderDelayMs))
+    }
+  }, DURATIONS_MS.emphasis)
+  await saveColorSchemes(page, `full/${name}-end-${device.width}`)
+  await scrollView.evaluate((element) => element && (element.scrollTop = 0))
 }
 
 async function emulateDevice(page: Page, { width, height, insets }: Device) {
@@ -55,15 +70,22 @@ async function saveColorSchemes(page: Page, name: string) {
   }
 }
 
-/** The hidden height of the scroll view in the middle of the screen. */
-function getOverflowHeight(page: Page) {
-  return page.evaluate(() => {
+/** The scroll view in the middle of the screen. */
+function findScrollView(page: Page) {
+  return page.evaluateHandle(() => {
     let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2)
     while (element && getComputedStyle(element).overflowY !== 'auto') {
       element = element.parentElement
     }
-    return element ? element.scrollHeight - element.clientHeight : 0
+    return element
   })
+}
+
+async function getOverflowHeight(page: Page) {
+  const scrollView = await findScrollView(page)
+  return scrollView.evaluate((element) =>
+    element ? element.scrollHeight - element.clientHeight : 0,
+  )
 }
 
 function listSmallTargets(page: Page) {
