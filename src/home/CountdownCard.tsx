@@ -68,7 +68,7 @@ export function CountdownCard({
               NEET · {formatRelativeDate(examDate, today)}
             </AppText>
             {dayCount > 0 ? (
-              <Row canWrap style={styles.figure}>
+              <Row align="baseline" canWrap>
                 <AppText variant="display" color="onHero">
                   {dayCount}
                 </AppText>
@@ -112,5 +112,4 @@ export function CountdownCard({
 const styles = StyleSheet.create({
   cardWithChip: { gap: SPACING.xs, paddingBottom: SPACING.md },
   countdown: { flex: 1, gap: SPACING.xs },
-  figure: { alignItems: 'baseline' },
 })

@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, useState } from 'react'
+import { use, useRef, useState } from 'react'
 import type { ComponentRef, ReactNode } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
@@ -18,12 +18,16 @@ interface WeakChaptersFieldProps {
 export function WeakChaptersField({ form, testChapterIds }: WeakChaptersFieldProps): ReactNode {
   const formScroller = use(FormScrollerContext)
   const viewRef = useRef<ComponentRef<typeof View>>(null)
+  const hasScrolledRef = useRef(false)
   const [hasInitialChapters] = useState(form.getValues('weakChapterIds').length > 0)
   const [isAdding, setIsAdding] = useState(false)
 
-  useEffect(() => {
-    if (isAdding && viewRef.current) void formScroller?.scrollToView(viewRef.current)
-  }, [formScroller, isAdding])
+  // The scroll view is too short to reach the picker until the picker has been laid out.
+  function scrollOnFirstLayout(): void {
+    if (!isAdding || hasScrolledRef.current || !viewRef.current) return
+    hasScrolledRef.current = true
+    void formScroller?.scrollToView(viewRef.current)
+  }
 
   if (!hasInitialChapters && !isAdding) {
     return (
@@ -37,7 +41,7 @@ export function WeakChaptersField({ form, testChapterIds }: WeakChaptersFieldPro
     )
   }
   return (
-    <View ref={viewRef} style={styles.field}>
+    <View ref={viewRef} onLayout={scrollOnFirstLayout} style={styles.field}>
       <ChaptersField
         form={form}
         name="weakChapterIds"

@@ -44,10 +44,10 @@ export function PhotoGrid({
               {backupLabel && (
                 <AppText
                   variant="caption"
-                  color="onInverseSurface"
+                  color="onHero"
                   isCentered
                   maxFontSizeMultiplier={1.4}
-                  style={[styles.label, { backgroundColor: colors.inverseSurface }]}
+                  style={[styles.label, { backgroundColor: colors.heroEnd }]}
                 >
                   {backupLabel}
                 </AppText>

@@ -8,6 +8,7 @@ import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatTime } from '../time/formatDate'
 import { addDays, toLocalTime } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
+import { AppText } from '../ui/AppText'
 import { Checkbox } from '../ui/Checkbox'
 import { DotLabel } from '../ui/DotLabel'
 import { IconButton } from '../ui/IconButton'
@@ -39,7 +40,18 @@ export const TaskRow = memo(function TaskRow({
   const isDone = task.status === 'done'
   const isUrgent = !isDone && task.priority === 'high'
   const topic = findTopic(task.topicId)
+  const delay = isDone ? null : describeTaskDelay(task, today)
   const detail = describeTask(task, today)
+  const label = delay ? (
+    <>
+      <AppText variant="detail" color="danger">
+        {delay}
+      </AppText>
+      {detail && ` · ${detail}`}
+    </>
+  ) : (
+    detail
+  )
   const toggleAction: SwipeAction = {
     label: isDone ? 'Reopen' : 'Complete',
     icon: isDone ? 'arrow-undo-outline' : 'checkmark',
@@ -60,11 +72,9 @@ export const TaskRow = memo(function TaskRow({
         titleColor={isDone ? 'textSecondary' : 'text'}
         isStruckThrough={isDone}
         detail={
-          (detail !== '' || isUrgent) && (
+          (label !== '' || isUrgent) && (
             <Row canWrap>
-              {detail !== '' && (
-                <DotLabel variant="detail" tone={topic?.subjectId} label={detail} />
-              )}
+              {label !== '' && <DotLabel variant="detail" tone={topic?.subjectId} label={label} />}
               {isUrgent && <Pill tone="danger" label="High" />}
             </Row>
           )
@@ -107,19 +117,16 @@ function describeTask(
 
   const topicTitle = findTopic(topicId)?.title
   return joinDetails([
-    describeDueTime({ dueOn, dueTime }, today),
+    dueTime && dueOn !== null && dueOn >= today && formatTime(dueTime),
     estimate,
     priority === 'low' && 'Low priority',
     topicTitle && !title.includes(topicTitle) && topicTitle,
   ])
 }
 
-function describeDueTime(
-  { dueOn, dueTime }: Pick<Task, 'dueOn' | 'dueTime'>,
-  today: LocalDate,
-): string | null {
-  const time = dueTime && formatTime(dueTime)
-  if (dueOn === null || dueOn >= today) return time
+function describeTaskDelay({ dueOn, dueTime }: Task, today: LocalDate): string | null {
+  if (dueOn === null || dueOn >= today) return null
   // A task from last night may be only minutes late.
-  return time && dueOn === addDays(today, -1) ? `Was due at ${time}` : describeDelay(dueOn, today)
+  if (dueTime && dueOn === addDays(today, -1)) return `Was due at ${formatTime(dueTime)}`
+  return describeDelay(dueOn, today)
 }

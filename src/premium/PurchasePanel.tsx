@@ -58,6 +58,7 @@ interface PurchasePanelProps {
   hasUnverifiedPurchase: boolean
   onBuy(): Promise<PurchaseOutcome>
   onRestore(): Promise<PurchaseOutcome>
+  onClose(): void
 }
 
 export function PurchasePanel({
@@ -66,6 +67,7 @@ export function PurchasePanel({
   hasUnverifiedPurchase,
   onBuy,
   onRestore,
+  onClose,
 }: PurchasePanelProps): ReactNode {
   const [offer, setOffer] = useState<Offer | 'loading' | null>('loading')
   const [activeRequest, runTask] = useExclusiveTask<'buy' | 'restore'>()
@@ -86,7 +88,14 @@ export function PurchasePanel({
 
   const isIdle = activeRequest === null
   const mayBeCharged = outcome === 'invalid'
-  if (hasUnverifiedPurchase && isIdle) return <Callout isAnnounced {...NOTICES.unverified} />
+  if (hasUnverifiedPurchase && isIdle) {
+    return (
+      <>
+        <Callout isAnnounced {...NOTICES.unverified} />
+        <Button label="Continue" onPress={onClose} />
+      </>
+    )
+  }
   if (!isOnline) return <Callout isAnnounced {...NOTICES.offline} />
   if (offer === 'loading') return <Button label="Getting the price" isBusy />
   if (offer === null) return <Callout isAnnounced {...NOTICES.unavailable} />

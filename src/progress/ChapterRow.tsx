@@ -58,5 +58,5 @@ export const ChapterRow = memo(function ChapterRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-  content: { flex: 1, gap: SPACING.xs },
+  content: { flex: 1, gap: 6 },
 })

@@ -15,7 +15,7 @@ export function ErrorScreen({ title, children, onRetry }: ErrorScreenProps): Rea
     <StatusScreen
       illustration="warning"
       title={title}
-      message="Nothing has been deleted. If trying again does not help, restart your phone."
+      message="Nothing has been deleted. If trying again does not help, close Smaran and open it again."
       action={
         <>
           <Button icon="refresh" label="Retry" onPress={onRetry} />

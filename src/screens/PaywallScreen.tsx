@@ -50,6 +50,7 @@ export function PaywallScreen(): ReactNode {
           hasUnverifiedPurchase={unverifiedReceipt !== null}
           onBuy={() => buyPremium(account)}
           onRestore={() => restorePremium(account)}
+          onClose={router.goBack}
         />
       )}
       <Row gap="lg" justify="center">

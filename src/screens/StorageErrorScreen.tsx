@@ -20,10 +20,10 @@ export function StorageErrorScreen(): ReactNode {
       {isConfirming && (
         <ModalLayer onRequestClose={closeConfirmation}>
           <ConfirmPanel
-            title="Replace this phone’s copy?"
-            message="Try this only if restarting did not help. Anything that is not in your backup is lost."
-            cancelLabel="Keep it"
-            confirmLabel="Replace"
+            title="Start again from your backup?"
+            message="Try restarting your phone first. Anything on this phone that is not in your backup will be lost."
+            cancelLabel="Cancel"
+            confirmLabel="Start again"
             controller={{ isClosing: false, close: closeConfirmation }}
             onConfirm={() => replaceLocalDatabase(app)}
           />

@@ -44,7 +44,7 @@ export function TimerCapSheet({
       onSave={onSave}
       onClose={onClose}
     >
-      <Button variant="danger" size="small" label="Discard this timer" onPress={onDiscard} />
+      <Button variant="danger" label="Discard this timer" onPress={onDiscard} />
     </DurationSheet>
   )
 }

@@ -19,7 +19,7 @@ describe('a duration field for the daily goal', () => {
     ['20 h', 'Enter between 30 min and 16 h.'],
     ['45:00', '45:00 means 45 h. Enter between 30 min and 16 h.'],
     ['6-8 hours', 'Enter a time like 45 min or 1 h 30 min.'],
-    ['', 'Enter a time like 45 min or 1 h 30 min.'],
+    ['', 'Enter between 30 and 960 minutes.'],
   ])('refuses %j with its cause', async (text, message) => {
     await expect(schema.validate(text)).rejects.toMatchObject({ message })
   })

@@ -58,11 +58,11 @@ function getDurationError(text: string, { min, max }: NumberLimits): string | nu
   if (isWithinLimits(minutes)) return null
   if (isAmbiguousDuration(text)) return 'That can be read in two ways. Type it like 1 h 30 min.'
 
-  const isUnreadable = Number.isNaN(minutes)
+  const isUnreadable = text !== '' && Number.isNaN(minutes)
   const message = isUnreadable ? 'Enter whole minutes.' : `Enter between ${min} and ${max} minutes.`
   if (isWithinLimits(parseDuration(`${text} h`))) return `${message} For hours, type ${text} h.`
   if (isUnreadable) return 'Enter a time like 45 min or 1 h 30 min.'
-  if (isTypedInMinutes(text)) return message
+  if (text === '' || isTypedInMinutes(text)) return message
 
   const hoursMessage = `Enter between ${formatDuration(min)} and ${formatDuration(max)}.`
   if (!text.includes(':')) return hoursMessage

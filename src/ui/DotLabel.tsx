@@ -10,7 +10,7 @@ import { Row } from './Row'
 const DOT_SIZE = 8
 
 interface DotLabelProps {
-  label: string
+  label: ReactNode
   /** Without a tone there is no dot. */
   tone: Tone | undefined
   variant?: 'label' | 'detail' | 'bodyMedium'

@@ -27,6 +27,7 @@ export function ProgressBar({ ratio, tone = 'accent' }: { ratio: number; tone?: 
       <View style={styles.fill}>
         <Bar
           animated={isAnimated}
+          useNativeDriver
           animationType="timing"
           animationConfig={TIMING}
           progress={ratio}

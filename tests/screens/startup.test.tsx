@@ -81,7 +81,7 @@ it('replaces an unreadable database with the backup after a confirmation', async
   await renderApp(services)
 
   await pressButton('Start again from my backup')
-  await pressButton('Replace')
+  await pressButton('Start again')
 
   expect(getHeading('Hi, Aspirant')).toBeOnTheScreen()
 })
@@ -96,7 +96,7 @@ describe('a screen that throws', () => {
     await pressControl('tab', 'Syllabus')
   })
 
-  it('gives way to the error screen', () => {
+  it('is replaced by the error screen', () => {
     expect(getHeading('Something went wrong')).toBeOnTheScreen()
   })
 

@@ -45,7 +45,11 @@ export function DurationStepper<Values extends FieldValues>({
   return (
     <View style={styles.stepper}>
       <Row gap="md">
-        <Touchable aria-label={`${step} minutes less`} onPress={() => setMinutes(minutes - step)}>
+        <Touchable
+          aria-label={`${step} minutes less`}
+          disabled={minutes === limits.min}
+          onPress={() => setMinutes(minutes - step)}
+        >
           <IconTile icon="remove" size="large" />
         </Touchable>
         <Input
@@ -61,7 +65,11 @@ export function DurationStepper<Values extends FieldValues>({
           onChangeText={onChange}
           style={[styles.input, { fontFamily, fontSize }]}
         />
-        <Touchable aria-label={`${step} minutes more`} onPress={() => setMinutes(minutes + step)}>
+        <Touchable
+          aria-label={`${step} minutes more`}
+          disabled={minutes === limits.max}
+          onPress={() => setMinutes(minutes + step)}
+        >
           <IconTile icon="add" size="large" />
         </Touchable>
       </Row>

@@ -77,13 +77,7 @@ export function FormSheet<Values extends FieldValues>({
     >
       {children}
       {onDelete && (
-        <Button
-          variant="danger"
-          size="small"
-          icon="trash-outline"
-          label="Delete"
-          onPress={deleteAndClose}
-        />
+        <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteAndClose} />
       )}
     </Sheet>
   )
