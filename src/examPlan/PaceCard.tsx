@@ -36,10 +36,10 @@ export function PaceCard({
   return (
     <HeroCard>
       <AppText variant="label" color="onHero">
-        {describePaceBasis(pace, today)}
+        {describePaceBasis(pace, { today, examDate })}
       </AppText>
       <AppText role="heading" variant="title" color="onHero">
-        {describePace(pace, today)}
+        {describePace(pace, { today, examDate })}
       </AppText>
       {phases.length > 1 && (
         <Row gap="xs">

@@ -48,6 +48,19 @@ describe('the required pace', () => {
     })
   })
 
+  it.each([
+    [2, 4.2],
+    [20, 40 / 9],
+  ])('after %i completions today is %d', (completedCount, requiredTopicsPerDay) => {
+    const completedTopics = TOPICS.slice(0, completedCount).map((topic) =>
+      replayTopic(topic, ['complete', '2027-01-09']),
+    )
+
+    expect(getPaceWith({ examDate: '2027-03-20', completedTopics })).toMatchObject({
+      requiredTopicsPerDay,
+    })
+  })
+
   it.each(['2027-01-09', '2027-01-08'])('is absent with an exam on %s', (examDate) => {
     expect(getPaceWith({ examDate })).toEqual({ status: 'exam_reached' })
   })
@@ -81,6 +94,12 @@ describe('the actual pace', () => {
     ['2026-12-01', 14],
   ])('with history since %s is measured over %i days', (date, measuredDayCount) => {
     expect(getPaceAfterCompletions(date)).toMatchObject({ measuredDayCount })
+  })
+
+  it('projects the remaining topics from tomorrow once today has its share', () => {
+    const dates = [3, 4, 5, 6, 7, 8, 9].map((day) => `2027-01-0${day}`)
+
+    expect(getPaceAfterCompletions(...dates)).toMatchObject({ projectedFinishDate: '2027-02-18' })
   })
 
   it('ignores prior study', () => {

@@ -27,7 +27,7 @@ export interface LearningPace {
 export type Pace = LearningPace | { status: 'syllabus_complete' } | { status: 'exam_reached' }
 
 export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: number): Pace {
-  const { today, examDate } = input
+  const { today, examDate, completedTopics } = input
   const { completedCount, totalCount, remainingMinutes } = completion
   const remainingCount = totalCount - completedCount
   if (today >= examDate) return { status: 'exam_reached' }
@@ -39,16 +39,23 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
   const dayCount = countDaysBetween(today, deadline)
   const reachableCount = remainingCount * Math.min(1, dayCount / requiredDayCount)
   const { actualTopicsPerDay, measuredDayCount } = measureRate(input)
+  // Today counts as a whole day, so its completions count as remaining, up to one day's share.
+  const todayCount = completedTopics.filter(({ progress }) => progress.completedOn === today).length
+  const deadlineRate = Math.min(
+    (remainingCount + todayCount) / dayCount,
+    remainingCount / (dayCount - 1),
+  )
+  const projectedCount = remainingCount + Math.min(todayCount, actualTopicsPerDay ?? 0)
   return {
     status,
     targetDate: addDays(deadline, -1),
     remainingTopicCount: remainingCount,
-    requiredTopicsPerDay: reachableCount / dayCount,
+    requiredTopicsPerDay: status === 'partial' ? reachableCount / dayCount : deadlineRate,
     coverageRatio: (completedCount + reachableCount) / totalCount,
     actualTopicsPerDay,
     measuredDayCount,
     projectedFinishDate: actualTopicsPerDay
-      ? addDays(today, Math.ceil(remainingCount / actualTopicsPerDay) - 1)
+      ? addDays(today, Math.ceil(projectedCount / actualTopicsPerDay) - 1)
       : null,
   }
 }

@@ -48,7 +48,14 @@ describe('describePace', () => {
     ['an exam tomorrow', { examDate: '2027-01-10' }, 'Revise lightly, then sleep well'],
     ['an exam today', { examDate: '2027-01-09' }, 'Your plan is complete'],
   ])('describes %s', (_, options, expectedText) => {
-    expect(describePace(createPace(options), '2027-01-09')).toBe(expectedText)
+    expect(describePace(createPace(options), createPlanInput({}))).toBe(expectedText)
+  })
+
+  it('gives the year of a finish date before the year of the exam', () => {
+    const examDate = '2028-05-07'
+    const pace = createPace({ completedCount: 140, completedOn: '2027-01-03', examDate })
+
+    expect(describePace(pace, createPlanInput({ examDate }))).toMatch(/29\sJan\s2027$/)
   })
 })
 
@@ -60,7 +67,7 @@ describe('describePaceBasis', () => {
     [{ completedCount: 140, completedOn: '2027-01-03' }, 'Your syllabus'],
     [{ completedCount: 552 }, 'Every topic is covered'],
   ])('describes %j as %j', (options, expectedText) => {
-    expect(describePaceBasis(createPace(options), '2027-01-09')).toBe(expectedText)
+    expect(describePaceBasis(createPace(options), createPlanInput({}))).toBe(expectedText)
   })
 })
 

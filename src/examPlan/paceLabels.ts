@@ -1,12 +1,15 @@
+import { isSameYear, parseISO } from 'date-fns'
 import { round } from 'es-toolkit'
 
 import { formatCount } from '../text/formatNumber'
 import { preventLineBreaks } from '../text/preventLineBreaks'
-import { formatShortDate } from '../time/formatDate'
+import { formatDate, formatShortDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import type { LearningPace, Pace } from './pace'
 import type { PlanInput } from './planInput'
+
+type PlanDates = Pick<PlanInput, 'today' | 'examDate'>
 
 // A finish date further past the exam than this tells the student nothing.
 const MAX_PROJECTION_DAYS = 180
@@ -19,41 +22,38 @@ function getOnPaceFinishDate({ projectedFinishDate, targetDate }: LearningPace):
 }
 
 /** One line. A student who is behind reads the next step, never the deficit. */
-export function describePace(pace: Pace, today: LocalDate): string {
+export function describePace(pace: Pace, dates: PlanDates): string {
   if (pace.status === 'exam_reached') return 'Your plan is complete'
   if (pace.status === 'syllabus_complete') return 'Syllabus done, now revise'
 
-  const isExamTomorrow = pace.status !== 'before_final_round' && pace.targetDate === today
+  const isExamTomorrow = pace.status !== 'before_final_round' && pace.targetDate === dates.today
   if (isExamTomorrow) return 'Revise lightly, then sleep well'
 
   const finishDate = getOnPaceFinishDate(pace)
-  if (finishDate) return `On pace to finish ${describeDeadline(finishDate, today)}`
+  if (finishDate) return `On pace to finish ${describeDeadline(finishDate, dates)}`
   if (pace.status === 'partial') return describeCoverage(pace)
   return describeTarget(pace)
 }
 
-export function describePaceBasis(pace: Pace, today: LocalDate): string {
+export function describePaceBasis(pace: Pace, dates: PlanDates): string {
   if (pace.status === 'exam_reached') return 'No study days are left'
   if (pace.status === 'syllabus_complete') return 'Every topic is covered'
   if (getOnPaceFinishDate(pace)) return 'Your syllabus'
   if (pace.status === 'partial') return 'If your whole daily goal goes to new topics'
 
   const milestone = pace.status === 'before_final_round' ? 'the final round' : 'your exam'
-  return `To finish ${describeDeadline(pace.targetDate, today)}, before ${milestone}`
+  return `To finish ${describeDeadline(pace.targetDate, dates)}, before ${milestone}`
 }
 
 /** The finish date that `describePace` leaves out for a student who is behind. */
-export function describeProjection(
-  pace: LearningPace,
-  { today, examDate }: PlanInput,
-): string | null {
+export function describeProjection(pace: LearningPace, dates: PlanDates): string | null {
   const finishDate = pace.projectedFinishDate
   if (finishDate === null || getOnPaceFinishDate(pace)) return null
-  if (countDaysBetween(examDate, finishDate) > MAX_PROJECTION_DAYS) {
+  if (countDaysBetween(dates.examDate, finishDate) > MAX_PROJECTION_DAYS) {
     return 'At your recent pace, topics will be left on exam day. Each extra one you finish counts.'
   }
-  const suffix = finishDate > examDate ? ', after the exam' : ''
-  return `At your recent pace you finish ${describeDeadline(finishDate, today)}${suffix}. Each extra topic brings that closer.`
+  const suffix = finishDate > dates.examDate ? ', after the exam' : ''
+  return `At your recent pace you finish ${describeDeadline(finishDate, dates)}${suffix}. Each extra topic helps you finish sooner.`
 }
 
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
@@ -84,6 +84,10 @@ function describeTarget(pace: LearningPace): string {
   return `Aim for ${formatCount(rate, 'topic')} a ${getRatePeriod(pace).name}`
 }
 
-function describeDeadline(date: LocalDate, today: LocalDate): string {
-  return preventLineBreaks(`by ${formatShortDate(date, today)}`)
+function describeDeadline(date: LocalDate, { today, examDate }: PlanDates): string {
+  // Beside the exam date, a date without a year reads as the exam's year.
+  const text = isSameYear(parseISO(date), parseISO(examDate))
+    ? formatShortDate(date, today)
+    : formatDate(date, 'dayMonthYear')
+  return preventLineBreaks(`by ${text}`)
 }

@@ -44,7 +44,7 @@ export function CountdownCard({
       {dayCount > 0 && (
         <Chip
           variant="onHero"
-          label={describePace(pace, today)}
+          label={describePace(pace, { today, examDate })}
           hasChevron
           onPress={onOpenExamPlan}
         />
