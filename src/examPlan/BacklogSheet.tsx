@@ -22,7 +22,9 @@ interface BacklogSheetProps {
 export function BacklogSheet({ input, onConfirm, onClose }: BacklogSheetProps): ReactNode {
   const { today, examDate, limitMinutes } = input
   const sheet = useSheet(onClose)
-  const [{ assignments, todayCount, lastDate, forecast }] = useState(() => planBacklog(input))
+  const [{ assignments, todayCount, extraCount, lastDate, forecast }] = useState(() =>
+    planBacklog(input),
+  )
   const lateCount = assignments.filter(({ assignedDate }) => assignedDate >= examDate).length
 
   function confirmPlan(): void {
@@ -51,6 +53,7 @@ export function BacklogSheet({ input, onConfirm, onClose }: BacklogSheetProps): 
       )}
       <AppText color="textSecondary">
         First revisions come first. Every topic keeps its progress, and you can undo this.
+        {extraCount > 0 && ` Today also has room for ${formatCount(extraCount, 'extra revision')}.`}
       </AppText>
     </Sheet>
   )

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest'
 
 import {
   createDueTopic,
+  createImportedTopic,
   createLastStageTopic,
   createMasteredTopic,
   createPlanInput,
@@ -39,6 +40,16 @@ it('assigns the oldest due date first within a stage', () => {
   )
 
   expect(dates).toEqual({ 'DNA replication': '2027-01-09', Impulse: '2027-01-10' })
+})
+
+it('counts the extra revisions that fit in the rest of today', () => {
+  const completedTopics = [
+    createDueTopic(DNA_REPLICATION, '2027-01-08'),
+    createDueTopic(IMPULSE, '2027-01-09'),
+    createImportedTopic(TAXONOMY),
+  ]
+
+  expect(planBacklog(createPlanInput({ completedTopics, limitMinutes: 20 })).extraCount).toBe(1)
 })
 
 it('counts the minutes revised today', () => {

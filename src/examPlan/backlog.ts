@@ -2,9 +2,14 @@ import { sortBy } from 'es-toolkit'
 
 import { listDueRevisions } from '../revisions/dueRevisions'
 import type { ScheduledRevision } from '../revisions/dueRevisions'
-import { getRevisionMinutes, sumMinutesRevisedOn } from '../revisions/revisionMinutes'
+import {
+  getRevisionMinutes,
+  sumMinutesRevisedOn,
+  sumRevisionMinutes,
+} from '../revisions/revisionMinutes'
 import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
+import { buildDailyPlan } from './dailyPlan'
 import { getFutureMinutesByDate, listForecastDays } from './forecast'
 import type { DailyLoad } from './forecast'
 import type { PlanInput } from './planInput'
@@ -16,6 +21,8 @@ interface BacklogAssignment extends ScheduledRevision {
 interface BacklogPlan {
   assignments: BacklogAssignment[]
   todayCount: number
+  /** The extra revisions that fit today once the assignments are made. */
+  extraCount: number
   lastDate: LocalDate
   forecast: DailyLoad[]
 }
@@ -39,10 +46,22 @@ export function planBacklog(input: PlanInput): BacklogPlan {
     if (date > lastDate) lastDate = date
   }
 
+  const { extraRevisions } = buildDailyPlan(applyAssignments(input, assignments))
+  minutesByDate.set(today, (minutesByDate.get(today) ?? 0) + sumRevisionMinutes(extraRevisions))
   return {
     assignments,
     todayCount: assignments.filter(({ assignedDate }) => assignedDate === today).length,
+    extraCount: extraRevisions.length,
     lastDate,
     forecast: listForecastDays(minutesByDate, today),
   }
+}
+
+function applyAssignments(input: PlanInput, assignments: BacklogAssignment[]): PlanInput {
+  const dateByTopic = new Map(assignments.map(({ topic, assignedDate }) => [topic, assignedDate]))
+  const completedTopics = input.completedTopics.map(({ topic, progress }) => ({
+    topic,
+    progress: { ...progress, nextReviewOn: dateByTopic.get(topic) ?? progress.nextReviewOn },
+  }))
+  return { ...input, completedTopics }
 }

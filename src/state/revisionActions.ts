@@ -44,7 +44,7 @@ export function snoozeRevision(account: Account, topic: Topic): Promise<boolean>
 
 export function rescheduleBacklog(account: Account): Promise<boolean> {
   return runAction(account, (context) => {
-    const { assignments, todayCount } = planBacklog(selectPlanInput(context.state))
+    const { assignments, todayCount, extraCount } = planBacklog(selectPlanInput(context.state))
     const moves = assignments.filter(({ dueOn, assignedDate }) => assignedDate !== dueOn)
     if (moves.length === 0) return null
 
@@ -58,7 +58,7 @@ export function rescheduleBacklog(account: Account): Promise<boolean> {
       ),
       message: {
         title: `${formatCount(assignments.length, 'revision')} spread out`,
-        detail: `${todayCount} for today`,
+        detail: `${todayCount} for today${extraCount > 0 ? `, plus ${extraCount} extra` : ''}`,
       },
     }
   })
