@@ -144,6 +144,19 @@ describe('the next topic', () => {
       'Laws of chemical combination',
     ])
   })
+
+  it('leaves the other suggestions of its chapter unchanged when it is added', () => {
+    const progressByTopicId = indexProgress([
+      createDueTopic(getTopic('chemistry-basic-concepts-matter'), TODAY),
+    ])
+    const nextSuggestion = listSuggestions({ ...input, progressByTopicId })[2]
+    const responses = [createResponse(nextSuggestion, 'added')]
+
+    expect(listTitles(listSuggestions({ ...input, progressByTopicId, responses }))).toEqual([
+      'Atomic and molecular masses',
+      'Mole concept and molar mass',
+    ])
+  })
 })
 
 it.each([

@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit'
+import { difference, maxBy, sortBy } from 'es-toolkit'
 
 import type { ClassLevel, SuggestionKind, SuggestionResponse } from '../api/types'
 import { listCompletedTopics, listRemainingTopics } from '../progress/topicProgress'
@@ -87,13 +87,15 @@ function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Top
   const weakestSubjectId = rankedSubjectIds.find((id) =>
     remainingTopics.some(({ subjectId }) => subjectId === id),
   )
+  // A topic of both kinds is the next topic until one has been taken, so no card is replaced.
+  const reservedTopics = responses.some(({ kind }) => kind === 'next_topic') ? [] : nextTopics
   const weakestSubjectTopics = remainingTopics.filter(
-    (topic) => topic.subjectId === weakestSubjectId && !nextTopics.includes(topic),
+    (topic) => topic.subjectId === weakestSubjectId && !reservedTopics.includes(topic),
   )
   return {
     overdue_revision: filterAvailable('overdue_revision', overdueTopics),
     weakest_subject: filterAvailable('weakest_subject', weakestSubjectTopics),
-    next_topic: nextTopics,
+    next_topic: difference(nextTopics, weakestSubjectTopics),
   }
 }
 
