@@ -6,6 +6,7 @@ import { describeLastReview } from '../progress/topicLabels'
 import { isCompleted } from '../progress/topicProgress'
 import type { ProgressByTopicId } from '../progress/topicProgress'
 import { SUBJECT_ICONS } from '../syllabus/subjectIcons'
+import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import type { Chapter, Topic } from '../syllabus/syllabus'
 import { formatShortDate } from '../time/formatDate'
 import type { LocalDate } from '../time/localDate'
@@ -54,7 +55,7 @@ export function ChapterReadiness({
         leading={<IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} />}
         title={title}
         isEmphasized={isExpanded}
-        detail={`${topics.length - unreadyTopics.length} of ${topics.length} ready`}
+        detail={`${SUBJECT_NAMES[subjectId]} · ${topics.length - unreadyTopics.length} of ${topics.length} ready`}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -66,7 +67,6 @@ export function ChapterReadiness({
               <ListRow
                 key={topic.id}
                 title={topic.title}
-                titleColor="textSecondary"
                 detail={describeTopic(topic)}
                 hasChevron
                 onPress={() => onOpenTopic(topic)}

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText'
 import { Figure } from '../ui/Figure'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
-import { getReadiness, getReadinessDayCount } from './upcomingTests'
+import { describeCountdown, getReadiness, getReadinessDayCount } from './upcomingTests'
 import type { UpcomingTest } from './upcomingTests'
 
 interface ReadinessCardProps {
@@ -22,14 +22,14 @@ export function ReadinessCard({ test, progressByTopicId, today }: ReadinessCardP
   return (
     <GlassCard>
       <Figure
-        label={formatDate(test.scheduledOn, 'full')}
+        label={`${describeCountdown(test, today)} · ${formatDate(test.scheduledOn, 'weekdayDayMonth')}`}
         value={`${readyTopicCount} of ${topicCount}`}
         unit="topics ready"
       />
       <ProgressBar ratio={getRatio(readyTopicCount, topicCount)} />
       <AppText variant="detail" color="textSecondary">
-        A topic is ready once you study or revise it in the {getReadinessDayCount(test)} days before
-        the test.
+        A topic is ready once you complete or revise it in the {getReadinessDayCount(test)} days
+        before the test.
       </AppText>
     </GlassCard>
   )

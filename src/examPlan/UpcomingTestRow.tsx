@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon'
 import { IconTile } from '../ui/IconTile'
 import { ListRow } from '../ui/ListRow'
 import { ProgressRing } from '../ui/ProgressRing'
-import { getReadiness, isInPreparationPeriod } from './upcomingTests'
+import { describeCountdown, getReadiness, isInPreparationPeriod } from './upcomingTests'
 import type { UpcomingTest } from './upcomingTests'
 
 interface UpcomingTestRowProps {
@@ -59,14 +59,9 @@ export function UpcomingTestRow({
         </ProgressRing>
       }
       title={test.name}
-      detail={`${describeCountdown(dayCount)} · ${readyTopicCount} of ${topicCount} topics ready`}
+      detail={`${describeCountdown(test, today)} · ${readyTopicCount} of ${topicCount} topics ready`}
       hasChevron
       onPress={onOpen}
     />
   )
-}
-
-function describeCountdown(dayCount: number): string {
-  if (dayCount === 0) return 'Today'
-  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`
 }

@@ -38,6 +38,12 @@ export function isInPreparationPeriod(test: UpcomingTest, today: LocalDate): boo
   return dayCount >= 0 && dayCount <= TEST_PREPARATION_DAYS
 }
 
+export function describeCountdown(test: UpcomingTest, today: LocalDate): string {
+  const dayCount = countDaysBetween(today, test.scheduledOn)
+  if (dayCount === 0) return 'Today'
+  return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`
+}
+
 export function listUnreadyTopics(
   test: UpcomingTest,
   progressByTopicId: ProgressByTopicId,

@@ -39,6 +39,7 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
   if (result) return <MockTestReport testId={result.id} />
   if (!test) return <DeletedRecordRedirect />
 
+  const closeEditor = (): void => setOpenEditor(null)
   const deleteTest = (): Promise<boolean> => deleteUpcomingTest(account, test.id)
   const scoreButton = <Button icon="add" label="Add score" onPress={() => setOpenEditor('score')} />
   return (
@@ -90,17 +91,15 @@ export function UpcomingTestScreen({ route }: ScreenProps<'UpcomingTest'>): Reac
           </ListCard>
         </>
       )}
-      {openEditor === 'test' && (
-        <UpcomingTestEditor test={test} onClose={() => setOpenEditor(null)} />
-      )}
+      {openEditor === 'test' && <UpcomingTestEditor test={test} onClose={closeEditor} />}
       {openEditor === 'reschedule' && (
         <UpcomingTestEditor
           test={{ ...test, scheduledOn: getDefaultTestDate(today) }}
-          onClose={() => setOpenEditor(null)}
+          onClose={closeEditor}
         />
       )}
       {openEditor === 'score' && (
-        <MockTestEditor upcomingTest={test} onClose={() => setOpenEditor(null)} />
+        <MockTestEditor upcomingTest={test} onSaved={closeEditor} onClose={closeEditor} />
       )}
     </Screen>
   )

@@ -69,7 +69,7 @@ describe('a test in 6 days', () => {
   it('opens its readiness by chapter', async () => {
     await pressButton(/Part test 1/)
 
-    expect(getButton(/Laws of Motion 1 of 10 ready/)).toBeOnTheScreen()
+    expect(getButton(/Laws of Motion Physics · 1 of 10 ready/)).toBeOnTheScreen()
   })
 
   it('lists only the unready topics under a chapter', async () => {
@@ -88,7 +88,7 @@ describe('a test in 6 days', () => {
     await pickDateTime('Date', '2027-01-17T12:00')
     await pressButton('Save test')
 
-    expect(screen.getByText('Sunday 17 January 2027')).toBeOnTheScreen()
+    expect(screen.getByText('In 8 days · Sun 17 Jan')).toBeOnTheScreen()
   })
 
   it('returns to Home once it is deleted', async () => {
@@ -188,6 +188,16 @@ describe('a test whose date has passed', () => {
     expect(screen.getByLabelText('512 of 720')).toBeOnTheScreen()
   })
 
+  it('returns without the form when its result is undone', async () => {
+    await pressButton('Add score')
+    await typeText('Total score', '512')
+    await pressButton('Save test')
+
+    await pressButton('Undo')
+
+    expect(screen.queryByLabelText('Total score')).not.toBeOnTheScreen()
+  })
+
   it('can be renamed', async () => {
     await pressButton('Edit test')
 
@@ -202,7 +212,7 @@ describe('a test whose date has passed', () => {
 
     await pressButton('Save test')
 
-    expect(screen.getByText('Saturday 16 January 2027')).toBeOnTheScreen()
+    expect(screen.getByText('In 7 days · Sat 16 Jan')).toBeOnTheScreen()
   })
 
   it('can be removed without a score', async () => {
