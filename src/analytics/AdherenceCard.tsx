@@ -6,11 +6,8 @@ import { ListRow } from '../ui/ListRow'
 import { ProgressRing } from '../ui/ProgressRing'
 import type { Adherence } from './adherence'
 
-export function AdherenceCard({
-  adherence: { onTimeCount, dueCount },
-}: {
-  adherence: Adherence
-}): ReactNode {
+export function AdherenceCard({ adherence }: { adherence: Adherence }): ReactNode {
+  const { onTimeCount, dueCount } = adherence
   const hasData = dueCount > 0
   return (
     <ListCard>
@@ -23,10 +20,15 @@ export function AdherenceCard({
           )
         }
         title="Revisions on time"
-        detail={
-          hasData ? `${onTimeCount} of ${dueCount} in this period` : 'No revisions in this period'
-        }
+        detail={describeAdherence(adherence)}
       />
     </ListCard>
   )
+}
+
+function describeAdherence({ onTimeCount, dueCount }: Adherence): string {
+  if (dueCount === 0) return 'No revisions were due in this period'
+  const summary = `${onTimeCount} of ${dueCount} in this period`
+  if (onTimeCount === dueCount) return summary
+  return `${summary}. A snoozed or moved revision counts on both its dates.`
 }
