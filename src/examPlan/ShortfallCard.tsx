@@ -20,8 +20,8 @@ export function ShortfallCard({ shortfall, onChangeLimit }: ShortfallCardProps):
         {requiredLimitMinutes ? 'See every topic once more' : 'Your oldest topics come first'}
       </AppText>
       <AppText color="textSecondary">
-        The final round needs {formatCount(requiredDayCount, 'day')} at your daily limit, and you
-        have {availableDayCount}.
+        The final round needs {formatCount(requiredDayCount, 'day')} at your daily revision limit,
+        and you have {availableDayCount}.
         {requiredLimitMinutes && ' A higher limit leaves less of your day for anything else.'}
       </AppText>
       {requiredLimitMinutes && (

@@ -1,10 +1,13 @@
-import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 
-import { preventLineBreaks } from '../text/preventLineBreaks'
-import { Callout } from '../ui/Callout'
+import { RADII, SPACING } from '../theme/scales'
+import { getTint } from '../theme/themes'
+import { useTheme } from '../theme/useTheme'
+import { AppText } from '../ui/AppText'
+import { Row } from '../ui/Row'
 import { TextButton } from '../ui/TextButton'
 import { getAnswerTotal } from './answerTotals'
 import type { MockTestValues } from './mockTestForm'
@@ -18,6 +21,7 @@ interface MarksTotalProps {
 
 /** Offers the total of the answer counts. Any other score is accepted, since bonus marks occur. */
 export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
+  const backgroundColor = getTint(useTheme(), 'accent')
   const answerCounts = useWatch({ control: form.control, name: 'answerCounts' })
   const [score, maxScore] = useWatch({ control: form.control, name: ['score', 'maxScore'] })
   const total = getAnswerTotal(answerCounts)
@@ -25,16 +29,13 @@ export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
 
   const offer = { score: String(total.score), maxScore: String(total.maxScore ?? maxScore) }
   const isApplied = offer.score === score && offer.maxScore === maxScore
-  const sentences = [
-    `These answers add up to ${formatMarks(total.marks)} ${preventLineBreaks('at +4 / −1')}.`,
-    total.marks < 0 && 'Scores here start at 0.',
-    total.maxScore === null && 'Check the maximum below.',
-  ]
   return (
-    <Callout
-      message={compact(sentences).join(' ')}
-      action={
-        !isApplied && (
+    <View style={[styles.panel, { backgroundColor }]}>
+      <Row justify="space-between" canWrap>
+        <AppText>
+          Total at +4 / −1: <AppText variant="bodyStrong">{formatMarks(total.marks)}</AppText>
+        </AppText>
+        {!isApplied && (
           <TextButton
             label={total.maxScore ? `Use ${offer.score}/${offer.maxScore}` : `Use ${offer.score}`}
             onPress={() => {
@@ -42,8 +43,18 @@ export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
               if (total.maxScore === null) form.setFocus('maxScore')
             }}
           />
-        )
-      }
-    />
+        )}
+      </Row>
+      {total.marks < 0 && <AppText variant="detail">Scores here start at 0.</AppText>}
+      {total.maxScore === null && (
+        <AppText variant="detail">
+          With Unattempted left blank, you set the maximum score yourself.
+        </AppText>
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADII.medium },
+})

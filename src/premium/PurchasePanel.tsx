@@ -97,7 +97,18 @@ export function PurchasePanel({
     )
   }
   if (!isOnline) return <Callout isAnnounced {...NOTICES.offline} />
-  if (offer === 'loading') return <Button label="Getting the price" isBusy />
+  if (offer === 'loading') {
+    // The same rows as below, so that no button moves when the price arrives.
+    return (
+      <>
+        <Button label="Getting the price" isBusy />
+        <Button variant="tonal" label="Restore purchase" isDisabled />
+        <AppText variant="detail" color="textSecondary" isCentered>
+          Renews until you cancel.
+        </AppText>
+      </>
+    )
+  }
   if (offer === null) return <Callout isAnnounced {...NOTICES.unavailable} />
   return (
     <>

@@ -81,9 +81,9 @@ export function DeleteAccountSheet({
         />
       )}
       <AppText color="textSecondary">
-        This deletes your account, your backup and everything on this phone: progress, notes,
-        photos, tasks and tests. Your other devices are cleared when they next connect. It cannot be
-        undone.
+        This deletes your account, your backup and everything that Smaran keeps on this phone:
+        progress, notes and their photos, tasks and tests. Smaran on your other devices is cleared
+        when they next connect. It cannot be undone.
       </AppText>
       {isPremium && (
         <Callout

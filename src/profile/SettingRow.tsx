@@ -13,6 +13,7 @@ interface SettingRowProps {
   value?: string
   isLocked?: boolean
   isDestructive?: boolean
+  hasChevron?: boolean
   onPress(): void
 }
 
@@ -22,6 +23,7 @@ export function SettingRow({
   value,
   isLocked,
   isDestructive,
+  hasChevron = !isDestructive,
   onPress,
 }: SettingRowProps): ReactNode {
   return (
@@ -33,7 +35,7 @@ export function SettingRow({
       trailing={isLocked && <Icon name="lock-closed" size={14} color="textSecondary" />}
       value={value !== undefined && <AppText color="textSecondary">{value}</AppText>}
       minInlineWidth={DEFAULT_MIN_WIDTH}
-      hasChevron={!isDestructive}
+      hasChevron={hasChevron}
       onPress={onPress}
     />
   )

@@ -50,7 +50,10 @@ export function SyllabusScreen({ route }: ScreenProps<'Syllabus'>): ReactNode {
   const topics = sections.flatMap(({ chapters }) => listTopics(chapters))
 
   const priorStudyButton = (
-    <TextButton label="Already studied…" onPress={() => router.navigate('PriorStudy')} />
+    <TextButton
+      label={isNarrow ? 'Mark chapters as studied' : 'Already studied…'}
+      onPress={() => router.navigate('PriorStudy')}
+    />
   )
   const actions = (
     <>

@@ -78,7 +78,7 @@ export function WelcomeScreen({ reason, isBusy }: WelcomeScreenProps): ReactNode
           <GoogleButton isBusy={isBusy} onPress={() => signIn(app)} />
           <Row gap="xs" justify="center" canWrap>
             <AppText variant="detail" color="onHero" isCentered>
-              Works offline. Your data is never shared.
+              {!message && 'Works offline. '}Your data is never shared.
             </AppText>
             <LegalLink page="privacy" color="onHero" />
           </Row>

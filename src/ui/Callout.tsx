@@ -16,7 +16,6 @@ export interface CalloutProps {
   tone?: 'accent' | 'warning' | 'danger'
   /** Defaults to `true` for warnings and errors. */
   isAnnounced?: boolean
-  action?: ReactNode
 }
 
 export function Callout({
@@ -24,7 +23,6 @@ export function Callout({
   icon,
   tone = 'accent',
   isAnnounced = tone !== 'accent',
-  action,
 }: CalloutProps): ReactNode {
   const theme = useTheme()
   useAnnouncement(isAnnounced ? message : undefined)
@@ -38,7 +36,6 @@ export function Callout({
       <View style={[StyleSheet.absoluteFill, { backgroundColor: getTint(theme, tone) }]} />
       {icon && <Icon name={icon} color={tone} />}
       <AppText style={styles.message}>{message}</AppText>
-      {action}
     </Row>
   )
 }

@@ -36,7 +36,7 @@ export function DailyStats(): ReactNode {
         unit={`of ${formatCompactDuration(dailyGoalMin)}`}
         isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
-        caption={timer ? 'Timer not added yet' : describeGoalRemainder(dailyGoalMin - minutesToday)}
+        caption={timer ? 'Plus your timer' : describeGoalRemainder(dailyGoalMin - minutesToday)}
         action={
           !timer && (
             <IconButton

@@ -36,6 +36,7 @@ export function DataSettings(): ReactNode {
         <SettingRow
           icon="log-out-outline"
           title="Sign out"
+          hasChevron={false}
           onPress={() => setOpenSheet('signOut')}
         />
         <SettingRow

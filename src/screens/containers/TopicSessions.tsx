@@ -8,7 +8,7 @@ import { sumMinutes } from '../../study/studySession'
 import type { StudySession } from '../../study/studySession'
 import { StudySessionList } from '../../study/StudySessionList'
 import { getTopic } from '../../syllabus/syllabus'
-import { formatDuration } from '../../text/duration'
+import { formatCompactDuration } from '../../text/duration'
 import { formatRelativeDate } from '../../time/formatDate'
 import { Figure } from '../../ui/Figure'
 import { GlassCard } from '../../ui/GlassCard'
@@ -29,7 +29,7 @@ export function TopicSessions({ topicId }: { topicId: string }): ReactNode {
           <SectionHeader title="Study sessions" />
           <GlassCard>
             <Figure
-              value={formatDuration(totalMinutes)}
+              value={formatCompactDuration(totalMinutes)}
               unit={`in all · estimate ${estMinutes} min`}
             />
             <ProgressBar ratio={totalMinutes / estMinutes} />

@@ -63,7 +63,7 @@ export function BarChart({
                 baselineY={baselineY}
                 width={barWidth}
                 height={Math.max(MIN_BAR_HEIGHT, value * scale)}
-                color={value > 0 ? barColor : colors.track}
+                color={value > 0 || index === touchedIndex ? barColor : colors.track}
               />
               {value < (points[index]?.value ?? 0) && (
                 <Line
@@ -103,6 +103,7 @@ export function BarChart({
       label={label}
       points={points}
       height={height}
+      rightInset={gutterWidth}
       getIndexAt={({ x }, width) => Math.floor(x / getColumnWidth(width))}
       renderPlot={renderPlot}
     />

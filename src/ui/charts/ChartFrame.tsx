@@ -17,6 +17,8 @@ interface ChartFrameProps {
   label: string
   points: Pick<ChartPoint, 'description'>[]
   height: number
+  /** The width on the right that holds no points. */
+  rightInset?: number
   getIndexAt(position: { x: number; y: number }, width: number): number
   renderPlot(width: number, touchedIndex: number | null): ReactNode
 }
@@ -26,6 +28,7 @@ export function ChartFrame({
   label,
   points,
   height,
+  rightInset = 0,
   getIndexAt,
   renderPlot,
 }: ChartFrameProps): ReactNode {
@@ -56,7 +59,7 @@ export function ChartFrame({
         </Svg>
       )}
       {touchedIndex !== null && (
-        <View style={styles.tooltipTrack}>
+        <View style={[styles.tooltipTrack, { right: rightInset }]}>
           <View style={{ flexGrow: touchedIndex }} />
           <View style={[styles.tooltip, { backgroundColor: colors.inverseSurface }]}>
             <AppText variant="label" color="onInverseSurface">
@@ -73,7 +76,7 @@ export function ChartFrame({
 const styles = StyleSheet.create({
   // `box-only` makes `locationX` relative to the frame, not to the shape under the touch.
   frame: { pointerEvents: 'box-only' },
-  tooltipTrack: { position: 'absolute', top: -SPACING.sm, left: 0, right: 0, flexDirection: 'row' },
+  tooltipTrack: { position: 'absolute', top: -SPACING.sm, left: 0, flexDirection: 'row' },
   tooltip: {
     flexShrink: 1,
     paddingHorizontal: SPACING.sm,

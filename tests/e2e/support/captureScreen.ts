@@ -5,6 +5,7 @@ import { DURATIONS_MS, MIN_TOUCH_SIZE } from '../../../src/theme/scales'
 
 export const OUTPUT_DIRECTORY = 'screenshots'
 const MAX_FULL_HEIGHT = 3000
+const LIST_RENDER_DELAY_MS = 1500
 
 // Light comes last, so that a test continues in it.
 const COLOR_SCHEMES = ['dark', 'light'] as const
@@ -41,7 +42,7 @@ async function saveEnd(page: Page, name: string, device: Device) {
       element.scrollTop = element.scrollHeight
       await new Promise((resolve) => setTimeout(resolve, renderDelayMs))
     }
-  }, DURATIONS_MS.emphasis)
+  }, LIST_RENDER_DELAY_MS)
   await saveColorSchemes(page, `full/${name}-end-${device.width}`)
   await scrollView.evaluate((element) => element && (element.scrollTop = 0))
 }
