@@ -1,14 +1,11 @@
 import { memo } from 'react'
 import type { ReactNode } from 'react'
 
-import { describeDelay } from '../progress/topicLabels'
 import { findTopic } from '../syllabus/syllabus'
-import { joinDetails } from '../text/joinDetails'
-import { preventLineBreaks } from '../text/preventLineBreaks'
-import { formatTime } from '../time/formatDate'
-import { addDays, toLocalTime } from '../time/localDate'
+import type { Topic } from '../syllabus/syllabus'
 import type { LocalDate } from '../time/localDate'
 import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
 import { Checkbox } from '../ui/Checkbox'
 import { DotLabel } from '../ui/DotLabel'
 import { IconButton } from '../ui/IconButton'
@@ -18,12 +15,15 @@ import { Row } from '../ui/Row'
 import type { SwipeAction } from '../ui/SwipeActionPanel'
 import { SwipeRow } from '../ui/SwipeRow'
 import type { Task } from './task'
+import { describeTask, describeTaskDelay } from './taskLabels'
 
 interface TaskRowProps {
   task: Task
   today: LocalDate
   /** Adds a timer button to an open task that has a topic. */
   onStartTimer?(topicId: string): void
+  /** Adds a button that completes the task's topic. */
+  onCompleteTopic?(topic: Topic): void
   onSetDone(taskId: string, isDone: boolean): void
   onDelete(taskId: string): void
   onEdit(task: Task): void
@@ -33,6 +33,7 @@ export const TaskRow = memo(function TaskRow({
   task,
   today,
   onStartTimer,
+  onCompleteTopic,
   onSetDone,
   onDelete,
   onEdit,
@@ -64,6 +65,23 @@ export const TaskRow = memo(function TaskRow({
     tone: 'danger',
     onTrigger: () => onDelete(task.id),
   }
+  const timerButton = topic && onStartTimer && (
+    <IconButton
+      icon="play-circle-outline"
+      color="accent"
+      label={`Start timer: ${task.title}`}
+      onPress={() => onStartTimer(topic.id)}
+    />
+  )
+  const topicButton = topic && onCompleteTopic && (
+    <Button
+      variant="tonal"
+      size="small"
+      label="Tick topic"
+      accessibilityLabel={`Tick topic: ${topic.title}`}
+      onPress={() => onCompleteTopic(topic)}
+    />
+  )
 
   return (
     <SwipeRow leftAction={toggleAction} rightAction={deleteAction}>
@@ -82,18 +100,7 @@ export const TaskRow = memo(function TaskRow({
         leadingControl={
           <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
         }
-        trailingControl={
-          topic &&
-          onStartTimer &&
-          !isDone && (
-            <IconButton
-              icon="play-circle-outline"
-              color="accent"
-              label={`Start timer: ${task.title}`}
-              onPress={() => onStartTimer(topic.id)}
-            />
-          )
-        }
+        trailingControl={isDone ? topicButton : timerButton}
         accessibilityActions={[
           { name: 'toggle', label: toggleAction.label },
           { name: 'delete', label: deleteAction.label },
@@ -107,26 +114,3 @@ export const TaskRow = memo(function TaskRow({
     </SwipeRow>
   )
 })
-
-function describeTask(
-  { title, topicId, dueOn, dueTime, estMinutes, priority, doneAt }: Task,
-  today: LocalDate,
-): string {
-  const estimate = estMinutes !== null && preventLineBreaks(`${estMinutes} min`)
-  if (doneAt !== null) return joinDetails([`Done at ${formatTime(toLocalTime(doneAt))}`, estimate])
-
-  const topicTitle = findTopic(topicId)?.title
-  return joinDetails([
-    dueTime && dueOn !== null && dueOn >= today && formatTime(dueTime),
-    estimate,
-    priority === 'low' && 'Low priority',
-    topicTitle && !title.includes(topicTitle) && topicTitle,
-  ])
-}
-
-function describeTaskDelay({ dueOn, dueTime }: Task, today: LocalDate): string | null {
-  if (dueOn === null || dueOn >= today) return null
-  // A task from last night may be only minutes late.
-  if (dueTime && dueOn === addDays(today, -1)) return `Was due at ${formatTime(dueTime)}`
-  return describeDelay(dueOn, today)
-}

@@ -22,7 +22,7 @@ export function WorkloadCard({
       <Row justify="space-between" align="baseline" canWrap>
         <Figure
           value={formatCompactDuration(plannedMinutes)}
-          unit={`planned of ${formatDuration(goalMinutes)}`}
+          unit={excessMinutes > 0 ? 'planned' : `planned of ${formatDuration(goalMinutes)}`}
         />
         {taskCount > 0 && (
           <AppText variant="detail" color="textSecondary">
@@ -36,7 +36,7 @@ export function WorkloadCard({
       />
       {excessMinutes > 0 && (
         <AppText variant="detail" color="warning">
-          {formatDuration(excessMinutes)} more than your daily goal
+          {formatDuration(excessMinutes)} more than your {formatDuration(goalMinutes)} goal
         </AppText>
       )}
     </GlassCard>

@@ -85,7 +85,13 @@ describe('existing tasks', () => {
     },
   )
 
-  it('offers a topic whose task is done', () => {
+  it('skips a suggestion that repeats a task finished today', () => {
+    const tasks = [createTask({ title: 'Revise: DNA replication', status: 'done' })]
+
+    expect(listTitlesOfKind('overdue_revision', { tasks })).toEqual(['Buffer solutions'])
+  })
+
+  it('offers a topic whose other task is done', () => {
     const tasks = [createTask({ topicId: DNA_REPLICATION.id, status: 'done' })]
 
     expect(listTitlesOfKind('overdue_revision', { tasks })).toEqual(['DNA replication'])

@@ -25,6 +25,7 @@ interface SuggestionInput {
   progressByTopicId: ProgressByTopicId
   /** Weakest first. */
   rankedSubjectIds: SubjectId[]
+  /** Open, or finished today. */
   tasks: Task[]
   /** The suggestions added or dismissed today. */
   responses: SuggestionResponse[]
@@ -68,11 +69,11 @@ function getTaskTitle({ kind, topic }: Suggestion): string {
 function listCandidateTopics(input: SuggestionInput): Record<SuggestionKind, Topic[]> {
   const { today, classLevel, progressByTopicId, rankedSubjectIds, tasks, responses } = input
   const openTasks = tasks.filter((task) => task.status === 'open')
-  const openTitles = new Set(openTasks.map(({ title }) => title))
+  const taskTitles = new Set(tasks.map(({ title }) => title))
   const excludedIds = new Set([...openTasks, ...responses].map(({ topicId }) => topicId))
   function filterAvailable(kind: SuggestionKind, topics: Topic[]): Topic[] {
     return topics.filter(
-      (topic) => !excludedIds.has(topic.id) && !openTitles.has(getTaskTitle({ kind, topic })),
+      (topic) => !excludedIds.has(topic.id) && !taskTitles.has(getTaskTitle({ kind, topic })),
     )
   }
 

@@ -1,4 +1,7 @@
 import type { RecordDraft } from '../api/types'
+import { isCompleted } from '../progress/topicProgress'
+import type { ProgressByTopicId } from '../progress/topicProgress'
+import { findTopic } from '../syllabus/syllabus'
 import type { Topic } from '../syllabus/syllabus'
 import type { Timestamp } from '../time/localDate'
 import type { Task } from './task'
@@ -10,6 +13,16 @@ export function formatTopicTaskTitle(
   { title }: Pick<Topic, 'title'>,
 ): string {
   return `${activity}: ${title}`
+}
+
+/** True for a finished "Study" task whose topic is not completed. */
+export function awaitsTopicCompletion(task: Task, progressByTopicId: ProgressByTopicId): boolean {
+  const topic = findTopic(task.topicId)
+  if (!topic || task.status !== 'done') return false
+  return (
+    task.title === formatTopicTaskTitle('Study', topic) &&
+    !isCompleted(progressByTopicId.get(topic.id))
+  )
 }
 
 /** Completes each open task that asks for nothing but `activity` on one of `topics`. */

@@ -32,6 +32,24 @@ it('says what to do when there are no tasks', async () => {
   expect(screen.getByText('No tasks — add one or take a suggestion')).toBeOnTheScreen()
 })
 
+describe('a finished Study task', () => {
+  beforeEach(async () => {
+    await renderPlanner((device) =>
+      addTask(device, { title: 'Study: Impulse', topicId: IMPULSE.id }),
+    )
+    await pressControl('checkbox', 'Study: Impulse')
+    await pressButton('Tick topic: Impulse')
+  })
+
+  it('completes its topic on request', () => {
+    expect(screen.getByRole('alert', { name: /^Impulse Completed/ })).toBeOnTheScreen()
+  })
+
+  it('has no button once its topic is completed', () => {
+    expect(screen.queryByText('Tick topic')).not.toBeOnTheScreen()
+  })
+})
+
 it('groups tasks as overdue, today, upcoming, undated and done', async () => {
   await renderPlanner(async (device) => {
     for (const dueOn of [null, '2027-01-10', '2027-01-09', '2027-01-07']) {
@@ -53,7 +71,7 @@ it('groups tasks as overdue, today, upcoming, undated and done', async () => {
 it('warns when the planned time exceeds the daily goal', async () => {
   await renderPlanner((device) => addTask(device, { estMinutes: 390 }))
 
-  expect(screen.getByText('30 min more than your daily goal')).toBeOnTheScreen()
+  expect(screen.getByText('30 min more than your 6 h goal')).toBeOnTheScreen()
 })
 
 describe('adding a task', () => {
@@ -155,7 +173,7 @@ it('promises no reminder while notifications are denied', async () => {
 it('gives the time of a task from last night, not a day of delay', async () => {
   await renderPlanner((device) => addTask(device, { dueOn: '2027-01-08', dueTime: '23:30' }))
 
-  expect(screen.getByText('Was due at 11:30 pm')).toBeOnTheScreen()
+  expect(screen.getByText('Due yesterday, 11:30 pm')).toBeOnTheScreen()
 })
 
 describe('moving overdue tasks to today', () => {
