@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form'
 import type { UseFormReturn } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { RADII, SPACING } from '../theme/scales'
 import { getTint } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 import { AppText } from '../ui/AppText'
-import { Row } from '../ui/Row'
-import { TextButton } from '../ui/TextButton'
+import { Button } from '../ui/Button'
 import { getAnswerTotal } from './answerTotals'
 import type { MockTestValues } from './mockTestForm'
 import type { ScoreValues } from './scoreAutofill'
@@ -31,25 +31,26 @@ export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
   const isApplied = offer.score === score && offer.maxScore === maxScore
   return (
     <View style={[styles.panel, { backgroundColor }]}>
-      <Row justify="space-between" canWrap>
-        <AppText>
-          Total at +4 / −1: <AppText variant="bodyStrong">{formatMarks(total.marks)}</AppText>
-        </AppText>
-        {!isApplied && (
-          <TextButton
-            label={total.maxScore ? `Use ${offer.score}/${offer.maxScore}` : `Use ${offer.score}`}
-            onPress={() => {
-              onApply(offer)
-              if (total.maxScore === null) form.setFocus('maxScore')
-            }}
-          />
-        )}
-      </Row>
+      <AppText>
+        These answers add up to <AppText variant="bodyStrong">{formatMarks(total.marks)}</AppText>{' '}
+        {preventLineBreaks('at +4 / −1.')}
+      </AppText>
       {total.marks < 0 && <AppText variant="detail">Scores here start at 0.</AppText>}
       {total.maxScore === null && (
         <AppText variant="detail">
           With Unattempted left blank, you set the maximum score yourself.
         </AppText>
+      )}
+      {!isApplied && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={total.maxScore ? `Use ${offer.score}/${offer.maxScore}` : `Use ${offer.score}`}
+          onPress={() => {
+            onApply(offer)
+            if (total.maxScore === null) form.setFocus('maxScore')
+          }}
+        />
       )}
     </View>
   )

@@ -42,9 +42,15 @@ describe('describeAnswerMismatch', () => {
     expect(describeAnswerMismatch(test)).toBeNull()
   })
 
-  it('names the marks that the answers leave out', () => {
+  it('asks for the questions that a matching score leaves out', () => {
     const test = createMockTest({ subjects, score: 46, maxScore: 120 })
 
-    expect(describeAnswerMismatch(test)).toMatch(/leave out 24 marks/)
+    expect(describeAnswerMismatch(test)).toMatch(/96 of the 120 marks. Add your unattempted/)
+  })
+
+  it('questions a score that complete answers do not give', () => {
+    const test = createMockTest({ subjects, score: 50, maxScore: 96 })
+
+    expect(describeAnswerMismatch(test)).toMatch(/^Your answers total 46 of 96, which differs/)
   })
 })

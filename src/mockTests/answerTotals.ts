@@ -1,7 +1,7 @@
 import { formatCount } from '../text/formatNumber'
 import { toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
-import { sumAvailableMarks, sumMarks } from './mockTest'
+import { countQuestions, sumAvailableMarks, sumMarks } from './mockTest'
 import type { MockTest } from './mockTest'
 import { formatMarks } from './scoreText'
 
@@ -30,9 +30,12 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
   const availableMarks = sumAvailableMarks(subjects)
   const isScoreEqual = toScore(marks) === score
   if (subjects.length === 0 || (isScoreEqual && availableMarks === maxScore)) return null
-  if (isScoreEqual && availableMarks < maxScore) {
-    const missingMarks = formatCount(maxScore - availableMarks, 'mark')
-    return `The answers below leave out ${missingMarks}. Add your unattempted questions, or correct the maximum.`
+  if (availableMarks < maxScore) {
+    const questions = formatCount(countQuestions(subjects), 'question')
+    const coverage = `The answers below cover ${questions}, worth ${availableMarks} of the ${maxScore} marks.`
+    return isScoreEqual
+      ? `${coverage} Add your unattempted questions, or correct the maximum.`
+      : coverage
   }
   return `Your answers total ${formatMarks(marks)} of ${availableMarks}, which differs from this score. Edit the test if that is a mistake.`
 }

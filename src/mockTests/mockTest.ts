@@ -40,12 +40,15 @@ export function sumMarks(results: SubjectResult[]): number {
   )
 }
 
-export function sumAvailableMarks(results: SubjectResult[]): number {
-  const questionCount = sumBy(
+export function countQuestions(results: SubjectResult[]): number {
+  return sumBy(
     results,
     ({ correct, incorrect, unattempted }) => correct + incorrect + (unattempted ?? 0),
   )
-  return questionCount * MARKS_PER_CORRECT_ANSWER
+}
+
+export function sumAvailableMarks(results: SubjectResult[]): number {
+  return countQuestions(results) * MARKS_PER_CORRECT_ANSWER
 }
 
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
