@@ -1,4 +1,5 @@
 import type { UpcomingTestDetails } from '../api/types'
+import { isResultOf } from '../examPlan/upcomingTests'
 import type { MockTestInput } from '../mockTests/mockTest'
 import type { Account } from './account'
 import { isUnchanged } from './isUnchanged'
@@ -21,9 +22,11 @@ export function deleteMockTest(account: Account, id: string): Promise<boolean> {
   return runAction(account, ({ state }) => {
     const test = state.mockTests.find((candidate) => candidate.id === id)
     if (!test) return null
+    const isPlanned = state.upcomingTests.some((upcomingTest) => isResultOf(test, upcomingTest))
+    const detail = isPlanned ? 'Score deleted. The test stays in your plan.' : 'Test deleted'
     return {
       deletions: [{ type: 'mock_test', id }],
-      message: { title: test.name, detail: 'Test deleted' },
+      message: { title: test.name, detail },
     }
   })
 }

@@ -12,7 +12,7 @@ import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { useIsLargeText } from '../ui/useIsNarrow'
-import { CHAPTERS, CLASS_OPTIONS, SUBJECT_IDS, SUBJECT_NAMES } from './syllabus'
+import { CHAPTERS, CLASS_OPTIONS, findChapters, SUBJECT_IDS, SUBJECT_NAMES } from './syllabus'
 import type { Chapter, SubjectId } from './syllabus'
 
 interface ChapterPickerProps {
@@ -33,7 +33,9 @@ export function ChapterPicker({
   onChange,
 }: ChapterPickerProps): ReactNode {
   const isLargeText = useIsLargeText()
-  const [classLevel, setClassLevel] = useState(11)
+  const [classLevel, setClassLevel] = useState<number>(
+    findChapters(selectedIds)[0]?.classLevel ?? 11,
+  )
   const [expandedSubjectId, setExpandedSubjectId] = useState<SubjectId | null>(null)
   const classChapters = CHAPTERS.filter((chapter) => chapter.classLevel === classLevel)
 

@@ -31,6 +31,17 @@ describe('adding an upcoming test', () => {
     expect(getButton(/Part test 2 Sun 31 Jan · 15 chapters/)).toBeOnTheScreen()
   })
 
+  it('reopens on the class of its chapters', async () => {
+    await pressControl('radio', 'Class 12')
+    await pressControl('checkbox', 'All of Physics')
+    await pressButton('Save test')
+    await pressButton(/Part test 2/)
+
+    await pressButton('Edit test')
+
+    expect(screen.getByRole('radio', { name: 'Class 12' })).toBeChecked()
+  })
+
   it('picks both classes with Full syllabus', async () => {
     await pressButton('Full syllabus')
 
@@ -196,6 +207,16 @@ describe('a test whose date has passed', () => {
     await pressButton('Undo')
 
     expect(screen.queryByLabelText('Total score')).not.toBeOnTheScreen()
+  })
+
+  it('says that it remains when its result is deleted', async () => {
+    await pressButton('Add score')
+    await typeText('Total score', '512')
+    await pressButton('Save test')
+
+    await pressButton('Delete test')
+
+    expect(screen.getByText('Score deleted. The test stays in your plan.')).toBeOnTheScreen()
   })
 
   it('can be renamed', async () => {
