@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Callout } from '../ui/Callout'
 import type { CalloutProps } from '../ui/Callout'
+import { STORE_NAME } from '../ui/storeName'
 import { useExclusiveTask } from '../ui/useExclusiveTask'
 import type { PurchaseOutcome } from './purchaseOutcome'
 
@@ -22,12 +23,11 @@ const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
   },
   not_found: {
     icon: 'information-circle-outline',
-    message: 'There is no purchase to restore on this store account.',
+    message: `There is no purchase to restore on this ${STORE_NAME} account.`,
   },
   unavailable: {
     icon: 'information-circle-outline',
-    message:
-      'The store is not available right now, so try again later. The free plan keeps working.',
+    message: `The ${STORE_NAME} is not available right now, so try again later. The free plan keeps working.`,
   },
   offline: {
     tone: 'warning',
@@ -37,13 +37,12 @@ const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
   refused: {
     tone: 'danger',
     icon: 'alert-circle',
-    message: 'The store declined the payment. Check your payment method and try again.',
+    message: `The ${STORE_NAME} declined the payment. Check your payment method and try again.`,
   },
   invalid: {
     tone: 'danger',
     icon: 'alert-circle',
-    message:
-      'The store could not confirm this purchase. If you were charged, try Restore purchase.',
+    message: `The ${STORE_NAME} could not confirm this purchase. If you were charged, try Restore purchase.`,
   },
   other_account: {
     tone: 'danger',

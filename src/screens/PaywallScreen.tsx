@@ -18,6 +18,7 @@ import { IconButton } from '../ui/IconButton'
 import { Logo } from '../ui/Logo'
 import { Row } from '../ui/Row'
 import { Screen } from '../ui/Screen'
+import { STORE_NAME } from '../ui/storeName'
 import { useIsLargeText, useIsNarrow } from '../ui/useIsNarrow'
 import { LegalLink } from './containers/LegalLink'
 import { useRouter } from './useRouter'
@@ -39,7 +40,7 @@ export function PaywallScreen(): ReactNode {
           <Callout
             isAnnounced
             icon="checkmark-circle"
-            message={`Active until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. You can manage it in the store where you bought it.`}
+            message={`Paid until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. It renews then, unless you cancel in the ${STORE_NAME}.`}
           />
           <Button label="Continue" onPress={router.goBack} />
         </>

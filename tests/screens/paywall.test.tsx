@@ -50,7 +50,7 @@ describe('with an offer', () => {
     await pressButton('View plan')
 
     expect(getHeading('You have Premium')).toBeOnTheScreen()
-    expect(screen.getByText(/^Active until 9 Jan 2028/)).toBeOnTheScreen()
+    expect(screen.getByText(/^Paid until 9 Jan 2028/)).toBeOnTheScreen()
   })
 
   it('restores an earlier purchase', async () => {

@@ -37,7 +37,7 @@ it.each([
   allowConsoleMessage(/billing is disconnected/)
   await renderPurchasePanel({ getOffer })
 
-  expect(screen.getByText(/^The store is not available/)).toBeOnTheScreen()
+  expect(screen.getByText(/^The (App|Play) Store is not available/)).toBeOnTheScreen()
 })
 
 it('starts one purchase on a double tap', async () => {
@@ -59,8 +59,8 @@ it('blocks Restore while a purchase is in progress', async () => {
 
 it.each([
   ['cancelled', /^Purchase cancelled/],
-  ['refused', /^The store declined the payment/],
-  ['unavailable', /^The store is not available/],
+  ['refused', /^The (App|Play) Store declined the payment/],
+  ['unavailable', /^The (App|Play) Store is not available/],
   ['invalid', /could not confirm this purchase/],
   ['other_account', /belongs to another Smaran account/],
 ])('shows and announces the outcome %s', async (outcome, message) => {

@@ -1,0 +1,3 @@
+import { Platform } from 'react-native'
+
+export const STORE_NAME = Platform.OS === 'ios' ? 'App Store' : 'Play Store'
