@@ -45,8 +45,6 @@ export function StudyTimeScreen(): ReactNode {
   })
   const [editedSession, setEditedSession] = useState<StudySession | null>(null)
 
-  const remainingMinutes = dailyGoalMin - minutesToday
-
   return (
     <ListScreen
       title="Study time"
@@ -83,7 +81,11 @@ export function StudyTimeScreen(): ReactNode {
       <StudyTimerPanel
         topicId={timer?.topicId ?? null}
         getProgress={(runningTimer, now) =>
-          getGoalProgress(runningTimer, now, { remainingMinutes, dayStartTime })
+          getGoalProgress(runningTimer, now, {
+            savedMinutes: minutesToday,
+            dailyGoalMin,
+            dayStartTime,
+          })
         }
       />
       {sessions?.length === 0 && (

@@ -13,6 +13,12 @@ export interface TimerProgress {
   label: string
 }
 
+interface DailyGoal {
+  savedMinutes: number
+  dailyGoalMin: number
+  dayStartTime: LocalTime
+}
+
 export function getEstimateProgress(
   timer: StudyTimer,
   now: Timestamp,
@@ -24,17 +30,18 @@ export function getEstimateProgress(
   }
 }
 
-/** Counts only today's part of the timer. `remainingMinutes` is the goal minus the saved time. */
+/** Adds only today's part of the timer to `savedMinutes`. */
 export function getGoalProgress(
   timer: StudyTimer,
   now: Timestamp,
-  { remainingMinutes, dayStartTime }: { remainingMinutes: number; dayStartTime: LocalTime },
+  { savedMinutes, dailyGoalMin, dayStartTime }: DailyGoal,
 ): TimerProgress {
   const today = getStudyDate(now, dayStartTime)
   const sessions = listTimerSessions(timer, { now, dayStartTime })
-  const minutes = sumMinutes(sessions.filter(({ recordedOn }) => recordedOn === today))
+  const minutes =
+    savedMinutes + sumMinutes(sessions.filter(({ recordedOn }) => recordedOn === today))
   return {
-    ratio: minutes / Math.max(1, remainingMinutes),
-    label: describeGoalRemainder(remainingMinutes - minutes),
+    ratio: minutes / dailyGoalMin,
+    label: describeGoalRemainder(dailyGoalMin - minutes),
   }
 }
