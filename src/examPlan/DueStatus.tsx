@@ -17,19 +17,21 @@ interface DueStatusProps {
 
 /** Explains a list that has no due revisions. */
 export function DueStatus({ input, plan, onOpenSyllabus }: DueStatusProps): ReactNode {
-  const title = plan.revisedMinutes > 0 ? 'Everything due is done' : 'Nothing is due today'
   if (plan.extraRevisions.length > 0) {
     return (
       <ListCard>
         <ListRow
           leading={<IconTile icon="checkmark" />}
-          title={plan.revisedMinutes > 0 ? title : 'Only extra revisions today'}
+          title={
+            plan.revisedMinutes > 0 ? 'Only extra revisions left' : 'Only extra revisions today'
+          }
           detail={`These extras fit within your ${formatDuration(input.limitMinutes)} limit`}
         />
       </ListCard>
     )
   }
 
+  const title = plan.revisedMinutes > 0 ? 'Everything due is done' : 'Nothing is due today'
   const hasProgress = input.completedTopics.length > 0
   return (
     <EmptyState

@@ -4,7 +4,7 @@ import { createPlanInput, indexProgress, replayTopic } from '../../tests/support
 import { getCompletion } from '../progress/completion'
 import { TOPICS } from '../syllabus/syllabus'
 import { getPace } from './pace'
-import { describePace, describePaceBasis, describeProjection } from './paceLabels'
+import { describePace, describePaceBasis, describeProjection, getRequiredRate } from './paceLabels'
 
 function createPace({
   completedCount = 0,
@@ -21,20 +21,15 @@ function createPace({
 
 describe('describePace', () => {
   it.each([
-    ['nothing completed', {}, 'Aim for 4.9 topics a day'],
-    ['a student who has paused', { completedCount: 400 }, 'Aim for 2.9 topics a day'],
+    ['nothing completed', {}, 'Aim for 4–5 topics a day'],
+    ['a student who has paused', { completedCount: 400 }, 'Aim for 2–3 topics a day'],
     [
       'a student on pace',
       { completedCount: 140, completedOn: '2027-01-03' },
       'On pace to finish by\u00A029\u00A0Jan',
     ],
-    ['an exam next year', { examDate: '2028-05-07' }, 'Aim for 9.2 topics a week'],
+    ['an exam next year', { examDate: '2028-05-07' }, 'Aim for 9–10 topics a week'],
     ['a whole daily rate', { completedCount: 446 }, 'Aim for 2 topics a day'],
-    [
-      '80 topics in 100 days',
-      { completedCount: 472, examDate: '2027-06-18' },
-      'Aim for 5.6 topics a week',
-    ],
     ['the last topic', { completedCount: 551 }, 'Just 1 topic to go'],
     ['3 topics in 4 days', { completedCount: 549, examDate: '2027-01-13' }, 'Just 3 topics to go'],
     ['everything completed', { completedCount: 552 }, 'Syllabus done, now revise'],
@@ -57,6 +52,10 @@ describe('describePace', () => {
 
     expect(describePace(pace, createPlanInput({ examDate }))).toMatch(/29\sJan\s2027$/)
   })
+})
+
+it('gives 80 topics in 100 days as exactly 5.6 a week', () => {
+  expect(getRequiredRate(createPace({ completedCount: 472, examDate: '2027-06-18' }))).toBe(5.6)
 })
 
 describe('describePaceBasis', () => {

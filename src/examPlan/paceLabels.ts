@@ -81,7 +81,10 @@ function describeTarget(pace: LearningPace): string {
   if (Math.ceil(rate) >= pace.remainingTopicCount) {
     return `Just ${formatCount(pace.remainingTopicCount, 'topic')} to go`
   }
-  return `Aim for ${formatCount(rate, 'topic')} a ${getRatePeriod(pace).name}`
+  const upperBound = formatCount(Math.ceil(rate), 'topic')
+  const range =
+    Number.isInteger(rate) || rate < 1 ? upperBound : `${Math.floor(rate)}–${upperBound}`
+  return `Aim for ${range} a ${getRatePeriod(pace).name}`
 }
 
 function describeDeadline(date: LocalDate, { today, examDate }: PlanDates): string {

@@ -57,7 +57,9 @@ export function ExamPlanScreen(): ReactNode {
         <EmptyState
           illustration="calendar"
           title={
-            today === examDate ? 'It’s exam day. All the best!' : 'Exam day passed — update date'
+            today === examDate
+              ? 'It’s exam day. All the best!'
+              : 'Exam day passed — update\u00A0date'
           }
           message="Your progress stays. A new date gives you a new plan at once."
           action={
