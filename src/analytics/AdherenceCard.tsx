@@ -30,5 +30,5 @@ function describeAdherence({ onTimeCount, dueCount }: Adherence): string {
   if (dueCount === 0) return 'No revisions were due in this period'
   const summary = `${onTimeCount} of ${dueCount} in this period`
   if (onTimeCount === dueCount) return summary
-  return `${summary}. A snoozed or moved revision counts on both its dates.`
+  return `${summary}. A snoozed or moved revision counts as late, and is due again on its new date.`
 }

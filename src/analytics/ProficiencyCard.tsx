@@ -21,7 +21,7 @@ const EXPLANATION =
   `${formatPercent(PROFICIENCY_WEIGHTS.completion)} comes from topics completed, ` +
   `${formatPercent(PROFICIENCY_WEIGHTS.adherence)} from revising on time (last ${DAYS_PER_PERIOD.month} days) ` +
   `and ${formatPercent(PROFICIENCY_WEIGHTS.accuracy)} from accuracy (last ${RECENT_TEST_COUNT} tests). ` +
-  'Early counts as on time. A topic with no revision scheduled is not counted.'
+  'Only scheduled revisions, done by their date, count as on time.'
 
 export function ProficiencyCard({ proficiencies }: { proficiencies: Proficiency[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false)

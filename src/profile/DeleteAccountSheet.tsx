@@ -83,8 +83,9 @@ export function DeleteAccountSheet({
       <AppText color="textSecondary">
         This deletes your account, your backup and everything that Smaran keeps on this phone:
         progress, notes and their photos, tasks and tests. Smaran on your other devices is cleared
-        when they next connect. It cannot be undone.
+        when they next connect.
       </AppText>
+      <AppText variant="bodyStrong">This cannot be undone.</AppText>
       {isPremium && (
         <Callout
           tone="warning"

@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import licenses from '../../assets/licenses.generated.json'
+import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
-import { GlassCard } from '../ui/GlassCard'
 import { Icon } from '../ui/Icon'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
@@ -22,27 +23,25 @@ export function LicensesScreen(): ReactNode {
       renderItem={({ name, license, copyright, textIndex }) => {
         const isExpanded = name === expandedName
         return (
-          <>
-            <ListCard>
-              <ListRow
-                title={name}
-                detail={license}
-                trailing={
-                  <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
-                }
-                aria-expanded={isExpanded}
-                onPress={() => setExpandedName(isExpanded ? null : name)}
-              />
-            </ListCard>
+          <ListCard>
+            <ListRow
+              title={name}
+              detail={license}
+              trailing={
+                <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
+              }
+              aria-expanded={isExpanded}
+              onPress={() => setExpandedName(isExpanded ? null : name)}
+            />
             {isExpanded && (
-              <GlassCard>
+              <View style={styles.text}>
                 <AppText variant="label">{copyright}</AppText>
                 <AppText variant="detail" color="textSecondary">
                   {licenses.texts[textIndex]}
                 </AppText>
-              </GlassCard>
+              </View>
             )}
-          </>
+          </ListCard>
         )
       }}
     >
@@ -50,3 +49,7 @@ export function LicensesScreen(): ReactNode {
     </ListScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  text: { gap: SPACING.sm, paddingVertical: SPACING.md },
+})

@@ -44,7 +44,13 @@ export function TimerCapSheet({
       onSave={onSave}
       onClose={onClose}
     >
-      <Button variant="danger" label="Discard this timer" onPress={onDiscard} />
+      <Button
+        variant="dangerText"
+        size="small"
+        icon="trash-outline"
+        label="Discard this timer"
+        onPress={onDiscard}
+      />
     </DurationSheet>
   )
 }

@@ -58,6 +58,8 @@ const LIGHT_COLORS = {
   danger: '#B3261E',
   dangerTint: '#B3261E1A',
   warning: '#8A5200',
+  // A tint of the dark amber would be grey.
+  warningTint: '#FFB02E33',
   physics: '#285DC4',
   chemistry: '#7445D1',
   botany: '#3A720E',
@@ -103,6 +105,7 @@ export const DARK_THEME: Theme = {
     // A tint of the pale red would mix with the green surfaces into the warning's brown.
     dangerTint: '#FF2D4629',
     warning: '#FFB95E',
+    warningTint: '#FFB95E1A',
     physics: '#9AC0FF',
     chemistry: '#CBB3FF',
     botany: '#A5D86A',
@@ -113,7 +116,8 @@ export const DARK_THEME: Theme = {
 }
 
 export function getTint(theme: Theme, tone: Tone): string {
-  return tone === 'danger' ? theme.colors.dangerTint : theme.colors[tone] + TINT_HEX_ALPHA
+  if (tone === 'danger' || tone === 'warning') return theme.colors[`${tone}Tint`]
+  return theme.colors[tone] + TINT_HEX_ALPHA
 }
 
 /** For content on an opaque surface, where a card's pale border would be invisible. */

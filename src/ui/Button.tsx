@@ -11,7 +11,7 @@ import type { IconName } from './Icon'
 import { Row } from './Row'
 import { Touchable } from './Touchable'
 
-type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'onHero'
+type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'dangerText' | 'onHero'
 
 interface ButtonProps {
   label: string
@@ -65,6 +65,8 @@ function getVariantColors(
       return { backgroundColor: getTint(theme, 'accent'), color: 'accent' }
     case 'danger':
       return { backgroundColor: getTint(theme, 'danger'), color: 'danger' }
+    case 'dangerText':
+      return { backgroundColor: 'transparent', color: 'danger' }
     case 'onHero':
       return { backgroundColor: theme.colors.onHero, color: 'heroEnd' }
   }

@@ -77,7 +77,13 @@ export function FormSheet<Values extends FieldValues>({
     >
       {children}
       {onDelete && (
-        <Button variant="danger" icon="trash-outline" label="Delete" onPress={deleteAndClose} />
+        <Button
+          variant="dangerText"
+          size="small"
+          icon="trash-outline"
+          label="Delete"
+          onPress={deleteAndClose}
+        />
       )}
     </Sheet>
   )
