@@ -21,8 +21,8 @@ function createPace({
 
 describe('describePace', () => {
   it.each([
-    ['nothing completed', {}, 'Aim for 4–5 topics a day'],
-    ['a student who has paused', { completedCount: 400 }, 'Aim for 2–3 topics a day'],
+    ['nothing completed', {}, 'Aim for 5 topics a day'],
+    ['a student who has paused', { completedCount: 400 }, 'Aim for 3 topics a day'],
     [
       'a student on pace',
       { completedCount: 140, completedOn: '2027-01-03' },

@@ -82,9 +82,10 @@ function describeTarget(pace: LearningPace): string {
     return `Just ${formatCount(pace.remainingTopicCount, 'topic')} to go`
   }
   const upperBound = formatCount(Math.ceil(rate), 'topic')
-  const range =
-    Number.isInteger(rate) || rate < 1 ? upperBound : `${Math.floor(rate)}–${upperBound}`
-  return `Aim for ${range} a ${getRatePeriod(pace).name}`
+  // Alternating between 4 and 5 topics meets a rate of up to 4.5.
+  const isRange = rate > 1 && rate % 1 > 0 && rate % 1 <= 0.5
+  const target = isRange ? `${Math.floor(rate)}–${upperBound}` : upperBound
+  return `Aim for ${target} a ${getRatePeriod(pace).name}`
 }
 
 function describeDeadline(date: LocalDate, { today, examDate }: PlanDates): string {

@@ -38,7 +38,7 @@ export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
       {total.marks < 0 && <AppText variant="detail">Scores here start at 0.</AppText>}
       {total.maxScore === null && (
         <AppText variant="detail">
-          With Unattempted left blank, you set the maximum score yourself.
+          The maximum fills in by itself only when you also enter Unattempted.
         </AppText>
       )}
       {!isApplied && (

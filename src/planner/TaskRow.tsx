@@ -14,6 +14,7 @@ import { Pill } from '../ui/Pill'
 import { Row } from '../ui/Row'
 import type { SwipeAction } from '../ui/SwipeActionPanel'
 import { SwipeRow } from '../ui/SwipeRow'
+import { DEFAULT_MIN_WIDTH } from '../ui/useIsNarrow'
 import type { Task } from './task'
 import { describeTask, describeTaskDelay } from './taskLabels'
 
@@ -101,6 +102,7 @@ export const TaskRow = memo(function TaskRow({
           <Checkbox label={task.title} isChecked={isDone} onChange={toggleAction.onTrigger} />
         }
         trailingControl={isDone ? topicButton : timerButton}
+        minInlineWidth={topicButton ? DEFAULT_MIN_WIDTH : undefined}
         accessibilityActions={[
           { name: 'toggle', label: toggleAction.label },
           { name: 'delete', label: deleteAction.label },

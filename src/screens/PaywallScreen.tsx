@@ -7,6 +7,7 @@ import { PurchasePanel } from '../premium/PurchasePanel'
 import { useAccount, useAccountState } from '../state/hooks'
 import { buyPremium, restorePremium } from '../state/premiumActions'
 import { selectIsPremium } from '../state/selectors'
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { SPACING } from '../theme/scales'
 import { formatDate } from '../time/formatDate'
 import { toLocalDate } from '../time/localDate'
@@ -71,7 +72,7 @@ export function PaywallScreen(): ReactNode {
           {isPremium ? premiumTitle : 'Smaran Premium'}
         </AppText>
         <AppText color="onHero" isCentered>
-          Your whole preparation, kept and measured.
+          Your whole preparation, {preventLineBreaks('kept and measured.')}
         </AppText>
       </HeroCard>
       <BenefitList />
