@@ -17,6 +17,4 @@ export const browserPhotoPicker: PhotoPicker = {
     return { status: 'picked', jpegBase64: base64 }
   },
   recoverPhoto: async () => ({ status: 'cancelled' }),
-  // A file input needs no permission, so the app never offers this.
-  openSystemSettings: async () => {},
 }

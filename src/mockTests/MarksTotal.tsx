@@ -37,9 +37,7 @@ export function MarksTotal({ form, onApply }: MarksTotalProps): ReactNode {
       </AppText>
       {total.marks < 0 && <AppText variant="detail">Scores here start at 0.</AppText>}
       {total.maxScore === null && (
-        <AppText variant="detail">
-          The maximum fills in by itself only when you also enter Unattempted.
-        </AppText>
+        <AppText variant="detail">Add Unattempted, and we can work out the maximum too.</AppText>
       )}
       {!isApplied && (
         <Button

@@ -45,12 +45,20 @@ describe('describeAnswerMismatch', () => {
   it('asks for the questions that a matching score leaves out', () => {
     const test = createMockTest({ subjects, score: 46, maxScore: 120 })
 
-    expect(describeAnswerMismatch(test)).toMatch(/96 of the 120 marks. Add your unattempted/)
+    expect(describeAnswerMismatch(test)).toMatch(/worth 96 marks. Check your unattempted/)
   })
 
   it('questions a score that complete answers do not give', () => {
     const test = createMockTest({ subjects, score: 50, maxScore: 96 })
 
-    expect(describeAnswerMismatch(test)).toMatch(/^Your answers total 46 of 96, which differs/)
+    expect(describeAnswerMismatch(test)).toMatch(/^Your answers add up to 46, which differs/)
+  })
+
+  it('questions a score when every subject lacks only its unattempted count', () => {
+    const subjects = ['physics', 'chemistry', 'biology'].map((id) => createResult(id, 40, 0, null))
+
+    expect(describeAnswerMismatch(createMockTest({ subjects, score: 48 }))).toMatch(
+      /up to 480, which differs/,
+    )
   })
 })

@@ -1,7 +1,7 @@
 import { formatCount } from '../text/formatNumber'
 import { toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
-import { countQuestions, sumAvailableMarks, sumMarks } from './mockTest'
+import { countQuestions, hasEverySubject, sumAvailableMarks, sumMarks } from './mockTest'
 import type { MockTest } from './mockTest'
 import { formatMarks } from './scoreText'
 
@@ -30,14 +30,16 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
   const availableMarks = sumAvailableMarks(subjects)
   const isScoreEqual = toScore(marks) === score
   if (subjects.length === 0 || (isScoreEqual && availableMarks === maxScore)) return null
-  if (availableMarks < maxScore) {
-    const questions = formatCount(countQuestions(subjects), 'question')
-    const coverage = `The answers below cover ${questions}, worth ${availableMarks} of the ${maxScore} marks.`
-    return isScoreEqual
-      ? `${coverage} Add your unattempted questions, or correct the maximum.`
-      : coverage
+
+  const coversTest = availableMarks >= maxScore || hasEverySubject(subjects)
+  if (coversTest && !isScoreEqual) {
+    return `Your answers add up to ${formatMarks(marks)}, which differs from this score. Edit the test if that is a mistake.`
   }
-  return `Your answers total ${formatMarks(marks)} of ${availableMarks}, which differs from this score. Edit the test if that is a mistake.`
+  const questions = formatCount(countQuestions(subjects), 'question')
+  const coverage = `The answers below cover ${questions}, worth ${availableMarks} marks.`
+  return isScoreEqual
+    ? `${coverage} Check your unattempted questions and the maximum of ${maxScore}.`
+    : `${coverage} Edit the test to add the other subjects.`
 }
 
 function toScore(marks: number): number {

@@ -51,6 +51,11 @@ export function sumAvailableMarks(results: SubjectResult[]): number {
   return countQuestions(results) * MARKS_PER_CORRECT_ANSWER
 }
 
+export function hasEverySubject(results: SubjectResult[]): boolean {
+  const isBiologyCombined = results.some(({ subjectId }) => subjectId === 'biology')
+  return results.length === (isBiologyCombined ? 3 : 4)
+}
+
 export function getLostMarks(results: SubjectResult[]): { incorrect: number; unattempted: number } {
   return {
     incorrect: sumBy(results, (result) => result.incorrect) * LOST_MARKS_PER_QUESTION.incorrect,

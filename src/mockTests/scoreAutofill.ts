@@ -1,6 +1,7 @@
-import { listVisibleSubjectIds, toSubjectResults } from './answerCounts'
+import { toSubjectResults } from './answerCounts'
 import type { AnswerCountValues } from './answerCounts'
 import { getAnswerTotal } from './answerTotals'
+import { hasEverySubject } from './mockTest'
 import { DEFAULT_MAX_SCORE_TEXT } from './mockTestForm'
 import type { MockTestValues } from './mockTestForm'
 
@@ -22,7 +23,7 @@ export function resolveScoreValues(
   return { score, maxScore: entered.maxScore || maxScore }
 }
 
-/** A saved or accepted score counts as entered, and so does its maximum. */
+/** A saved score counts as entered, and so does its maximum. */
 export function toEnteredValues({ score, maxScore }: ScoreValues): EnteredValues {
   return { score, maxScore: score === '' ? '' : maxScore, impliedMaxScore: maxScore }
 }
@@ -30,10 +31,9 @@ export function toEnteredValues({ score, maxScore }: ScoreValues): EnteredValues
 function deriveScoreValues(answerCounts: AnswerCountValues): ScoreValues {
   const total = getAnswerTotal(answerCounts)
   // The total of some subjects, with no maximum of its own, would be saved as a score out of 720.
-  const hasEverySubject =
-    toSubjectResults(answerCounts).length === listVisibleSubjectIds(answerCounts).length
+  const isFullTest = hasEverySubject(toSubjectResults(answerCounts))
   return {
-    score: total && (total.maxScore || hasEverySubject) ? String(total.score) : '',
+    score: total && (total.maxScore || isFullTest) ? String(total.score) : '',
     maxScore: total?.maxScore ? String(total.maxScore) : DEFAULT_MAX_SCORE_TEXT,
   }
 }

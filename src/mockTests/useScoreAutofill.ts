@@ -21,17 +21,20 @@ export function useScoreAutofill(form: UseFormReturn<MockTestValues>): ScoreAuto
     setScoreValues(form, resolveScoreValues(enteredRef.current, answerCounts))
   }, [answerCounts, form])
 
+  function enterScore(score: string): void {
+    enteredRef.current.score = score
+    enteredRef.current.impliedMaxScore = form.getValues('maxScore')
+  }
+
   return {
-    enterScore(score) {
-      enteredRef.current.score = score
-      enteredRef.current.impliedMaxScore = form.getValues('maxScore')
-    },
+    enterScore,
     enterMaxScore(maxScore) {
       enteredRef.current.maxScore = maxScore
     },
     enterValues(values) {
       setScoreValues(form, values)
-      enteredRef.current = toEnteredValues(values)
+      enterScore(values.score)
+      if (enteredRef.current.maxScore !== '') enteredRef.current.maxScore = values.maxScore
     },
   }
 }

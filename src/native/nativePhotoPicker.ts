@@ -7,7 +7,6 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
 import type { ImagePickerResult } from 'expo-image-picker'
-import { Linking } from 'react-native'
 
 import { MAX_PHOTO_BYTES } from '../services/photoPicker'
 import type { PhotoPicker, PhotoPickResult } from '../services/photoPicker'
@@ -36,8 +35,6 @@ export const nativePhotoPicker: PhotoPicker = {
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync
     return readPickerResult(await launchPicker({ mediaTypes: 'images' }))
   },
-
-  openSystemSettings: () => Linking.openSettings(),
 
   async recoverPhoto() {
     const result = await getPendingResultAsync()

@@ -13,6 +13,4 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>
   /** The result of a `pickPhoto` call during which Android terminated the app. */
   recoverPhoto(): Promise<PhotoPickResult>
-  /** Opens the page on which a denied camera permission can be granted. */
-  openSystemSettings(): Promise<void>
 }

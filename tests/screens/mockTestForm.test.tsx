@@ -63,6 +63,15 @@ it('offers the +4/−1 total of the counts', async () => {
   expect(screen.getByLabelText('Total score')).toHaveDisplayValue('110')
 })
 
+it('fills in the maximum when Unattempted follows an accepted total', async () => {
+  await typeText('Physics correct', '30')
+  await pressButton('Use 120')
+
+  await typeText('Physics unattempted', '15')
+
+  expect(screen.getByLabelText('Maximum score')).toHaveDisplayValue('180')
+})
+
 it('sets the maximum of a part test from its counts', async () => {
   await typeText('Physics correct', '14')
   await typeText('Physics incorrect', '10')

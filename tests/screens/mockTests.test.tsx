@@ -84,6 +84,19 @@ it('does not report blank unattempted counts as 0', async () => {
   expect(screen.getByText('22 correct · 14 incorrect')).toBeOnTheScreen()
 })
 
+it('keeps a saved score while its answers are edited', async () => {
+  const subjects = [{ subjectId: 'physics', correct: 14, incorrect: 10, unattempted: 6 }]
+  await renderMockTests((device) =>
+    addMockTest(device, { name: 'Part test 1', score: 46, maxScore: 120, subjects }),
+  )
+  await pressButton(/^Part test 1/)
+  await pressButton('Edit test')
+
+  await typeText('Physics unattempted', '')
+
+  expect(screen.getByLabelText('Total score')).toHaveDisplayValue('46')
+})
+
 describe('with two tests', () => {
   beforeEach(() =>
     renderMockTests(async (device) => {
@@ -124,7 +137,9 @@ describe('with two tests', () => {
     })
 
     it('says when the answers cover only part of the test', () => {
-      expect(screen.getByText(/cover 45 questions, worth 180 of the 720 marks.$/)).toBeOnTheScreen()
+      expect(
+        screen.getByText(/cover 45 questions, worth 180 marks. Edit the test to add/),
+      ).toBeOnTheScreen()
     })
 
     it('names the test that it is compared with', () => {

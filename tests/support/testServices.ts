@@ -56,7 +56,6 @@ export function createTestServices(options: TestServiceOptions = {}) {
     network: createFakeNetwork(server),
     notifier: createFakeNotifier(),
     photoPicker: {
-      openSystemSettings: async () => {},
       recoverPhoto: async (): Promise<PhotoPickResult> => ({ status: 'cancelled' }),
       pickPhoto: async (): Promise<PhotoPickResult> => ({
         status: 'picked',
