@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { completeTopics } from '../../src/state/topicActions'
-import { addUpcomingTest } from '../support/arrangeAccount'
+import { addMockTest, addUpcomingTest } from '../support/arrangeAccount'
 import {
   getButton,
   getHeading,
@@ -178,6 +178,22 @@ it('says from when a revision counts for a distant test', async () => {
   await pressButton(/^Laws of Motion/)
 
   expect(getButton(/^Impulse Revise from 21 Jan/)).toBeOnTheScreen()
+})
+
+it('shows the result that a test is renamed to match', async () => {
+  await renderSignedInApp({
+    async arrange(device) {
+      await addUpcomingTest(device, '2027-01-08')
+      await addMockTest(device, { name: 'Unit test', takenOn: '2027-01-08', score: 512 })
+    },
+  })
+  await pressButton(/^How was Part test 1/)
+  await pressButton('Edit test')
+
+  await typeText('Name', 'Unit test')
+  await pressButton('Save test')
+
+  expect(screen.getByLabelText('512 of 720')).toBeOnTheScreen()
 })
 
 describe('a test whose date has passed', () => {
