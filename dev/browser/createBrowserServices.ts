@@ -24,5 +24,6 @@ export function createBrowserServices(apiUrl: string): Services {
     notifier: createFakeNotifier(),
     photoPicker: browserPhotoPicker,
     secureStorage: browserSecureStorage,
+    openSystemSettings: async () => alert('A phone opens its settings for Smaran here.'),
   }
 }

@@ -6,7 +6,6 @@ export interface FakeNotifier extends Notifier {
   /** What the student answers when prompted. */
   promptResult: NotificationPermission
   promptCount: number
-  settingsOpenCount: number
   emitTap(id: string): void
 }
 
@@ -17,7 +16,6 @@ export function createFakeNotifier(): FakeNotifier {
     currentPermission: 'granted',
     promptResult: 'granted',
     promptCount: 0,
-    settingsOpenCount: 0,
     emitTap: taps.emit,
     subscribeToTaps: taps.subscribe,
     async schedule(id, at, title, body) {
@@ -32,9 +30,6 @@ export function createFakeNotifier(): FakeNotifier {
       notifier.promptCount += 1
       notifier.currentPermission = notifier.promptResult
       return notifier.currentPermission
-    },
-    async openSystemSettings() {
-      notifier.settingsOpenCount += 1
     },
   }
   return notifier

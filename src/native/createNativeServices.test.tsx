@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 
 import { AndroidDateTimePicker } from './AndroidDateTimePicker'
 import { createNativeServices } from './createNativeServices'
@@ -18,6 +18,12 @@ it('removes a trailing slash from apiUrl', () => {
 
 it('reads the version from the app configuration', () => {
   expect(services.appVersion).toBe('1.2.3')
+})
+
+it('opens the system settings', async () => {
+  await services.openSystemSettings()
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1)
 })
 
 it('uses the date and time picker of the platform', () => {

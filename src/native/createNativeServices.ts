@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 
 import type { Clock } from '../services/device'
 import type { Services } from '../services/services'
@@ -39,5 +39,6 @@ export function createNativeServices(apiUrl: string): Services {
     photoPicker: nativePhotoPicker,
     random: nativeRandom,
     secureStorage: nativeSecureStorage,
+    openSystemSettings: () => Linking.openSettings(),
   }
 }

@@ -13,7 +13,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications'
 import type { NotificationPermissionsStatus } from 'expo-notifications'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
 
 import type { Clock, Unsubscribe } from '../services/device'
 import type { NotificationPermission, Notifier, Reminder } from '../services/notifier'
@@ -71,7 +71,6 @@ export function createNativeNotifier(clock: Clock): Notifier {
     listScheduled,
     permission: async () => toPermission(await getPermissionsAsync()),
     requestPermission,
-    openSystemSettings: () => Linking.openSettings(),
     subscribeToTaps,
   }
 }

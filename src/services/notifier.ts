@@ -19,7 +19,6 @@ export interface Notifier {
   /** Never prompts. */
   permission(): Promise<NotificationPermission>
   requestPermission(): Promise<NotificationPermission>
-  openSystemSettings(): Promise<void>
   /** Reports each tap once, including the tap that launched the app. */
   subscribeToTaps(listener: (id: string) => void): Unsubscribe
 }

@@ -29,4 +29,6 @@ export interface Services {
   photoPicker: PhotoPicker
   random: Random
   secureStorage: SecureStorage
+  /** Opens the page on which a denied permission can be granted. */
+  openSystemSettings(): Promise<void>
 }

@@ -20,7 +20,7 @@ export interface SnackbarMessage {
   title: string
   detail?: string
   undo?: () => Promise<unknown>
-  openSettings?: () => Promise<void>
+  openSystemSettings?: () => Promise<void>
 }
 
 export interface AccountState extends ReadModels, OutboxCounts {

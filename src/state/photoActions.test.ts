@@ -52,9 +52,9 @@ describe('a denied camera permission', () => {
   })
 
   it('offers the system settings', async () => {
-    const openSystemSettings = vi.spyOn(device.services.photoPicker, 'openSystemSettings')
+    const openSystemSettings = vi.spyOn(device.services, 'openSystemSettings')
 
-    await device.getState().snackbar.openSettings()
+    await device.getState().snackbar.openSystemSettings()
 
     expect(openSystemSettings).toHaveBeenCalledOnce()
   })

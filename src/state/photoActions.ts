@@ -35,7 +35,7 @@ async function handlePickResult(
         snackbar: {
           title: 'Smaran cannot use the camera',
           detail: 'Allow it in your phone’s settings.',
-          openSettings: () => services.photoPicker.openSystemSettings(),
+          openSystemSettings: () => services.openSystemSettings(),
         },
       })
     }

@@ -23,5 +23,5 @@ export async function promptForNotifications({ services, jobs }: Account): Promi
 
 export function enableNotifications(account: Account): Promise<void> {
   const isDenied = account.store.getState().notificationPermission === 'denied'
-  return isDenied ? account.services.notifier.openSystemSettings() : promptForNotifications(account)
+  return isDenied ? account.services.openSystemSettings() : promptForNotifications(account)
 }

@@ -13,14 +13,19 @@ import { useTimeout } from './useTimeout'
 const VISIBLE_MS = 7000
 
 interface SnackbarProps {
-  message: { title: string; detail?: string; undo?: () => unknown; openSettings?: () => unknown }
+  message: {
+    title: string
+    detail?: string
+    undo?: () => unknown
+    openSystemSettings?: () => unknown
+  }
   onDismiss(): void
 }
 
 export function Snackbar({ message, onDismiss }: SnackbarProps): ReactNode {
   const { colors, floatingShadow } = useTheme()
-  const { title, detail, undo, openSettings } = message
-  const action = undo ?? openSettings
+  const { title, detail, undo, openSystemSettings } = message
+  const action = undo ?? openSystemSettings
   useAnnouncement(detail ? `${title}. ${detail}` : title)
   useTimeout(onDismiss, VISIBLE_MS, message)
 

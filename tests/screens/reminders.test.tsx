@@ -93,6 +93,7 @@ describe('the permission banner', () => {
     const services = await renderSignedInApp({
       arrange(device) {
         device.services.notifier.currentPermission = permission
+        device.services.openSystemSettings = jest.fn()
       },
     })
     await pressControl('tab', 'Revisions')
@@ -108,11 +109,11 @@ describe('the permission banner', () => {
   })
 
   it('opens the system settings when no prompt is possible', async () => {
-    const { notifier } = await renderRevisions('denied')
+    const { openSystemSettings } = await renderRevisions('denied')
 
     await pressButton('Open settings')
 
-    expect(notifier.settingsOpenCount).toBe(1)
+    expect(openSystemSettings).toHaveBeenCalledTimes(1)
   })
 
   it('goes when the student returns with notifications allowed', async () => {

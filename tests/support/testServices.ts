@@ -55,6 +55,7 @@ export function createTestServices(options: TestServiceOptions = {}) {
     lifecycle: createEmitter<boolean>(),
     network: createFakeNetwork(server),
     notifier: createFakeNotifier(),
+    openSystemSettings: async () => {},
     photoPicker: {
       recoverPhoto: async (): Promise<PhotoPickResult> => ({ status: 'cancelled' }),
       pickPhoto: async (): Promise<PhotoPickResult> => ({
