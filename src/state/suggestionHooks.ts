@@ -45,13 +45,15 @@ export function useSuggestions(): Suggestion[] {
 /** The optional AI note. It stays `null` until it arrives, and after any failure. */
 export function useSuggestionNote({ kind, topic }: Suggestion): string | null {
   const { api } = useAccount()
+  const isOnline = useAccountState((state) => state.isOnline)
   const [note, setNote] = useState<string | null>(null)
 
   useEffect(() => {
+    if (!isOnline) return
     withTimeout(() => fetchNote(api, { kind, topic }), REPHRASE_TIMEOUT_MS).then(setNote, () =>
       setNote(null),
     )
-  }, [api, kind, topic])
+  }, [api, isOnline, kind, topic])
 
   return note
 }

@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   resumeApp,
+  setOnline,
 } from '../support/interactions'
 import { interceptRoute } from '../support/networkFaults'
 import { renderSignedInApp, restartApp } from '../support/renderApp'
@@ -86,6 +87,16 @@ describe('the AI note', () => {
     await advanceTimers(7000)
 
     expect(screen.queryAllByText(NOTE)).toEqual([])
+  })
+
+  it('is requested once the phone is back online', async () => {
+    answerWithNoteAfter(0)
+    await setOnline(services, false)
+    await pressControl('tab', 'Planner')
+
+    await setOnline(services, true)
+
+    expect(await screen.findAllByText(NOTE)).toHaveLength(3)
   })
 
   it('shows no error when the server fails', async () => {
