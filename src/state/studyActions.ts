@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit'
 
+import type { StudySessionDetails } from '../api/types'
 import { DEFAULT_PROFILE } from '../profile/profile'
 import { listRecords } from '../storage/recordQueries'
 import { createSessionRecords, listSessionKeys, sumMinutes } from '../study/studySession'
@@ -9,7 +10,8 @@ import { createTimer, isTimerCapped, pauseTimer, resumeTimer } from '../study/ti
 import type { StudyTimer } from '../study/timer'
 import { listTimerSessions } from '../study/timerSessions'
 import { formatDuration } from '../text/duration'
-import type { LocalTime } from '../time/localDate'
+import { formatDate } from '../time/formatDate'
+import type { LocalDate, LocalTime } from '../time/localDate'
 import type { Account } from './account'
 import { runAction } from './runAction'
 import type { ActionContext, ActionResult } from './runAction'
@@ -65,7 +67,7 @@ export function discardTimer(account: Account): Promise<boolean> {
 
 /** The caller supplies the id, so saving twice writes one study session. */
 export function saveStudySession(account: Account, session: StudySession): Promise<boolean> {
-  return runAction(account, async ({ queries }) => {
+  return runAction(account, async ({ queries, state, today }) => {
     const { id, ...details } = session
     const [record] = await listRecords(queries, 'study_session', { ids: [id] })
     if (isEqual(record?.data, details)) return null
@@ -73,7 +75,7 @@ export function saveStudySession(account: Account, session: StudySession): Promi
       upserts: createSessionRecords(session),
       message: {
         title: getStudyTitle(session.topicId),
-        detail: `${formatDuration(session.minutes)} saved`,
+        detail: describeSavedSessions([session], today, state.profile.dayStartTime),
       },
     }
   })
@@ -97,7 +99,7 @@ function hasCappedTimer({ services, store }: Account): boolean {
 }
 
 function createStopResult(
-  { state, now, createId }: ActionContext,
+  { state, now, today, createId }: ActionContext,
   timer: StudyTimer,
   correctedMinutes?: number,
 ): ActionResult {
@@ -108,15 +110,23 @@ function createStopResult(
     localState: { timer: null },
     message: {
       title: getStudyTitle(timer.topicId),
-      detail: describeSavedSessions(sessions, dayStartTime),
+      detail: describeSavedSessions(sessions, today, dayStartTime),
     },
   }
 }
 
-function describeSavedSessions(sessions: { minutes: number }[], dayStartTime: LocalTime): string {
-  if (sessions.length === 0) return 'Under a minute, so nothing was saved'
+function describeSavedSessions(
+  sessions: StudySessionDetails[],
+  today: LocalDate,
+  dayStartTime: LocalTime,
+): string {
+  const [session] = sessions
+  if (!session) return 'Under a minute, so nothing was saved'
   const summary = `${formatDuration(sumMinutes(sessions))} saved`
-  if (sessions.length === 1) return summary
+  if (sessions.length === 1) {
+    if (session.recordedOn === today) return summary
+    return `${summary} for ${formatDate(session.recordedOn, 'weekdayDayMonth')}`
+  }
   const splitSummary = `${summary} over ${sessions.length} days`
   return dayStartTime === DEFAULT_PROFILE.dayStartTime
     ? `${splitSummary}. You can change when your day starts in Settings.`

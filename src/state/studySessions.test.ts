@@ -30,6 +30,12 @@ it('removes a new session on Undo after a double tap', async () => {
   expect(selectMinutesToday(device.getState())).toBe(0)
 })
 
+it('names the date of time that is saved for an earlier day', async () => {
+  await saveStudySession(device.account, { ...session, recordedOn: '2027-01-07' })
+
+  expect(device.getState().snackbar.detail).toBe('1 h saved for Thu 7 Jan')
+})
+
 it('moves the minutes with the session to an earlier date', async () => {
   await saveStudySession(device.account, { ...session, recordedOn: '2027-01-07' })
 
