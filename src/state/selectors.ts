@@ -163,3 +163,7 @@ export const selectReminderInput = createStateSelector(
     dayStartTime,
   }),
 )
+
+export function selectHasStudyRecords(state: AccountState): boolean {
+  return selectProgress(state).size + selectStudyMinutes(state).size + state.mockTests.length > 0
+}

@@ -17,12 +17,15 @@ import { useAccountState } from '../../state/hooks'
 import { useProficiencies } from '../../state/queryHooks'
 import {
   selectActiveDates,
+  selectHasStudyRecords,
   selectIsPremium,
   selectLongestStreak,
   selectStreak,
   selectToday,
   selectTotalXp,
 } from '../../state/selectors'
+import { Button } from '../../ui/Button'
+import { EmptyState } from '../../ui/EmptyState'
 import { useRouter } from '../useRouter'
 import { FreeTierAd } from './FreeTierAd'
 import { PeriodProgress } from './PeriodProgress'
@@ -37,10 +40,30 @@ export function Analytics(): ReactNode {
   const longestStreak = useAccountState(selectLongestStreak)
   const totalXp = useAccountState(selectTotalXp)
   const proficiencies = useProficiencies()
+  const hasRecords = useAccountState(selectHasStudyRecords)
   const [period, setPeriod] = useState(CURRENT_WEEK)
   const isLocked = !isPremium && requiresPremium(period)
   const range = getPeriodRange(isLocked ? CURRENT_WEEK : period, today)
 
+  if (!hasRecords) {
+    return (
+      <>
+        <EmptyState
+          illustration="stopwatch"
+          title="Your progress starts here"
+          message="Tick a topic or time your study to see your hours, streak and strongest subjects."
+          action={
+            <Button
+              icon="library-outline"
+              label="Open syllabus"
+              onPress={() => router.openTab({ screen: 'Syllabus' })}
+            />
+          }
+        />
+        <FreeTierAd placement="analytics" />
+      </>
+    )
+  }
   return (
     <>
       <PeriodPicker period={period} today={today} onChange={setPeriod} />

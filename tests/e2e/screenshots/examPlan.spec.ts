@@ -107,4 +107,7 @@ test('a day with nothing due', async ({ phone, captureScreen }) => {
   await phone.openAccount((account) => completeTopics(account, TOPICS.slice(0, 8)))
   await phone.openTab('Revisions')
   await captureScreen('revisions-none-due')
+  await phone.openTab('Progress')
+  await phone.getText('Proficiency').waitFor()
+  await captureScreen('analytics-first-day')
 })

@@ -28,18 +28,20 @@ export async function captureScreen(page: Page, name: string) {
   for (const device of fullLengthDevices) {
     await emulateFullLength(page, device)
     await saveColorSchemes(page, `full/${name}-${device.width}`)
-    if ((await getOverflowHeight(page)) > 0) await saveEnd(page, name, device)
+    if ((await getOverflowHeight(page)) > 0) await captureListEnd(page, name, device)
   }
   await emulateDevice(page, DEFAULT_DEVICE)
 }
 
 /** Saves the last screenful of a list that is longer than `MAX_FULL_HEIGHT`. */
-async function saveEnd(page: Page, name: string, device: Device) {
+async function captureListEnd(page: Page, name: string, device: Device) {
   await emulateDevice(page, device)
   const scrollView = await findScrollView(page)
   await scrollView.evaluate(async (element, renderDelayMs) => {
-    while (element && element.scrollTop + element.clientHeight < element.scrollHeight - 1) {
-      element.scrollTop = element.scrollHeight
+    let previousHeight = 0
+    while (element && element.scrollHeight !== previousHeight) {
+      previousHeight = element.scrollHeight
+      element.scrollTop = previousHeight
       await new Promise((resolve) => setTimeout(resolve, renderDelayMs))
     }
   }, LIST_RENDER_DELAY_MS)
