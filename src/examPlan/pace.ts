@@ -1,4 +1,4 @@
-import { clamp, maxBy } from 'es-toolkit'
+import { clamp, maxBy, round } from 'es-toolkit'
 
 import type { Completion } from '../progress/completion'
 import { addDays, countDaysBetween, isInRange } from '../time/localDate'
@@ -40,12 +40,12 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
   const reachableCount = remainingCount * Math.min(1, dayCount / requiredDayCount)
   const { actualTopicsPerDay, measuredDayCount } = measureRate(input)
   // Today counts as a whole day, so its completions count as remaining, up to one day's share.
-  const todayCount = completedTopics.filter(({ progress }) => progress.completedOn === today).length
-  const deadlineRate = Math.min(
-    (remainingCount + todayCount) / dayCount,
-    remainingCount / (dayCount - 1),
-  )
-  const projectedCount = remainingCount + Math.min(todayCount, actualTopicsPerDay ?? 0)
+  const completedTodayCount = completedTopics.filter(
+    ({ progress }) => progress.completedOn === today,
+  ).length
+  const dayStartRate = (remainingCount + completedTodayCount) / dayCount
+  const deadlineRate = Math.min(dayStartRate, remainingCount / Math.max(1, dayCount - 1))
+  const projectedCount = remainingCount + Math.min(completedTodayCount, actualTopicsPerDay ?? 0)
   return {
     status,
     targetDate: addDays(deadline, -1),
@@ -55,7 +55,7 @@ export function getPace(input: PlanInput, completion: Completion, dailyGoalMin: 
     actualTopicsPerDay,
     measuredDayCount,
     projectedFinishDate: actualTopicsPerDay
-      ? addDays(today, Math.ceil(projectedCount / actualTopicsPerDay) - 1)
+      ? addDays(today, Math.ceil(round(projectedCount / actualTopicsPerDay, 6)) - 1)
       : null,
   }
 }
