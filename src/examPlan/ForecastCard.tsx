@@ -40,7 +40,7 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
       />
       {peakDay && peakDay.minutes > input.limitMinutes && (
         <AppText variant="detail" color="warning">
-          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}. On that day, Catch up can move some to later days.`}
+          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}. You can then move some to later days.`}
         </AppText>
       )}
       {plan.extraRevisions.length > 0 && (

@@ -50,7 +50,7 @@ export function PaceFigures({ pace, input }: { pace: LearningPace; input: PlanIn
           )}
         </GlassCard>
       </Columns>
-      {projection && <Callout icon="trending-up" message={projection} />}
+      {projection && <Callout icon="calendar-outline" message={projection} />}
     </>
   )
 }

@@ -42,7 +42,7 @@ export function SuggestionCard({
           onPress={onDismiss}
         />
       </Row>
-      <Row canWrap={isLargeText}>
+      <Row canWrap={isLargeText} style={styles.body}>
         <View style={isLargeText ? styles.stackedText : styles.text}>
           <AppText variant="rowTitle">{topic.title}</AppText>
           <AppText variant="detail" color="textSecondary">
@@ -78,6 +78,8 @@ function describeReason({ kind, topic }: Suggestion): string {
 }
 
 const styles = StyleSheet.create({
+  // Cards share the tallest one's height, so this lines up their Add buttons.
+  body: { flexGrow: 1 },
   text: { flex: 1, gap: 2 },
   stackedText: { width: '100%' },
 })

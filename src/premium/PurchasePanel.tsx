@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react'
 import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
 
 import type { Billing, Offer } from '../services/billing'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { Callout } from '../ui/Callout'
 import type { CalloutProps } from '../ui/Callout'
-import { STORE_NAME } from '../ui/storeName'
 import { useExclusiveTask } from '../ui/useExclusiveTask'
 import type { PurchaseOutcome } from './purchaseOutcome'
+
+const STORE_NAME = Platform.OS === 'ios' ? 'App Store' : 'Play Store'
 
 const NOTICES: Record<PurchaseOutcome | 'offline', CalloutProps> = {
   verified: { icon: 'checkmark-circle', message: 'Premium is on. Thank you!' },

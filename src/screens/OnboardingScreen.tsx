@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
 
 import type { ClassLevel } from '../api/types'
 import { estimateExamDate } from '../profile/examDate'
@@ -15,6 +16,7 @@ import { completeOnboarding } from '../state/profileActions'
 import { promptForNotifications } from '../state/reminderActions'
 import { selectToday } from '../state/selectors'
 import { formatDuration, parseDuration } from '../text/duration'
+import { SPACING } from '../theme/scales'
 import { formatTime } from '../time/formatDate'
 import { AppText } from '../ui/AppText'
 import { DurationStepper } from '../ui/fields/DurationStepper'
@@ -65,7 +67,7 @@ export function OnboardingScreen(): ReactNode {
       actions={<TextButton label="Sign out" onPress={() => signOut(app, account)} />}
       footer={<SubmitButton form={form} label="Save and start" onSubmit={saveAnswers} />}
     >
-      <AppText variant="paragraph" color="textSecondary">
+      <AppText color="textSecondary" style={styles.subtitle}>
         Three answers. You can change them later.
       </AppText>
       <SectionHeader title="Which class are you in?" />
@@ -97,3 +99,7 @@ export function OnboardingScreen(): ReactNode {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  subtitle: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+})

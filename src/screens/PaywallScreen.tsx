@@ -19,7 +19,6 @@ import { IconButton } from '../ui/IconButton'
 import { Logo } from '../ui/Logo'
 import { Row } from '../ui/Row'
 import { Screen } from '../ui/Screen'
-import { STORE_NAME } from '../ui/storeName'
 import { useIsLargeText, useIsNarrow } from '../ui/useIsNarrow'
 import { LegalLink } from './containers/LegalLink'
 import { useRouter } from './useRouter'
@@ -41,7 +40,7 @@ export function PaywallScreen(): ReactNode {
           <Callout
             isAnnounced
             icon="checkmark-circle"
-            message={`Paid until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. It renews then, unless you cancel in the ${STORE_NAME}.`}
+            message={`Paid until ${formatDate(toLocalDate(premiumExpiresAt), 'dayMonthYear')}. It renews then, unless cancelled in the store where you bought it.`}
           />
           <Button label="Continue" onPress={router.goBack} />
         </>

@@ -21,7 +21,7 @@ export function StorageErrorScreen(): ReactNode {
         <ModalLayer onRequestClose={closeConfirmation}>
           <ConfirmPanel
             title="Start again from your backup?"
-            message="If you start again, any Smaran work that was not backed up is lost. Restarting your phone may fix this with no loss, so try that first."
+            message="If you start again, any Smaran work that was not backed up is lost. The free backup keeps your totals, but only the last 30 days of study sessions. Restarting your phone may fix this with no loss, so try that first."
             cancelLabel="Cancel"
             confirmLabel="Start again"
             controller={{ isClosing: false, close: closeConfirmation }}

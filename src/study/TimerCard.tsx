@@ -41,12 +41,17 @@ export function TimerCard({
           <TimerDial timer={topicTimer} clock={clock} getProgress={getProgress} />
           <Columns>
             <Button
-              variant="tonal"
+              variant={isPaused ? 'primary' : 'tonal'}
               icon={isPaused ? 'play' : 'pause'}
               label={isPaused ? 'Resume' : 'Pause'}
               onPress={() => onSetPaused(!isPaused)}
             />
-            <Button icon="stop" label="Stop" onPress={onStop} />
+            <Button
+              variant={isPaused ? 'tonal' : 'primary'}
+              icon="stop"
+              label="Stop"
+              onPress={onStop}
+            />
           </Columns>
         </>
       ) : (

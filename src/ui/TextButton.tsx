@@ -10,6 +10,7 @@ interface TextButtonProps {
   label: string
   accessibilityLabel?: string
   color?: ColorName
+  isUnderlined?: boolean
   onPress(): void
 }
 
@@ -17,11 +18,17 @@ export function TextButton({
   label,
   accessibilityLabel = label,
   color = 'accent',
+  isUnderlined,
   onPress,
 }: TextButtonProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-      <AppText variant="labelStrong" color={color} isCentered>
+      <AppText
+        variant="labelStrong"
+        color={color}
+        isCentered
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -29,6 +36,7 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
+  underlined: { textDecorationLine: 'underline' },
   // The touch target extends past the text without taking more room.
   button: {
     marginVertical: -SPACING.md,

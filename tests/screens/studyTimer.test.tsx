@@ -34,7 +34,7 @@ it('stays visible on another tab', async () => {
 })
 
 it('says on Home that the running time is not counted yet', () => {
-  expect(getButton(/^Studied today, 0 min.*Plus your timer$/)).toBeOnTheScreen()
+  expect(getButton(/^Studied today, 0 min.*Goal 6 h · timer on$/)).toBeOnTheScreen()
 })
 
 it('counts down to the daily goal on its dial', async () => {

@@ -95,7 +95,7 @@ describe('a time that has passed today', () => {
     expect(screen.getByText('Tomorrow')).toBeOnTheScreen()
   })
 
-  it('is back on today once it is cleared', async () => {
+  it('is back on today once it is changed to a later one', async () => {
     await pickDateTime('Due time', '2027-01-09T08:00')
 
     await fireEvent(

@@ -7,6 +7,7 @@ import {
   selectMinutesToday,
   selectProfile,
   selectTimer,
+  selectToday,
   selectTotalXp,
 } from '../../state/selectors'
 import { startTimer } from '../../state/studyActions'
@@ -22,21 +23,29 @@ export function DailyStats(): ReactNode {
   const account = useAccount()
   const router = useRouter()
   const isNarrow = useIsNarrow(WIDE_LAYOUT_MIN_WIDTH)
-  const { dailyGoalMin } = useAccountState(selectProfile)
+  const { dailyGoalMin, examDate } = useAccountState(selectProfile)
   const minutesToday = useAccountState(selectMinutesToday)
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
+  const isExamDay = useAccountState(selectToday) === examDate
+  const goal = formatCompactDuration(dailyGoalMin)
+
+  function describeGoal(): string {
+    if (isExamDay) return 'No goal today'
+    if (!timer) return describeGoalRemainder(dailyGoalMin - minutesToday)
+    return isNarrow ? `Goal ${goal} · timer on` : 'Plus your timer'
+  }
 
   return (
     <Columns>
       <StatCard
         label="Studied today"
         value={formatCompactDuration(minutesToday)}
-        unit={`of ${formatCompactDuration(dailyGoalMin)}`}
+        unit={isExamDay ? '' : `of ${goal}`}
         isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
-        caption={timer ? 'Plus your timer' : describeGoalRemainder(dailyGoalMin - minutesToday)}
+        caption={describeGoal()}
         action={
           !timer && (
             <IconButton

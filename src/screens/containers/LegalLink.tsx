@@ -19,6 +19,7 @@ export function LegalLink({
     <TextButton
       label={PAGE_TITLES[page]}
       color={color}
+      isUnderlined
       onPress={() => openBrowserAsync(`${apiUrl}/${page}`)}
     />
   )
