@@ -92,6 +92,12 @@ it('moves to the next date at midnight, without a restart', async () => {
   expect(getButton(/^1 revision due/)).toBeOnTheScreen()
 })
 
+it.each(['2027-05-01', '2027-05-02'])('sets no goal on %s for an exam on 2 May', async (date) => {
+  await renderSignedInApp({ arrange: ({ services }) => services.clock.setTime(date) })
+
+  expect(screen.getByText('No goal today')).toBeOnTheScreen()
+})
+
 describe('Home after the exam date', () => {
   beforeEach(() =>
     renderSignedInApp({ arrange: ({ services }) => services.clock.setTime('2027-05-03') }),

@@ -14,6 +14,7 @@ import { startTimer } from '../../state/studyActions'
 import { describeGoalRemainder } from '../../study/goalRemainder'
 import { formatCompactDuration } from '../../text/duration'
 import { formatNumber } from '../../text/formatNumber'
+import { addDays } from '../../time/localDate'
 import { Columns } from '../../ui/Columns'
 import { IconButton } from '../../ui/IconButton'
 import { useIsNarrow, WIDE_LAYOUT_MIN_WIDTH } from '../../ui/useIsNarrow'
@@ -28,11 +29,12 @@ export function DailyStats(): ReactNode {
   const timer = useAccountState(selectTimer)
   const totalXp = useAccountState(selectTotalXp)
   const { level, ratio } = getLevelProgress(totalXp)
-  const isExamDay = useAccountState(selectToday) === examDate
+  const today = useAccountState(selectToday)
+  const isGoalHidden = today === examDate || addDays(today, 1) === examDate
   const goal = formatCompactDuration(dailyGoalMin)
 
   function describeGoal(): string {
-    if (isExamDay) return 'No goal today'
+    if (isGoalHidden) return 'No goal today'
     if (!timer) return describeGoalRemainder(dailyGoalMin - minutesToday)
     return isNarrow ? `Goal ${goal} · timer on` : 'Plus your timer'
   }
@@ -42,7 +44,7 @@ export function DailyStats(): ReactNode {
       <StatCard
         label="Studied today"
         value={formatCompactDuration(minutesToday)}
-        unit={isExamDay ? '' : `of ${goal}`}
+        unit={isGoalHidden ? '' : `of ${goal}`}
         isUnitHidden={isNarrow}
         ratio={minutesToday / dailyGoalMin}
         caption={describeGoal()}
