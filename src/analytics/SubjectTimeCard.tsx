@@ -21,7 +21,7 @@ export function SubjectTimeCard({ summary }: { summary: StudyTimeSummary }): Rea
         <MeterRow
           key={subjectId}
           label={SUBJECT_NAMES[subjectId]}
-          tone={subjectId}
+          tone={subjectId ?? 'placeholder'}
           ratio={minutes / totalMinutes}
           value={formatCompactDuration(minutes)}
         />

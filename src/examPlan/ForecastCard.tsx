@@ -40,7 +40,7 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
       />
       {peakDay && peakDay.minutes > input.limitMinutes && (
         <AppText variant="detail" color="warning">
-          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}. You can then move some to later days.`}
+          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}. When that day comes, we will offer to spread those revisions out.`}
         </AppText>
       )}
       {plan.extraRevisions.length > 0 && (

@@ -66,6 +66,7 @@ export function PaceCard({
             style={index > 0 && styles.endLabel}
           >
             {phase.name + separator + formatCount(phase.dayCount, 'day')}
+            {phases.length === 1 && ' left'}
           </AppText>
         ))}
       </Row>

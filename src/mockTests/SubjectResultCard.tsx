@@ -5,6 +5,7 @@ import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import { formatPercent } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
 import { AppText } from '../ui/AppText'
+import { DotLabel } from '../ui/DotLabel'
 import { GlassCard } from '../ui/GlassCard'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Row } from '../ui/Row'
@@ -19,7 +20,12 @@ export function SubjectResultCard({ result }: { result: SubjectResult }): ReactN
   return (
     <GlassCard>
       <Row justify="space-between" canWrap>
-        <AppText variant="rowTitle">{SUBJECT_NAMES[subjectId]}</AppText>
+        <DotLabel
+          variant="rowTitle"
+          color="text"
+          tone={subjectId}
+          label={SUBJECT_NAMES[subjectId]}
+        />
         <AppText variant="heading">
           {formatMarks(sumMarks([result]))}
           <AppText variant="detail" color="textSecondary">

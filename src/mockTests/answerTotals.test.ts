@@ -45,7 +45,7 @@ describe('describeAnswerMismatch', () => {
   it('asks for the questions that a matching score leaves out', () => {
     const test = createMockTest({ subjects, score: 46, maxScore: 120 })
 
-    expect(describeAnswerMismatch(test)).toMatch(/worth 96 marks. Check your unattempted/)
+    expect(describeAnswerMismatch(test)).toMatch(/worth 96 marks. The test is out of 120/)
   })
 
   it('questions a score that complete answers do not give', () => {

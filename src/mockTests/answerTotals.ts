@@ -38,7 +38,7 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
   const questions = formatCount(countQuestions(subjects), 'question')
   const coverage = `The answers below cover ${questions}, worth ${availableMarks} marks.`
   return isScoreEqual
-    ? `${coverage} Check your unattempted questions and the maximum of ${maxScore}.`
+    ? `${coverage} The test is out of ${maxScore}, so correct either Unattempted or the maximum.`
     : `${coverage} Edit the test to add the other subjects.`
 }
 

@@ -78,8 +78,8 @@ function describeReason({ kind, topic }: Suggestion): string {
 }
 
 const styles = StyleSheet.create({
-  // Cards share the tallest one's height, so this lines up their Add buttons.
+  // Cards share the tallest one's height, so this lines up their text and Add buttons.
   body: { flexGrow: 1 },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: 2 },
   stackedText: { width: '100%' },
 })

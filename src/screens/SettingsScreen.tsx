@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactNode {
         </AppText>
         <LegalLink page="privacy" />
         <LegalLink page="terms" />
-        <TextButton label="Licences" onPress={() => router.navigate('Licenses')} />
+        <TextButton label="Licences" isUnderlined onPress={() => router.navigate('Licenses')} />
       </Row>
     </Screen>
   )

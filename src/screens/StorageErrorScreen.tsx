@@ -8,6 +8,12 @@ import { ModalLayer } from '../ui/sheets/ModalLayer'
 import { TextButton } from '../ui/TextButton'
 import { ErrorScreen } from './ErrorScreen'
 
+const REPLACE_WARNING =
+  'Restarting your phone may fix this with no loss, so try that first.\n\n' +
+  'If you start again, your backed-up progress, notes, tasks and tests come back. You lose changes ' +
+  'and note photos that were not backed up and, on the free plan, the details of study sessions ' +
+  'and revisions older than 30 days.'
+
 export function StorageErrorScreen(): ReactNode {
   const app = useApp()
   const [isConfirming, setIsConfirming] = useState(false)
@@ -21,7 +27,7 @@ export function StorageErrorScreen(): ReactNode {
         <ModalLayer onRequestClose={closeConfirmation}>
           <ConfirmPanel
             title="Start again from your backup?"
-            message="If you start again, any Smaran work that was not backed up is lost. The free backup keeps your totals, but only the last 30 days of study sessions. Restarting your phone may fix this with no loss, so try that first."
+            message={REPLACE_WARNING}
             cancelLabel="Cancel"
             confirmLabel="Start again"
             controller={{ isClosing: false, close: closeConfirmation }}

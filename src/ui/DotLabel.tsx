@@ -13,7 +13,7 @@ interface DotLabelProps {
   label: ReactNode
   /** Without a tone there is no dot. */
   tone: Tone | undefined
-  variant?: 'label' | 'detail' | 'bodyMedium'
+  variant?: 'label' | 'detail' | 'bodyMedium' | 'rowTitle'
   color?: ColorName
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { formatPercent } from '../text/formatNumber'
-import type { Tone } from '../theme/themes'
+import type { ColorName } from '../theme/themes'
 import { AppText } from './AppText'
 import { ProgressBar } from './ProgressBar'
 import { Row } from './Row'
@@ -16,7 +16,7 @@ interface MeterRowProps {
   ratio: number
   /** Replaces the percentage. */
   value?: string
-  tone?: Tone
+  tone?: ColorName
 }
 
 export function MeterRow({ label, ratio, value, tone }: MeterRowProps): ReactNode {

@@ -5,14 +5,20 @@ import { Bar } from 'react-native-progress'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 
 import { DURATIONS_MS, RADII } from '../theme/scales'
-import type { Tone } from '../theme/themes'
+import type { ColorName } from '../theme/themes'
 import { useTheme } from '../theme/useTheme'
 
 const HEIGHT = 6
 const TIMING = { duration: DURATIONS_MS.move, easing: Easing.linear }
 
 /** Decorative: the text beside it states the value. */
-export function ProgressBar({ ratio, tone = 'accent' }: { ratio: number; tone?: Tone }): ReactNode {
+export function ProgressBar({
+  ratio,
+  tone = 'accent',
+}: {
+  ratio: number
+  tone?: ColorName
+}): ReactNode {
   const { colors } = useTheme()
   const isAnimated = !useReducedMotion()
   // `Bar` centres its fill until it knows its width.

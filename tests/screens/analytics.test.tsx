@@ -31,6 +31,12 @@ function getChart(name: RegExp) {
   return screen.getByRole('img', { name })
 }
 
+it('offers the syllabus to a student with nothing recorded', async () => {
+  await renderAnalytics()
+
+  expect(screen.getByRole('button', { name: 'Open syllabus' })).toBeOnTheScreen()
+})
+
 it('explains each chart that has fewer than 2 points instead of drawing it', async () => {
   await renderAnalytics((device) => addStudySession(device, '2027-01-09', 45))
 

@@ -35,7 +35,7 @@ it('offers the first steps when nothing is completed', async () => {
 it('says how much of the syllabus a 30-minute goal covers', async () => {
   await renderExamPlan(({ account }) => saveSetting(account, { name: 'dailyGoalMin', value: 30 }))
 
-  expect(getHeading(/^You can cover [1-9]% of topics$/)).toBeOnTheScreen()
+  expect(getHeading(/^You can reach [1-9]% of the syllabus$/)).toBeOnTheScreen()
 })
 
 it('offers Already studied when the goal cannot cover the syllabus', async () => {
@@ -81,7 +81,7 @@ it('shows a final round of one day when the exam is tomorrow', async () => {
 
   await resumeApp(services, '2027-05-01')
 
-  expect(screen.getByText('Final round · 1 day')).toBeOnTheScreen()
+  expect(screen.getByText('Final round · 1 day left')).toBeOnTheScreen()
   expect(screen.getByText('Your oldest topics come first')).toBeOnTheScreen()
 })
 
