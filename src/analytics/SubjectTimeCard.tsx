@@ -21,7 +21,7 @@ export function SubjectTimeCard({ summary }: { summary: StudyTimeSummary }): Rea
         <MeterRow
           key={subjectId}
           label={SUBJECT_NAMES[subjectId]}
-          tone={subjectId ?? 'placeholder'}
+          tone={subjectId}
           ratio={minutes / totalMinutes}
           value={formatCompactDuration(minutes)}
         />
@@ -29,6 +29,7 @@ export function SubjectTimeCard({ summary }: { summary: StudyTimeSummary }): Rea
       {unassignedMinutes > 0 && (
         <MeterRow
           label="General"
+          tone="placeholder"
           ratio={unassignedMinutes / totalMinutes}
           value={formatCompactDuration(unassignedMinutes)}
         />

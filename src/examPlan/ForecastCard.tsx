@@ -40,7 +40,10 @@ export function ForecastCard({ input, plan, onOpenExamPlan }: ForecastCardProps)
       />
       {peakDay && peakDay.minutes > input.limitMinutes && (
         <AppText variant="detail" color="warning">
-          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}. When that day comes, we will offer to spread those revisions out.`}
+          {`${formatRelativeDate(peakDay.date, input.today)} is over your limit, at ${formatDuration(peakDay.minutes)}.`}
+          <AppText variant="detail" color="textSecondary">
+            {'\nWe will help you spread the load that day.'}
+          </AppText>
         </AppText>
       )}
       {plan.extraRevisions.length > 0 && (

@@ -33,8 +33,8 @@ describe('describePace', () => {
     ['the last topic', { completedCount: 551 }, 'Just 1 topic to go'],
     ['3 topics in 4 days', { completedCount: 549, examDate: '2027-01-13' }, 'Just 3 topics to go'],
     ['everything completed', { completedCount: 552 }, 'Syllabus done, now revise'],
-    ['a 30-minute goal', { dailyGoalMin: 30 }, 'You can reach 9% of the syllabus'],
-    ['a goal that almost fits', { dailyGoalMin: 306 }, 'You can reach 99% of the syllabus'],
+    ['a 30-minute goal', { dailyGoalMin: 30 }, 'Syllabus can reach 9%'],
+    ['a goal that almost fits', { dailyGoalMin: 306 }, 'Syllabus can reach 99%'],
     [
       'a goal that covers under 1%',
       { dailyGoalMin: 30, examDate: '2027-01-14' },

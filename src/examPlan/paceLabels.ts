@@ -59,9 +59,7 @@ export function describeProjection(pace: LearningPace, dates: PlanDates): string
 /** Rounds down, so that a plan which leaves topics out never reads as 100%. */
 function describeCoverage({ coverageRatio }: LearningPace): string {
   const percent = Math.floor(coverageRatio * 100)
-  return percent === 0
-    ? 'Every topic you finish counts'
-    : `You can reach ${percent}% of the syllabus`
+  return percent === 0 ? 'Every topic you finish counts' : `Syllabus can reach ${percent}%`
 }
 
 /** Rounding a low daily rate up to whole topics would overstate it, so it is given per week. */

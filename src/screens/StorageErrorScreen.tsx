@@ -10,9 +10,9 @@ import { ErrorScreen } from './ErrorScreen'
 
 const REPLACE_WARNING =
   'Restarting your phone may fix this with no loss, so try that first.\n\n' +
-  'If you start again, your backed-up progress, notes, tasks and tests come back. You lose changes ' +
-  'and note photos that were not backed up and, on the free plan, the details of study sessions ' +
-  'and revisions older than 30 days.'
+  'If you start again, your backed-up progress, notes, tasks and tests come back. Changes and ' +
+  'note photos that were not backed up are lost. On the free plan, so are the details of study ' +
+  'sessions and revisions older than 30 days.'
 
 export function StorageErrorScreen(): ReactNode {
   const app = useApp()

@@ -35,7 +35,7 @@ it('offers the first steps when nothing is completed', async () => {
 it('says how much of the syllabus a 30-minute goal covers', async () => {
   await renderExamPlan(({ account }) => saveSetting(account, { name: 'dailyGoalMin', value: 30 }))
 
-  expect(getHeading(/^You can reach [1-9]% of the syllabus$/)).toBeOnTheScreen()
+  expect(getHeading(/^Syllabus can reach [1-9]%$/)).toBeOnTheScreen()
 })
 
 it('offers Already studied when the goal cannot cover the syllabus', async () => {
