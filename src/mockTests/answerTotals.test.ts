@@ -42,10 +42,20 @@ describe('describeAnswerMismatch', () => {
     expect(describeAnswerMismatch(test)).toBeNull()
   })
 
-  it('asks for the questions that a matching score leaves out', () => {
+  it('questions a maximum that complete answers do not reach', () => {
     const test = createMockTest({ subjects, score: 46, maxScore: 120 })
 
-    expect(describeAnswerMismatch(test)).toMatch(/worth 96 marks. The test is out of 120/)
+    expect(describeAnswerMismatch(test)).toMatch(
+      /worth 96 marks. Edit the test if its maximum of 120/,
+    )
+  })
+
+  it('asks for a blank unattempted count', () => {
+    const subjects = [createResult('physics', 14, 10, null)]
+
+    expect(describeAnswerMismatch(createMockTest({ subjects, score: 46 }))).toMatch(
+      /left unattempted/,
+    )
   })
 
   it('questions a score that complete answers do not give', () => {

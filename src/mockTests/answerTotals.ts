@@ -37,9 +37,11 @@ export function describeAnswerMismatch({ subjects, score, maxScore }: MockTest):
   }
   const questions = formatCount(countQuestions(subjects), 'question')
   const coverage = `The answers below cover ${questions}, worth ${availableMarks} marks.`
-  return isScoreEqual
-    ? `${coverage} The test is out of ${maxScore}, so correct either Unattempted or the maximum.`
-    : `${coverage} Edit the test to add the other subjects.`
+  if (!isScoreEqual) return `${coverage} Edit the test to add the other subjects.`
+  if (availableMarks < maxScore && subjects.some(({ unattempted }) => unattempted === null)) {
+    return `${coverage} Edit the test to add the questions you left unattempted.`
+  }
+  return `${coverage} Edit the test if its maximum of ${maxScore} is a mistake.`
 }
 
 function toScore(marks: number): number {

@@ -14,9 +14,7 @@ describe('with answers that total 46 of 120', () => {
     ['keeps another score out of 720', '480', '', { score: '480', maxScore: '720' }],
     ['keeps an entered maximum', '', '180', { score: '46', maxScore: '180' }],
   ])('resolveScoreValues %s', (_, score, maxScore, expectedValues) => {
-    const entered = { score, maxScore, impliedMaxScore: '720' }
-
-    expect(resolveScoreValues(entered, answerCounts)).toEqual(expectedValues)
+    expect(resolveScoreValues({ score, maxScore }, answerCounts)).toEqual(expectedValues)
   })
 
   it('keeps the saved maximum of a matching score', () => {

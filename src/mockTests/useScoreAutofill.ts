@@ -21,19 +21,18 @@ export function useScoreAutofill(form: UseFormReturn<MockTestValues>): ScoreAuto
     setScoreValues(form, resolveScoreValues(enteredRef.current, answerCounts))
   }, [answerCounts, form])
 
-  function enterScore(score: string): void {
-    enteredRef.current.score = score
-    enteredRef.current.impliedMaxScore = form.getValues('maxScore')
-  }
-
   return {
-    enterScore,
+    enterScore(score) {
+      enteredRef.current.score = score
+      // A cleared score stays blank until a count changes, so that it can be retyped.
+      setScoreValues(form, { ...resolveScoreValues(enteredRef.current, answerCounts), score })
+    },
     enterMaxScore(maxScore) {
       enteredRef.current.maxScore = maxScore
     },
     enterValues(values) {
       setScoreValues(form, values)
-      enterScore(values.score)
+      enteredRef.current.score = values.score
       if (enteredRef.current.maxScore !== '') enteredRef.current.maxScore = values.maxScore
     },
   }
