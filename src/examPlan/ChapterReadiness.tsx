@@ -49,13 +49,18 @@ export function ChapterReadiness({
     return `To revise · ${describeLastReview(progress, today)}`
   }
 
+  const rowProps = {
+    leading: <IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} />,
+    title,
+    detail: `${SUBJECT_NAMES[subjectId]} · ${topics.length - unreadyTopics.length} of ${topics.length} ready`,
+  }
+  if (unreadyTopics.length === 0) {
+    return <ListRow {...rowProps} hasChevron onPress={() => onOpenChapter(chapter)} />
+  }
   return (
     <DividedList>
       <ListRow
-        leading={<IconTile icon={SUBJECT_ICONS[subjectId]} tone={subjectId} />}
-        title={title}
-        isEmphasized={isExpanded}
-        detail={`${SUBJECT_NAMES[subjectId]} · ${topics.length - unreadyTopics.length} of ${topics.length} ready`}
+        {...rowProps}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

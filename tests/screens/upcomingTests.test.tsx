@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { completeTopics } from '../../src/state/topicActions'
+import { getChapter } from '../../src/syllabus/syllabus'
 import { addMockTest, addUpcomingTest } from '../support/arrangeAccount'
 import {
   getButton,
@@ -178,6 +179,20 @@ it('says from when a revision counts for a distant test', async () => {
   await pressButton(/^Laws of Motion/)
 
   expect(getButton(/^Impulse Revise from 21 Jan/)).toBeOnTheScreen()
+})
+
+it('opens a chapter whose topics are all ready', async () => {
+  await renderSignedInApp({
+    async arrange(device) {
+      await addUpcomingTest(device, '2027-01-15')
+      await completeTopics(device.account, getChapter(IMPULSE.chapterId).topics)
+    },
+  })
+  await pressButton(/Part test 1/)
+
+  await pressButton(/Laws of Motion/)
+
+  expect(getHeading('Laws of Motion')).toBeOnTheScreen()
 })
 
 it('shows the result that a test is renamed to match', async () => {
