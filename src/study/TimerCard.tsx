@@ -62,7 +62,10 @@ export function TimerCard({
           This first saves your time for {getStudyTitle(timer.topicId)}.
         </AppText>
       )}
-      <TextButton label="Log minutes instead" onPress={onLogMinutes} />
+      <TextButton
+        label={topicTimer ? 'Log other study time' : 'Log minutes instead'}
+        onPress={onLogMinutes}
+      />
     </GlassCard>
   )
 }

@@ -44,7 +44,7 @@ test('timer and study sessions', async ({ phone, captureScreen }) => {
   await captureScreen('home-offline-timer')
   await phone.pressControl(/^Studied today/)
   await captureScreen('study-time')
-  await phone.pressControl('Log minutes instead')
+  await phone.pressControl('Log other study time')
   await captureScreen('study-session-sheet')
   await phone.closeSheet()
   await phone.advanceMinutes(600)
