@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 
+import { SPACING } from '../theme/scales'
+import { AppText } from '../ui/AppText'
 import { IconTile } from '../ui/IconTile'
 import { ListCard } from '../ui/ListCard'
 import { ListRow } from '../ui/ListRow'
@@ -20,15 +23,21 @@ export function AdherenceCard({ adherence }: { adherence: Adherence }): ReactNod
           )
         }
         title="Revisions on time"
-        detail={describeAdherence(adherence)}
+        detail={
+          hasData
+            ? `${onTimeCount} of ${dueCount} in this period`
+            : 'No revisions were due in this period'
+        }
       />
+      {onTimeCount < dueCount && (
+        <AppText variant="detail" color="textSecondary" style={styles.footnote}>
+          A snoozed or moved revision counts as late, and is due again on its new date.
+        </AppText>
+      )}
     </ListCard>
   )
 }
 
-function describeAdherence({ onTimeCount, dueCount }: Adherence): string {
-  if (dueCount === 0) return 'No revisions were due in this period'
-  const summary = `${onTimeCount} of ${dueCount} in this period`
-  if (onTimeCount === dueCount) return summary
-  return `${summary}. A snoozed or moved revision counts as late, and is due again on its new date.`
-}
+const styles = StyleSheet.create({
+  footnote: { paddingVertical: SPACING.md },
+})

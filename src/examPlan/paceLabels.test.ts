@@ -63,7 +63,7 @@ describe('describePaceBasis', () => {
     [{}, 'To finish by\u00A01\u00A0May, before your exam'],
     [{ dailyGoalMin: 30 }, 'If your whole daily goal goes to new topics'],
     [{ completedCount: 400 }, 'To finish by\u00A02\u00A0Mar, before the final round'],
-    [{ completedCount: 140, completedOn: '2027-01-03' }, 'Your syllabus'],
+    [{ completedCount: 140, completedOn: '2027-01-03' }, 'If you keep going like this'],
     [{ completedCount: 552 }, 'Every topic is covered'],
   ])('describes %j as %j', (options, expectedText) => {
     expect(describePaceBasis(createPace(options), createPlanInput({}))).toBe(expectedText)

@@ -38,7 +38,7 @@ export function describePace(pace: Pace, dates: PlanDates): string {
 export function describePaceBasis(pace: Pace, dates: PlanDates): string {
   if (pace.status === 'exam_reached') return 'No study days are left'
   if (pace.status === 'syllabus_complete') return 'Every topic is covered'
-  if (getOnPaceFinishDate(pace)) return 'Your syllabus'
+  if (getOnPaceFinishDate(pace)) return 'If you keep going like this'
   if (pace.status === 'partial') return 'If your whole daily goal goes to new topics'
 
   const milestone = pace.status === 'before_final_round' ? 'the final round' : 'your exam'

@@ -91,7 +91,7 @@ describe('describeOutcome', () => {
   const { progress: event } = replayTopic(IMPULSE, ['complete', '2027-01-09'])
 
   it('omits XP when none was earned', () => {
-    expect(describeOutcome('Completed', 0, [event])).toBe('Completed · revise tomorrow')
+    expect(describeOutcome('Completed', 0, [event])).toBe('Completed · revise\u00A0tomorrow')
   })
 
   it('omits the date when the events have different due dates', () => {

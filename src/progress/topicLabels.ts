@@ -2,6 +2,7 @@ import type { TopicEvent } from '../api/types'
 import type { Topic } from '../syllabus/syllabus'
 import { formatCount } from '../text/formatNumber'
 import { joinDetails } from '../text/joinDetails'
+import { preventLineBreaks } from '../text/preventLineBreaks'
 import { formatShortDate } from '../time/formatDate'
 import { countDaysBetween } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
@@ -59,7 +60,7 @@ function describeSharedDueDate(events: TopicEvent[]): string | null {
   if (!event?.nextReviewOn) return null
   if (events.some(({ nextReviewOn }) => nextReviewOn !== event.nextReviewOn)) return null
   const prefix = event.action === 'complete' ? 'revise' : 'back'
-  return `${prefix} ${describeDueDate(event.nextReviewOn, event.recordedOn)}`
+  return preventLineBreaks(`${prefix} ${describeDueDate(event.nextReviewOn, event.recordedOn)}`)
 }
 
 function describeAge(dayCount: number): string {

@@ -62,7 +62,7 @@ describe('completeRevisions', () => {
 
     expect(device.getState().snackbar).toMatchObject({
       title: 'Impulse',
-      detail: 'Revised · +5 XP · back 17 Jan',
+      detail: 'Revised · +5 XP · back\u00A017\u00A0Jan',
     })
   })
 

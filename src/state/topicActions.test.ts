@@ -34,7 +34,7 @@ describe('completing a topic', () => {
 
     expect(device.getState().snackbar).toMatchObject({
       title: 'Impulse',
-      detail: 'Completed · +10 XP · revise tomorrow',
+      detail: 'Completed · +10 XP · revise\u00A0tomorrow',
     })
   })
 
@@ -75,7 +75,7 @@ describe('completing a chapter with one topic at stage 2', () => {
   it('reports the nine new topics', () => {
     expect(device.getState().snackbar).toMatchObject({
       title: '9 topics',
-      detail: 'Completed · +90 XP · revise tomorrow',
+      detail: 'Completed · +90 XP · revise\u00A0tomorrow',
     })
   })
 

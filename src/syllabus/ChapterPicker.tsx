@@ -58,7 +58,7 @@ export function ChapterPicker({
     const chapters = classChapters.filter((chapter) => chapter.subjectId === subjectId)
     const isExpanded = subjectId === expandedSubjectId
     return (
-      <View key={subjectId}>
+      <DividedList key={subjectId}>
         <ListRow
           title={SUBJECT_NAMES[subjectId]}
           detail={`${countSelected(chapters)} of ${formatCount(chapters.length, 'chapter')}`}
@@ -91,7 +91,7 @@ export function ChapterPicker({
             </DividedList>
           </View>
         )}
-      </View>
+      </DividedList>
     )
   }
 

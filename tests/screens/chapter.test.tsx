@@ -46,7 +46,7 @@ it('announces a tick with its XP and its first revision', async () => {
 
   await pressControl('checkbox', 'Impulse')
 
-  expect(listAnnouncements()).toContain('Impulse. Completed · +10 XP · revise tomorrow')
+  expect(listAnnouncements()).toContain('Impulse. Completed · +10 XP · revise\u00A0tomorrow')
 })
 
 it('plays one light haptic on a tick', async () => {
