@@ -61,6 +61,7 @@ export function ChapterReadiness({
     <DividedList>
       <ListRow
         {...rowProps}
+        isEmphasized={isExpanded}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
