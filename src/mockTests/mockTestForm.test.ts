@@ -18,7 +18,7 @@ import type { MockTestValues } from './mockTestForm'
 
 const TODAY = '2027-01-09'
 const schema = createMockTestSchema(TODAY)
-const values = toMockTestValues(createMockTest())
+const values = toMockTestValues(createMockTest(), [])
 
 function submitForm(overrides: Partial<MockTestValues>) {
   return toMockTestInput(schema.validateSync({ ...values, ...overrides }))
@@ -50,13 +50,21 @@ it('keeps Biology combined after a test without Biology', () => {
   expect(createMockTestValues(TODAY, tests).answerCounts.isBiologyCombined).toBe(true)
 })
 
+it('reopens a test without counts with the Biology layout last used', () => {
+  const subjects = [{ subjectId: 'biology', correct: 70, incorrect: 5, unattempted: 15 }]
+
+  const { answerCounts } = toMockTestValues(createMockTest(), [createMockTest({ subjects })])
+
+  expect(answerCounts.isBiologyCombined).toBe(true)
+})
+
 it.each([
   [0, '0'],
   [null, ''],
 ])('reopens an unattempted count of %j as %j', (unattempted, expectedText) => {
   const subjects = [{ subjectId: 'physics', correct: 30, incorrect: 5, unattempted }]
 
-  const { answerCounts } = toMockTestValues(createMockTest({ subjects, score: 115 }))
+  const { answerCounts } = toMockTestValues(createMockTest({ subjects, score: 115 }), [])
 
   expect(answerCounts.physics.unattempted).toBe(expectedText)
 })
@@ -102,6 +110,6 @@ it.each([null, 0, 0.0000001, 99.1234567])(
       weakChapterIds: ['botany-cell'],
     })
 
-    expect(submitForm(toMockTestValues(createMockTest(input)))).toEqual(input)
+    expect(submitForm(toMockTestValues(createMockTest(input), []))).toEqual(input)
   },
 )

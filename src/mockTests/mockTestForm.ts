@@ -1,7 +1,7 @@
 import { array, object, string } from 'yup'
 import type { ObjectSchema } from 'yup'
 
-import type { UpcomingTestDetails } from '../api/types'
+import type { SubjectResult, UpcomingTestDetails } from '../api/types'
 import {
   createFieldSchema,
   createIntegerSchema,
@@ -58,36 +58,31 @@ export function createMockTestSchema(today: LocalDate): ObjectSchema<MockTestVal
   })
 }
 
-/** Biology is combined or split as in the latest of `tests` that has Biology counts. */
 export function createMockTestValues(
   today: LocalDate,
   tests: MockTest[],
   upcomingTest?: UpcomingTestDetails & { id: string },
 ): MockTestValues {
-  const biologyResult = tests
-    .flatMap((test) => test.subjects)
-    .findLast(({ subjectId }) => subjectId !== 'physics' && subjectId !== 'chemistry')
-  const isBiologyCombined = biologyResult?.subjectId === 'biology'
   return {
     name: upcomingTest?.name ?? '',
     takenOn: upcomingTest && upcomingTest.scheduledOn < today ? upcomingTest.scheduledOn : today,
     score: '',
     maxScore: DEFAULT_MAX_SCORE_TEXT,
     percentile: '',
-    answerCounts: { ...toAnswerCountValues([]), isBiologyCombined },
+    answerCounts: createAnswerCountValues([], tests),
     weakChapterIds: [],
     upcomingTestId: upcomingTest?.id ?? null,
   }
 }
 
-export function toMockTestValues(test: MockTest): MockTestValues {
+export function toMockTestValues(test: MockTest, tests: MockTest[]): MockTestValues {
   return {
     name: test.name,
     takenOn: test.takenOn,
     score: String(test.score),
     maxScore: String(test.maxScore),
     percentile: test.percentile === null ? '' : formatPercentile(test.percentile),
-    answerCounts: toAnswerCountValues(test.subjects),
+    answerCounts: createAnswerCountValues(test.subjects, tests),
     weakChapterIds: test.weakChapterIds,
     upcomingTestId: test.upcomingTestId,
   }
@@ -101,5 +96,16 @@ export function toMockTestInput(values: MockTestValues): MockTestInput {
     maxScore: parseInteger(maxScore),
     percentile: percentile === '' ? null : parsePercentile(percentile),
     subjects: toSubjectResults(answerCounts),
+  }
+}
+
+/** Without Biology counts in `results`, the layout is that of the latest of `tests` with some. */
+function createAnswerCountValues(results: SubjectResult[], tests: MockTest[]): AnswerCountValues {
+  const biologyResult = [...tests.flatMap((test) => test.subjects), ...results].findLast(
+    ({ subjectId }) => subjectId !== 'physics' && subjectId !== 'chemistry',
+  )
+  return {
+    ...toAnswerCountValues(results),
+    isBiologyCombined: biologyResult?.subjectId === 'biology',
   }
 }

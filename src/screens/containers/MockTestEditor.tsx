@@ -44,7 +44,7 @@ export function MockTestEditor({
   return (
     <MockTestSheet
       title={test ? 'Edit mock test' : 'Add mock test'}
-      initialValues={test ? toMockTestValues(test) : newValues}
+      initialValues={test ? toMockTestValues(test, tests) : newValues}
       testChapterIds={upcomingTest?.chapterIds}
       today={today}
       onSave={saveResult}
