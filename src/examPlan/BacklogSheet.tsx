@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { describeDueDate } from '../progress/topicLabels'
+import { formatDuration } from '../text/duration'
 import { formatCount } from '../text/formatNumber'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
@@ -22,8 +23,8 @@ interface BacklogSheetProps {
 export function BacklogSheet({ input, onConfirm, onClose }: BacklogSheetProps): ReactNode {
   const { today, examDate, limitMinutes } = input
   const sheet = useSheet(onClose)
-  const [{ assignments, todayCount, extraCount, lastDate, forecast }] = useState(() =>
-    planBacklog(input),
+  const [{ assignments, todayCount, extraCount, revisedMinutes, lastDate, forecast }] = useState(
+    () => planBacklog(input),
   )
   const lateCount = assignments.filter(({ assignedDate }) => assignedDate >= examDate).length
 
@@ -40,7 +41,7 @@ export function BacklogSheet({ input, onConfirm, onClose }: BacklogSheetProps): 
     >
       <Figure
         label="Spread within your daily limit"
-        value={`${todayCount} today`}
+        value={`${todayCount} ${revisedMinutes > 0 ? 'more today' : 'today'}`}
         unit={`back on track by ${describeDueDate(lastDate, today)}`}
       />
       <ForecastChart forecast={forecast} limitMinutes={limitMinutes} today={today} height={120} />
@@ -52,6 +53,8 @@ export function BacklogSheet({ input, onConfirm, onClose }: BacklogSheetProps): 
         />
       )}
       <AppText color="textSecondary">
+        {revisedMinutes > 0 &&
+          `You have already revised for ${formatDuration(revisedMinutes)} today. `}
         First revisions come first. Every topic keeps its progress, and you can undo this.
         {extraCount > 0 && ` Today also has room for ${formatCount(extraCount, 'extra revision')}.`}
       </AppText>

@@ -52,6 +52,17 @@ it('counts the extra revisions that fit in the rest of today', () => {
   expect(planBacklog(createPlanInput({ completedTopics, limitMinutes: 20 })).extraCount).toBe(1)
 })
 
+it('leaves finished revisions out of the forecast for today', () => {
+  const completedTopics = [
+    createDueTopic(IMPULSE, '2027-01-09'),
+    createMasteredTopic(DNA_REPLICATION, '2027-01-09'),
+  ]
+
+  const { forecast } = planBacklog(createPlanInput({ completedTopics, limitMinutes: 20 }))
+
+  expect(forecast[0].minutes).toBe(0)
+})
+
 it('counts the minutes revised today', () => {
   const dates = assignDates(
     createDueTopic(IMPULSE, '2027-01-09'),

@@ -2,11 +2,7 @@ import { sortBy } from 'es-toolkit'
 
 import { listDueRevisions } from '../revisions/dueRevisions'
 import type { ScheduledRevision } from '../revisions/dueRevisions'
-import {
-  getRevisionMinutes,
-  sumMinutesRevisedOn,
-  sumRevisionMinutes,
-} from '../revisions/revisionMinutes'
+import { getRevisionMinutes, sumMinutesRevisedOn } from '../revisions/revisionMinutes'
 import { addDays } from '../time/localDate'
 import type { LocalDate } from '../time/localDate'
 import { buildDailyPlan } from './dailyPlan'
@@ -23,6 +19,7 @@ interface BacklogPlan {
   todayCount: number
   /** The extra revisions that fit today once the assignments are made. */
   extraCount: number
+  revisedMinutes: number
   lastDate: LocalDate
   forecast: DailyLoad[]
 }
@@ -31,7 +28,8 @@ interface BacklogPlan {
 export function planBacklog(input: PlanInput): BacklogPlan {
   const { today, completedTopics, limitMinutes } = input
   const minutesByDate = getFutureMinutesByDate(input)
-  minutesByDate.set(today, sumMinutesRevisedOn(completedTopics, today))
+  const revisedMinutes = sumMinutesRevisedOn(completedTopics, today)
+  minutesByDate.set(today, revisedMinutes)
   const queue = sortBy(listDueRevisions(completedTopics, today), [({ progress }) => progress.stage])
 
   const assignments: BacklogAssignment[] = []
@@ -46,12 +44,13 @@ export function planBacklog(input: PlanInput): BacklogPlan {
     if (date > lastDate) lastDate = date
   }
 
-  const { extraRevisions } = buildDailyPlan(applyAssignments(input, assignments))
-  minutesByDate.set(today, (minutesByDate.get(today) ?? 0) + sumRevisionMinutes(extraRevisions))
+  const { extraRevisions, remainingMinutes } = buildDailyPlan(applyAssignments(input, assignments))
+  minutesByDate.set(today, remainingMinutes)
   return {
     assignments,
     todayCount: assignments.filter(({ assignedDate }) => assignedDate === today).length,
     extraCount: extraRevisions.length,
+    revisedMinutes,
     lastDate,
     forecast: listForecastDays(minutesByDate, today),
   }
