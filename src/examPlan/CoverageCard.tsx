@@ -10,7 +10,13 @@ import { MeterRow } from '../ui/MeterRow'
 import { countRecentlyReviewedTopics, countRoundDays, FINAL_ROUND_DAYS } from './finalRound'
 import type { PlanInput } from './planInput'
 
-export function CoverageCard({ input }: { input: PlanInput }): ReactNode {
+interface CoverageCardProps {
+  input: PlanInput
+  /** `ShortfallCard` then states the length of the round. */
+  hasShortfall: boolean
+}
+
+export function CoverageCard({ input, hasShortfall }: CoverageCardProps): ReactNode {
   const { completedTopics, today, limitMinutes } = input
   const roundLength = formatCount(countRoundDays(completedTopics, limitMinutes), 'day')
   return (
@@ -37,9 +43,11 @@ export function CoverageCard({ input }: { input: PlanInput }): ReactNode {
           )
         )
       })}
-      <AppText variant="detail" color="textSecondary">
-        One full round takes {roundLength} at your {formatDuration(limitMinutes)} limit.
-      </AppText>
+      {!hasShortfall && (
+        <AppText variant="detail" color="textSecondary">
+          One full round takes {roundLength} at your {formatDuration(limitMinutes)} limit.
+        </AppText>
+      )}
     </GlassCard>
   )
 }

@@ -83,7 +83,7 @@ export function ExamPlanScreen(): ReactNode {
         </ListCard>
       )}
       {completedTopics.length > 0 ? (
-        <CoverageCard input={input} />
+        <CoverageCard input={input} hasShortfall={shortfall !== null} />
       ) : (
         <GettingStartedCard
           onOpenSyllabus={() => router.openTab({ screen: 'Syllabus' })}

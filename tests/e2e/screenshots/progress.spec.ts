@@ -13,6 +13,7 @@ test('analytics', async ({ phone, captureScreen }) => {
   await phone.pressControl('Unlock with Premium')
   await phone.pressControl(/^Upgrade for/)
   await phone.pressControl('Continue')
+  await phone.getText('Revisions on time').waitFor()
   await phone.pressControl('Show breakdown')
   await phone.disableLongTimeouts()
   await phone.pressControl(/^Study time by day/, 'img')
