@@ -1,4 +1,5 @@
-import { isSameYear, parseISO } from 'date-fns'
+import { isSameYear } from 'date-fns/isSameYear'
+import { parseISO } from 'date-fns/parseISO'
 import { round } from 'es-toolkit'
 
 import { formatCount } from '../text/formatNumber'
