@@ -7,13 +7,19 @@ import { StyleSheet, View } from 'react-native'
 import { SUBJECT_NAMES } from '../syllabus/syllabus'
 import { SPACING } from '../theme/scales'
 import { AppText } from '../ui/AppText'
+import { Callout } from '../ui/Callout'
 import { DotLabel } from '../ui/DotLabel'
 import { FieldError } from '../ui/fields/FieldError'
 import { FormInput } from '../ui/fields/FormInput'
 import { Row } from '../ui/Row'
 import { TextButton } from '../ui/TextButton'
 import { useIsNarrow } from '../ui/useIsNarrow'
-import { ANSWER_KINDS, listVisibleSubjectIds } from './answerCounts'
+import {
+  ANSWER_KINDS,
+  combineBiologyCounts,
+  hasHiddenBiologyCounts,
+  listVisibleSubjectIds,
+} from './answerCounts'
 import type { MockTestValues } from './mockTestForm'
 
 export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> }): ReactNode {
@@ -38,6 +44,12 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
       {capitalize(kind)}
     </AppText>
   ))
+
+  function toggleBiologyLayout(): void {
+    const isCombined = !answerCounts.isBiologyCombined
+    if (isCombined) form.setValue('answerCounts.biology', combineBiologyCounts(answerCounts))
+    form.setValue('answerCounts.isBiologyCombined', isCombined, { shouldDirty: true })
+  }
 
   return (
     <View style={styles.grid}>
@@ -77,17 +89,19 @@ export function AnswerCountGrid({ form }: { form: UseFormReturn<MockTestValues> 
         </Row>
       ))}
       <FieldError message={error?.message} />
+      {hasHiddenBiologyCounts(answerCounts) && (
+        <Callout
+          tone="warning"
+          message="Biology now counts as empty. Fill in Botany and Zoology, or go back to one section."
+        />
+      )}
       <TextButton
         label={
           answerCounts.isBiologyCombined
             ? 'Split Biology into Botany and Zoology'
             : 'My test has one Biology section'
         }
-        onPress={() =>
-          form.setValue('answerCounts.isBiologyCombined', !answerCounts.isBiologyCombined, {
-            shouldDirty: true,
-          })
-        }
+        onPress={toggleBiologyLayout}
       />
     </View>
   )

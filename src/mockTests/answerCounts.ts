@@ -1,3 +1,4 @@
+import { mapValues, sumBy } from 'es-toolkit'
 import { boolean, object } from 'yup'
 import type { ObjectSchema } from 'yup'
 
@@ -60,13 +61,40 @@ export function toAnswerCountValues(results: SubjectResult[]): AnswerCountValues
 /** A blank row is left out. In a filled row, a blank `correct` or `incorrect` is 0. */
 export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
   return listVisibleSubjectIds(values)
-    .filter((subjectId) => ANSWER_KINDS.some((kind) => cleanText(values[subjectId][kind]) !== ''))
+    .filter((subjectId) => isRowFilled(values[subjectId]))
     .map((subjectId) => ({
       subjectId,
       correct: parseCount(values[subjectId].correct) ?? 0,
       incorrect: parseCount(values[subjectId].incorrect) ?? 0,
       unattempted: parseCount(values[subjectId].unattempted),
     }))
+}
+
+/** The Biology row after combining: Botany plus Zoology, unless that would lose typed counts. */
+export function combineBiologyCounts({
+  botany,
+  zoology,
+  biology,
+}: AnswerCountValues): SubjectCountValues {
+  const rows = [botany, zoology].filter(isRowFilled)
+  if (rows.length < 2) return isRowFilled(biology) ? biology : (rows[0] ?? biology)
+
+  return mapValues(biology, (_, kind) => {
+    const counts = rows.map((row) => parseCount(row[kind]))
+    const total = sumBy(counts, (count) => count ?? 0)
+    const isUnknown = Number.isNaN(total) || (kind === 'unattempted' && counts.includes(null))
+    return isUnknown ? '' : String(total)
+  })
+}
+
+/** True when splitting has hidden Biology's counts and nothing replaces them yet. */
+export function hasHiddenBiologyCounts(values: AnswerCountValues): boolean {
+  const { isBiologyCombined, botany, zoology, biology } = values
+  return !isBiologyCombined && isRowFilled(biology) && ![botany, zoology].some(isRowFilled)
+}
+
+function isRowFilled(row: SubjectCountValues): boolean {
+  return ANSWER_KINDS.some((kind) => cleanText(row[kind]) !== '')
 }
 
 function parseCount(text: string): number | null {

@@ -167,6 +167,33 @@ it('saves Biology as one section', async () => {
   expect(onSave).toHaveBeenCalledWith(expect.objectContaining({ subjects }))
 })
 
+it('adds Botany and Zoology when Biology becomes one section', async () => {
+  await typeText('Botany correct', '36')
+  await typeText('Zoology correct', '35')
+
+  await pressButton('My test has one Biology section')
+
+  expect(screen.getByLabelText('Biology correct')).toHaveDisplayValue('71')
+})
+
+describe('Biology counts that are split', () => {
+  beforeEach(async () => {
+    await pressButton('My test has one Biology section')
+    await typeText('Biology correct', '70')
+    await pressButton('Split Biology into Botany and Zoology')
+  })
+
+  it('are reported as no longer counted', () => {
+    expect(screen.getByText(/^Biology now counts as empty/)).toBeOnTheScreen()
+  })
+
+  it('return with the single section', async () => {
+    await pressButton('My test has one Biology section')
+
+    expect(screen.getByLabelText('Biology correct')).toHaveDisplayValue('70')
+  })
+})
+
 it('saves the chapters that cost marks', async () => {
   await pressButton('Add weak chapters')
   await pressButton(/^Chemistry/)
