@@ -35,3 +35,17 @@ export function createTopicTaskCompletions(
     .filter(({ status, title }) => status === 'open' && titles.has(title))
     .map(({ id }) => ({ type: 'task_status', id, data: { status: 'done', doneAt: now } }))
 }
+
+/** Reopens each "Study" task that was completed together with `topic`, at `completedAt`. */
+export function createTopicTaskReopenings(
+  tasks: Task[],
+  topic: Topic,
+  completedAt: Timestamp | null,
+): RecordDraft[] {
+  const studyTitle = formatTopicTaskTitle('Study', topic)
+  return tasks
+    .filter(
+      ({ title, doneAt }) => title === studyTitle && doneAt !== null && doneAt === completedAt,
+    )
+    .map(({ id }) => ({ type: 'task_status', id, data: { status: 'open', doneAt: null } }))
+}

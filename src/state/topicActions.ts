@@ -1,5 +1,5 @@
 import type { RecordDraft, TopicEvent } from '../api/types'
-import { createTopicTaskCompletions } from '../planner/topicTasks'
+import { createTopicTaskCompletions, createTopicTaskReopenings } from '../planner/topicTasks'
 import {
   createClearEvent,
   createCompleteEvent,
@@ -44,10 +44,14 @@ export function completeTopics(account: Account, topics: Topic[]): Promise<boole
 
 export function clearTopic(account: Account, topic: Topic): Promise<boolean> {
   return runAction(account, (context) => {
-    if (!isCompleted(context.state.progressByTopicId.get(topic.id))) return null
+    const progress = context.state.progressByTopicId.get(topic.id)
+    if (!progress || !isCompleted(progress)) return null
+
+    const tasks = selectActiveTasks(context.state)
+    const taskRecords = createTopicTaskReopenings(tasks, topic, progress.completedAt)
     const event = createClearEvent(getTopicState(context, topic), context.today)
     return {
-      upserts: createEventRecords(context, [event]),
+      upserts: [...createEventRecords(context, [event]), ...taskRecords],
       message: { title: topic.title, detail: 'Unticked · revisions cleared' },
     }
   })
