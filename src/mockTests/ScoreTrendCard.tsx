@@ -6,6 +6,7 @@ import { Callout } from '../ui/Callout'
 import { MIN_CHART_POINTS } from '../ui/charts/chartPoint'
 import { LineChart } from '../ui/charts/LineChart'
 import { GlassCard } from '../ui/GlassCard'
+import { findPreviousTest } from './mockTest'
 import type { MockTest } from './mockTest'
 import { ScoreHeadline } from './ScoreHeadline'
 
@@ -26,7 +27,11 @@ export function ScoreTrendCard({
   return (
     <GlassCard>
       {latestTest && (
-        <ScoreHeadline label="Latest score" test={latestTest} previousTest={tests.at(-2)} />
+        <ScoreHeadline
+          label="Latest score"
+          test={latestTest}
+          previousTest={findPreviousTest(tests, latestTest)}
+        />
       )}
       {points.length >= MIN_CHART_POINTS ? (
         <LineChart label="Score trend" points={points} />

@@ -87,6 +87,12 @@ export function getRecentAccuracy(tests: MockTest[], subjectId: SubjectId): numb
   return getAccuracy(results)
 }
 
+/** The test to compare `test` with, preferring one with its maximum. `tests` are oldest first. */
+export function findPreviousTest(tests: MockTest[], test: MockTest): MockTest | undefined {
+  const earlierTests = tests.slice(0, tests.indexOf(test))
+  return earlierTests.findLast(({ maxScore }) => maxScore === test.maxScore) ?? earlierTests.at(-1)
+}
+
 /** `null` without a change. Marks are comparable only between tests with the same maximum. */
 export function getScoreChange(previousTest: MockTest, test: MockTest): ScoreChange | null {
   const previousRatio = previousTest.score / previousTest.maxScore

@@ -97,6 +97,16 @@ it('keeps a saved score while its answers are edited', async () => {
   expect(screen.getByLabelText('Total score')).toHaveDisplayValue('46')
 })
 
+it('compares a full test with the last full test, not a part test between them', async () => {
+  await renderMockTests(async (device) => {
+    await addMockTest(device, { takenOn: '2027-01-01', score: 455 })
+    await addMockTest(device, { takenOn: '2027-01-04', score: 130, maxScore: 180 })
+    await addMockTest(device, { takenOn: '2027-01-08', score: 501 })
+  })
+
+  expect(screen.getByText('Up 46 marks')).toBeOnTheScreen()
+})
+
 describe('with two tests', () => {
   beforeEach(() =>
     renderMockTests(async (device) => {
@@ -143,7 +153,7 @@ describe('with two tests', () => {
     })
 
     it('names the test that it is compared with', () => {
-      expect(screen.getByText('Previous test: 480 of 720 in Full test 1')).toBeOnTheScreen()
+      expect(screen.getByText('Compared with 480 of 720 in Full test 1')).toBeOnTheScreen()
     })
 
     it('offers a task for each weak chapter', () => {

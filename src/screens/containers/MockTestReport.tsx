@@ -2,6 +2,7 @@ import { useState } from 'react'
 import type { ReactNode } from 'react'
 
 import { describeAnswerMismatch } from '../../mockTests/answerTotals'
+import { findPreviousTest } from '../../mockTests/mockTest'
 import { ScoreHeadline } from '../../mockTests/ScoreHeadline'
 import { formatPercentile } from '../../mockTests/scoreText'
 import { SubjectBreakdown } from '../../mockTests/SubjectBreakdown'
@@ -31,11 +32,10 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
   const router = useRouter()
   const tests = useAccountState(selectMockTests)
   const [isEditing, setIsEditing] = useState(false)
-  const index = tests.findIndex(({ id }) => id === testId)
-  const test = tests[index]
+  const test = tests.find(({ id }) => id === testId)
   if (!test) return <DeletedRecordRedirect />
 
-  const previousTest = tests[index - 1]
+  const previousTest = findPreviousTest(tests, test)
   const ratio = test.score / test.maxScore
   const mismatch = describeAnswerMismatch(test)
   const weakAreas = listReportedWeakAreas(test)
@@ -66,7 +66,7 @@ export function MockTestReport({ testId }: { testId: string }): ReactNode {
         </AppText>
         {previousTest && (
           <AppText variant="detail" color="textSecondary">
-            Previous test: {previousTest.score} of {previousTest.maxScore} in {previousTest.name}
+            Compared with {previousTest.score} of {previousTest.maxScore} in {previousTest.name}
           </AppText>
         )}
       </GlassCard>
