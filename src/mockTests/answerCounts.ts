@@ -70,7 +70,7 @@ export function toSubjectResults(values: AnswerCountValues): SubjectResult[] {
     }))
 }
 
-/** The Biology row after combining: Botany plus Zoology, unless that would lose typed counts. */
+/** The Biology row after combining: Botany plus Zoology when both are filled, else a filled row. */
 export function combineBiologyCounts({
   botany,
   zoology,
@@ -80,10 +80,13 @@ export function combineBiologyCounts({
   if (rows.length < 2) return isRowFilled(biology) ? biology : (rows[0] ?? biology)
 
   return mapValues(biology, (_, kind) => {
+    // Invalid text carries over, so that validation reports it.
+    const invalidRow = rows.find((row) => Number.isNaN(parseCount(row[kind])))
+    if (invalidRow) return invalidRow[kind]
+
     const counts = rows.map((row) => parseCount(row[kind]))
-    const total = sumBy(counts, (count) => count ?? 0)
-    const isUnknown = Number.isNaN(total) || (kind === 'unattempted' && counts.includes(null))
-    return isUnknown ? '' : String(total)
+    if (kind === 'unattempted' && counts.includes(null)) return ''
+    return String(sumBy(counts, (count) => count ?? 0))
   })
 }
 

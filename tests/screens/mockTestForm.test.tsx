@@ -176,6 +176,16 @@ it('adds Botany and Zoology when Biology becomes one section', async () => {
   expect(screen.getByLabelText('Biology correct')).toHaveDisplayValue('71')
 })
 
+it('refuses an invalid Botany count after Biology becomes one section', async () => {
+  await typeText('Botany correct', '3x')
+  await typeText('Zoology correct', '35')
+  await pressButton('My test has one Biology section')
+
+  await pressButton('Save test')
+
+  expect(screen.getByText('Enter a whole number between 0 and 500.')).toBeOnTheScreen()
+})
+
 describe('Biology counts that are split', () => {
   beforeEach(async () => {
     await pressButton('My test has one Biology section')
