@@ -55,6 +55,25 @@ it('turns to revision when everything is completed', async () => {
   expect(getHeading('Syllabus done, now revise')).toBeOnTheScreen()
 })
 
+it('gives no second round length beside a shortfall', async () => {
+  await renderExamPlan(async (device) => {
+    await recordFirstTopics(device, 300)
+    await saveSetting(device.account, { name: 'dailyRevisionLimitMin', value: 20 })
+  })
+
+  expect(screen.getAllByText(/round (takes|needs)/)).toHaveLength(1)
+})
+
+it('disables the step below the lowest limit', async () => {
+  await renderExamPlan(({ account }) =>
+    saveSetting(account, { name: 'dailyRevisionLimitMin', value: 20 }),
+  )
+
+  await pressButton('Daily revision limit')
+
+  expect(screen.getByRole('button', { name: /minutes less$/ })).toBeDisabled()
+})
+
 it('raises a limit that is too low for the final round to one that fits', async () => {
   await renderExamPlan(async (device) => {
     await recordFirstTopics(device, 300)

@@ -142,6 +142,14 @@ describe('with five revisions due in one chapter and a 20-minute limit', () => {
     expect(listTopicTitles()).toHaveLength(5)
   })
 
+  it('states the time already revised in Catch up', async () => {
+    await pressButton(`Done: ${getChapter('physics-units-and-measurement').topics[0].title}`)
+
+    await pressButton('Catch up')
+
+    expect(screen.getByText(/^You have already revised for 5 min today/)).toBeOnTheScreen()
+  })
+
   it('leaves only what fits the limit after Catch up', async () => {
     await pressButton('Catch up')
     await pressButton('Spread my revisions')

@@ -53,6 +53,11 @@ test('revisions', async ({ page, phone, captureScreen }) => {
   await phone.openTab('Planner')
   await phone.getText('Suggestions').waitFor()
   await captureScreen('planner-overdue')
+  await phone.openTab('Revisions')
+  await phone.pressControl(/^Done: /)
+  await phone.waitForSnackbarTimeout()
+  await phone.pressControl('Catch up')
+  await captureScreen('backlog-sheet-partly-revised')
 })
 
 test('a finished revision list', async ({ phone, captureScreen }) => {
