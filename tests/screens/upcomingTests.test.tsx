@@ -217,23 +217,24 @@ describe('a test whose date has passed', () => {
     await pressButton(/^How was Part test 1/)
   })
 
+  async function saveScore() {
+    await pressButton('Add score')
+    await typeText('Total score', '512')
+    await pressButton('Save test')
+  }
+
   it('shows no readiness', () => {
     expect(screen.queryByText(/ready/)).not.toBeOnTheScreen()
   })
 
   it('is replaced by its result', async () => {
-    await pressButton('Add score')
-    await typeText('Total score', '512')
-
-    await pressButton('Save test')
+    await saveScore()
 
     expect(screen.getByLabelText('512 of 720')).toBeOnTheScreen()
   })
 
   it('returns without the form when its result is undone', async () => {
-    await pressButton('Add score')
-    await typeText('Total score', '512')
-    await pressButton('Save test')
+    await saveScore()
 
     await pressButton('Undo')
 
@@ -241,9 +242,7 @@ describe('a test whose date has passed', () => {
   })
 
   it('says that it remains when its result is deleted', async () => {
-    await pressButton('Add score')
-    await typeText('Total score', '512')
-    await pressButton('Save test')
+    await saveScore()
 
     await pressButton('Delete test')
 
